@@ -1,0 +1,6 @@
+export interface Team {
+  id: string;
+  plantId: string;
+  name: string;
+  memberIds: string[];
+}

@@ -1,0 +1,28 @@
+const MEGABYTE = 1024 * 1024;
+
+export const LIMITS = {
+  name: 80,
+  email: 254,
+  passwordMin: 8,
+  password: 200,
+  questionText: 500,
+  partNumber: 40,
+  operatorName: 80,
+  noteMin: 5,
+  note: 2000,
+  reason: 200,
+  search: 200,
+  shifts: 12,
+  areas: 500,
+  ids: 500,
+  questionsPerAudit: 50,
+  photosPerAnswer: 5,
+  photoLongSide: 2048,
+  photoBytes: 10 * MEGABYTE,
+  photoPixels: 50_000_000,
+  importBytes: 5 * MEGABYTE,
+  importRows: 5000,
+  syncItems: 200,
+  page: 200,
+  jsonBytes: 4 * MEGABYTE,
+} as const;

@@ -1,0 +1,88 @@
+import type { Shift } from '../api/plants';
+import {
+  addDays,
+  type DateRange,
+  datesIn,
+  monthKey,
+  monthOf,
+  type PlantDate,
+  weekdayOf,
+  weekKey,
+  weekOf,
+} from '../time/dates';
+import type { Instant } from '../time/instants';
+import type { AuditWindow } from '../time/windows';
+import type { Zone } from '../time/zone';
+import type { Layer } from '../vocabulary';
+
+const DAYS_AHEAD = 14;
+
+/** One shift on one date, one ISO week, or one month. */
+export interface Period extends AuditWindow {
+  shiftId: string | null;
+  periodKey: string;
+  periodStart: PlantDate;
+  periodEnd: PlantDate;
+}
+
+export function shiftPeriod(
+  zone: Zone,
+  shift: Pick<Shift, 'id' | 'name' | 'start' | 'end'>,
+  date: PlantDate,
+): Period {
+  return {
+    shiftId: shift.id,
+    periodKey: `${date}#${shift.name}`,
+    periodStart: date,
+    periodEnd: date,
+    windowStart: zone.instantAt(date, shift.start),
+    windowEnd: zone.instantAt(shift.end > shift.start ? date : addDays(date, 1), shift.end),
+  };
+}
+
+/** The week (L2) or month (L3) that holds a date. */
+export function calendarPeriod(zone: Zone, layer: 'L2' | 'L3', date: PlantDate): Period {
+  const { from, to } = layer === 'L2' ? weekOf(date) : monthOf(date);
+  return {
+    shiftId: null,
+    periodKey: layer === 'L2' ? weekKey(date) : monthKey(date),
+    periodStart: from,
+    periodEnd: to,
+    windowStart: zone.instantAt(from, '00:00'),
+    windowEnd: zone.instantAt(addDays(to, 1), '00:00'),
+  };
+}
+
+function periodsOn(zone: Zone, layer: Layer, shifts: readonly Shift[], range: DateRange): Period[] {
+  if (layer === 'L1') {
+    return datesIn(range).flatMap((date) =>
+      shifts
+        .filter(({ weekdays }) => weekdays.includes(weekdayOf(date)))
+        .map((shift) => shiftPeriod(zone, shift, date)),
+    );
+  }
+  const periods: Period[] = [];
+  for (let date = range.from; date <= range.to;) {
+    const period = calendarPeriod(zone, layer, date);
+    periods.push(period);
+    date = addDays(period.periodEnd, 1);
+  }
+  return periods;
+}
+
+/** The periods that had not ended at `since` and start within 14 days of `now`, by date and then in the shifts' order. */
+export function periodsToPlan(
+  zone: Zone,
+  layer: Layer,
+  shifts: readonly Shift[],
+  since: Instant,
+  now: Instant,
+): Period[] {
+  const range = {
+    from: addDays(zone.wallTimeAt(since).date, -1),
+    to: addDays(zone.wallTimeAt(now).date, DAYS_AHEAD),
+  };
+  return periodsOn(zone, layer, shifts, range).filter(
+    ({ windowStart, windowEnd }) => windowEnd > since && windowEnd > windowStart,
+  );
+}

@@ -1,0 +1,93 @@
+/** Every way in which the API says no: a stable code, its status, and a sentence that a user can act on. */
+const CATALOGUE = {
+  malformed: [400, 'The request could not be read. Send valid JSON.'],
+  no_session: [401, 'Your session has ended. Sign in again.'],
+  admin_only: [403, 'Only an admin can do this. Ask one of your plant’s admins.'],
+  not_found: [404, 'That could not be found. Check the link, or go back and refresh.'],
+  too_large: [413, 'That is too large to send. Send less at a time.'],
+  invalid: [422, 'Check the marked fields and try again.'],
+  too_fast: [429, 'Too many tries. Wait a few minutes and try again.'],
+  server_error: [500, 'Something went wrong on the server. Try again in a moment.'],
+
+  // Accounts and people
+  wrong_password: [401, 'The e-mail or password is wrong.'],
+  email_taken: [409, 'This e-mail already has an account. Sign in instead.'],
+
+  // Plant and schedules
+  no_plant: [403, 'Set up your plant first.'],
+  has_plant: [409, 'You already belong to a plant.'],
+
+  // Questions
+  stale_question: [409, 'Someone else has changed this question. Open it again to see their version.'],
+
+  // Audits and answers
+  not_your_audit: [403, 'This audit is assigned to someone else.'],
+  audit_not_open: [409, 'This audit cannot be started before its window opens.'],
+  audit_missed: [
+    409,
+    'This audit was not submitted inside its window, so it cannot be completed. Its answers are kept.',
+  ],
+  audit_completed: [409, 'This audit has already been submitted, so its answers cannot change.'],
+  audit_started: [409, 'This audit has already been started.'],
+  audit_ended: [409, 'This audit’s window has ended.'],
+  audit_cancelled: [409, 'This audit is no longer planned.'],
+  audit_incomplete: [422, 'Answer every question inside the audit’s window before you submit.'],
+  question_not_drawn: [422, 'This question is not part of this audit. Open the audit again.'],
+  id_reused: [409, 'This id was already used for something different. Send it with a new id.'],
+  may_not_excuse: [403, 'Only an admin can excuse this audit.'],
+
+  // Findings
+  note_required: [422, 'Note required'],
+
+  // Subscription
+  plant_expired: [
+    403,
+    'This plant’s subscription has ended, so it is read-only. An admin can subscribe to continue.',
+  ],
+} as const satisfies Record<string, readonly [number, string]>;
+
+export type RefusalCode = keyof typeof CATALOGUE;
+
+/** Messages by the path of their field, such as `shifts[0].name`. */
+export type FieldErrors = Record<string, string>;
+
+export interface RefusalBody {
+  code: string;
+  message: string;
+  fields?: FieldErrors;
+}
+
+interface RefusalDetail {
+  message?: string;
+  fields?: FieldErrors;
+  retryAfterSeconds?: number;
+}
+
+export class Refusal extends Error {
+  readonly code: RefusalCode;
+  readonly status: number;
+  readonly fields?: FieldErrors;
+  readonly retryAfterSeconds?: number;
+
+  constructor(code: RefusalCode, detail: RefusalDetail = {}) {
+    const [status, message] = CATALOGUE[code];
+    super(detail.message ?? message);
+    this.code = code;
+    this.status = status;
+    this.fields = detail.fields;
+    this.retryAfterSeconds = detail.retryAfterSeconds;
+  }
+
+  get body(): RefusalBody {
+    return { code: this.code, message: this.message, fields: this.fields };
+  }
+}
+
+/** A refusal whose sentence belongs under one field. */
+export function fieldRefusal(
+  code: RefusalCode,
+  field: string,
+  message: string = CATALOGUE[code][1],
+): Refusal {
+  return new Refusal(code, { message, fields: { [field]: message } });
+}

@@ -1,0 +1,28 @@
+/** ISO 8601 in UTC with milliseconds. Always this one spelling, so instants compare as strings. */
+export type Instant = string;
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export function toInstant(time: string | number): Instant {
+  return new Date(time).toISOString();
+}
+
+export function addTime(instant: Instant, milliseconds: number): Instant {
+  return toInstant(Date.parse(instant) + milliseconds);
+}
+
+export function timeBetween(from: Instant, to: Instant): number {
+  return Date.parse(to) - Date.parse(from);
+}
+
+/** For instants and for dates. */
+export function earlier(a: string, b: string): string {
+  return a < b ? a : b;
+}
+
+/** For instants and for dates. */
+export function later(a: string, b: string): string {
+  return a > b ? a : b;
+}
