@@ -1,0 +1,78 @@
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/ui/Button';
+import { failureOf } from '@/components/ui/failure';
+import { IconButton } from '@/components/ui/IconButton';
+import { CircleAlert, CircleCheck, Info, TriangleAlert, X } from '@/components/ui/icons';
+import { Text } from '@/components/ui/Text';
+import { shadows, tones } from '@/config/theme';
+import { ToastContext, type Toast, type Toaster } from '@/hooks/useToast';
+
+const icons = { success: CircleCheck, info: Info, warning: TriangleAlert, danger: CircleAlert };
+
+/** Plain good news goes quickly and lets taps through, so it never holds up the next step. */
+const isPassing = (toast: Toast): boolean => toast.tone === 'success' && !toast.action;
+
+function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactElement {
+  const { tone, title, message, action } = toast;
+  const Glyph = icons[tone];
+  const act = (): void => {
+    onDismiss();
+    action?.onPress();
+  };
+  return (
+    <View
+      pointerEvents={isPassing(toast) ? 'none' : 'auto'}
+      className="min-h-14 w-full max-w-dialog flex-row items-center rounded-xl border border-l-4 border-line bg-white pl-3 pr-1"
+      style={{ ...shadows.raised, borderLeftColor: tones[tone].solid }}
+    >
+      <Glyph size={20} color={tones[tone].ink} />
+      <View className="flex-1 p-3">
+        {title ? <Text variant="strong">{title}</Text> : null}
+        <Text tone="heading">{message}</Text>
+      </View>
+      {action && <Button variant="ghost" label={action.label} onPress={act} />}
+      {!isPassing(toast) && <IconButton icon={X} label="Dismiss message" onPress={onDismiss} />}
+    </View>
+  );
+}
+
+/** Shows the latest toast under the header, clear of the keyboard and of pinned buttons. */
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<Toast>();
+  const { top } = useSafeAreaInsets();
+  const toaster = useMemo<Toaster>(
+    () => ({
+      show: setToast,
+      success: (message) => setToast({ tone: 'success', message }),
+      error: (problem) =>
+        setToast({
+          tone: 'danger',
+          message: typeof problem === 'string' ? problem : failureOf(problem).message,
+        }),
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(undefined), isPassing(toast) ? 3500 : 8000);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={toaster}>
+      {children}
+      <View
+        role="status"
+        pointerEvents="box-none"
+        className="absolute inset-x-4 items-center"
+        style={{ top: top + 72 }}
+      >
+        {toast && <ToastCard toast={toast} onDismiss={() => setToast(undefined)} />}
+      </View>
+    </ToastContext>
+  );
+}

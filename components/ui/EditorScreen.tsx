@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useToast } from '@/hooks/useToast';
+import { useUnsavedChanges, type Leave } from '@/hooks/useUnsavedChanges';
+import { FormError } from './Callout';
+import { DetailScreen, type DetailScreenProps } from './DetailScreen';
+import { useSubmit } from './useSubmit';
+
+interface EditorScreenProps<Values extends FieldValues, Valid> extends Pick<
+  DetailScreenProps,
+  'title' | 'subtitle' | 'fallback' | 'footer' | 'ground' | 'narrow'
+> {
+  form: UseFormReturn<Values, unknown, Valid>;
+  /** A rejection shows under the fields. Otherwise the editor closes, unless the result is `false`. */
+  onSave: (values: Valid) => Promise<unknown>;
+  saveLabel?: string;
+  /** The toast after a save. */
+  savedMessage?: string;
+  /** As a function, it is handed a way to leave unasked, as after a deletion. */
+  children: ReactNode | ((editor: { leave: Leave; submit: () => void }) => ReactNode);
+}
+
+export function EditorScreen<Values extends FieldValues, Valid>({
+  form,
+  onSave,
+  saveLabel = 'Save',
+  savedMessage,
+  children,
+  ...screen
+}: EditorScreenProps<Values, Valid>): ReactElement {
+  const toast = useToast();
+  const { isDirty } = useFormState({ control: form.control });
+  const leave = useUnsavedChanges(isDirty, screen.fallback);
+  const { submit, busy, error } = useSubmit(
+    form,
+    async (values) => {
+      if ((await onSave(values)) === false) return;
+      if (savedMessage) toast.success(savedMessage);
+      leave();
+    },
+    'Not saved. Check the marked fields.',
+  );
+  return (
+    <DetailScreen
+      close
+      narrow
+      action={{ label: saveLabel, onPress: submit, busy }}
+      banner={error ? <FormError message={error} /> : null}
+      {...screen}
+    >
+      {typeof children === 'function' ? children({ leave, submit }) : children}
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { router, type Href } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
+import { useConfirm, type Confirmation } from './useConfirm';
+
+export const discardChanges: Confirmation = {
+  title: 'Discard your changes?',
+  message: "What you changed here hasn't been saved.",
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  danger: true,
+};
+
+/** Goes back, or to `fallback` when there is no history, as after a link in a mail. */
+export function goBack(fallback: Href): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallback);
+}
+
+/** Leaves without asking: back, or to another screen in this one's place. */
+export type Leave = (to?: Href) => void;
+
+/** Asks before the screen is left with unsaved changes, whether by a button, a gesture or a reload. */
+export function useUnsavedChanges(unsaved: boolean, fallback: Href = '/'): Leave {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const leaving = useRef(false);
+
+  usePreventRemove(unsaved, async ({ data }) => {
+    if (leaving.current || (await confirm(discardChanges))) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !unsaved) return;
+    const ask = (event: BeforeUnloadEvent): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [unsaved]);
+
+  return (to) => {
+    // A slow save may end after the user has gone elsewhere.
+    if (!navigation.isFocused()) return;
+    leaving.current = true;
+    if (to) router.replace(to);
+    else goBack(fallback);
+  };
+}
