@@ -15,6 +15,7 @@ const CATALOGUE = {
 
   // Plant and schedules
   no_plant: [403, 'Set up your plant first.'],
+  schedule_exists: [409, 'This area already has a schedule for that layer. Edit that one instead.'],
   has_plant: [409, 'You already belong to a plant.'],
 
   // Questions

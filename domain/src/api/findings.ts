@@ -37,3 +37,14 @@ export interface FindingEvent {
   byUserId: string;
   at: Instant;
 }
+
+/** Whether a closed finding's fix held in its area's next audits. */
+export interface Recheck {
+  findingId: string;
+  questionId: string;
+  areaId: string;
+  wanted: number;
+  /** Passes since it was closed, before any fail. */
+  held: number;
+  failedFindingId: string | null;
+}

@@ -22,7 +22,7 @@ export function isAlwaysAsked(
   return alwaysAsk && (alwaysAskUntil === null || date <= alwaysAskUntil);
 }
 
-interface Draw<Q> {
+interface DrawRequest<Q> {
   /** The questions that qualify. */
   bank: readonly Q[];
   count: number;
@@ -45,7 +45,7 @@ export function drawQuestions<Q extends DrawableQuestion>({
   recheckIds,
   previousIds,
   random,
-}: Draw<Q>): Q[] {
+}: DrawRequest<Q>): Q[] {
   const ranked = bank
     .map((question) => {
       const previous = previousIds.indexOf(question.id);

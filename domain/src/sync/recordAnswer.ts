@@ -1,0 +1,128 @@
+import type { AnswerInput } from '../api/answers';
+import { type IssuedAudit, issuesOf } from '../planning/reconcile';
+import { fieldRefusal, Refusal } from '../refusals';
+import { judgeValue, missingNote, valueRefusal } from '../rules/results';
+import { earlier, type Instant, later, toInstant } from '../time/instants';
+import { isTooEarly, placeStamp, statusAt } from '../time/windows';
+import {
+  type AuditLedger,
+  changeAudit,
+  type Draw,
+  ownLedger,
+  refuseIfExpired,
+  type StoredAnswer,
+  type SyncBatch,
+  versionKey,
+} from './batch';
+import { trackFinding } from './trackFinding';
+
+function fingerprintOf(batch: SyncBatch, input: AnswerInput): string {
+  const { auditId, questionId, questionVersion, value, answeredAt, photoIds } = input;
+  const details = [
+    input.partNumber,
+    input.operatorName,
+    input.note,
+    input.ownerId,
+    input.dueDate,
+    input.fixedNote,
+  ];
+  const given = [
+    batch.actor.id,
+    auditId,
+    questionId,
+    questionVersion,
+    value,
+    Date.parse(answeredAt),
+    photoIds ?? [],
+  ];
+  return batch.digest(JSON.stringify([given, details.map((detail) => detail || null)]));
+}
+
+/** The draw that the device holds: the one it names, else the audit's own, else the newest with this question. */
+function heldDraw(
+  { audit, draws }: AuditLedger,
+  { drawId, questionId, questionVersion }: AnswerInput,
+): Draw | undefined {
+  const asking = draws.filter(
+    ({ questionIds, versions }) => versions[questionIds.indexOf(questionId)] === questionVersion,
+  );
+  return (
+    asking.find(({ id }) => id === drawId) ?? asking.find(({ id }) => id === audit.drawId) ?? asking.at(-1)
+  );
+}
+
+/** An answer inside the window starts the audit, which fixes its draw and voids an excuse. */
+function begun(audit: IssuedAudit, draw: Draw, at: Instant, { actor, now }: SyncBatch): Partial<IssuedAudit> {
+  if (audit.startedAt) return { startedAt: earlier(audit.startedAt, at) };
+  const status = statusAt({ ...audit, status: 'in_progress' }, now);
+  return {
+    status,
+    startedAt: at,
+    startedBy: actor.id,
+    drawId: draw.id,
+    cancelledAt: status === 'missed' ? audit.cancelledAt : null,
+  };
+}
+
+export function recordAnswer(batch: SyncBatch, input: AnswerInput): StoredAnswer {
+  const fingerprint = fingerprintOf(batch, input);
+  const replayed = batch.answers.get(input.clientId);
+  if (replayed?.fingerprint === fingerprint) return replayed;
+  if (replayed) throw fieldRefusal('id_reused', 'clientId');
+
+  const ledger = ownLedger(batch, input.auditId);
+  const { audit } = ledger;
+  const windows = issuesOf(audit);
+  const { at, window } = placeStamp(toInstant(input.answeredAt), batch.now, windows);
+  refuseIfExpired(batch, audit.startedAt ?? later(at, (window ?? audit).windowStart));
+  if (windows.every((issued) => isTooEarly(issued, batch.now))) throw new Refusal('audit_not_open');
+
+  const draw = heldDraw(ledger, input);
+  const question = batch.questions.get(versionKey(input.questionId, input.questionVersion));
+  if (!draw || !question) throw fieldRefusal('question_not_drawn', 'questionId');
+  const judged = judgeValue(question, input.value);
+  if (!judged) throw valueRefusal(question);
+
+  // A completed audit is fixed, but a failed check is never turned away.
+  const completed = audit.status === 'completed';
+  if (completed && judged.result !== 'fail') throw new Refusal('audit_completed');
+  const previous = ledger.answers.find(
+    ({ questionId, isCurrent }) => isCurrent && questionId === question.id,
+  );
+  const isCurrent = !completed && (!previous || at >= previous.answeredAt);
+  const replaced = isCurrent ? previous : undefined;
+  const refusal = missingNote(input, judged.result, replaced?.result);
+  if (refusal) throw refusal;
+
+  const answer: StoredAnswer = {
+    id: input.clientId,
+    clientId: input.clientId,
+    auditId: audit.id,
+    questionId: question.id,
+    questionVersion: question.version,
+    questionText: question.text,
+    ...judged,
+    partNumber: input.partNumber || null,
+    operatorName: input.operatorName || null,
+    note: input.note || null,
+    photoIds: input.photoIds ?? [],
+    answeredAt: at,
+    answeredOn: batch.dateAt(at),
+    answeredBy: batch.actor.id,
+    receivedAt: batch.now,
+    findingId: null,
+    isCurrent,
+    fingerprint,
+  };
+  answer.findingId = trackFinding(batch, ledger, { input, question, answer, replaced });
+
+  if (replaced) {
+    replaced.isCurrent = false;
+    batch.changes.replacedAnswerIds.push(replaced.id);
+  }
+  ledger.answers.push(answer);
+  batch.answers.set(answer.id, answer);
+  batch.changes.answers.push(answer);
+  changeAudit(batch, audit, window && !completed ? begun(audit, draw, at, batch) : {});
+  return answer;
+}
