@@ -50,7 +50,7 @@ module.exports = defineConfig([
       ['^lucide-react-native$', ...(layer === 'services' ? ['^react$'] : [])],
     ),
   })),
-  { files: ['server/**'], ignores: tests, rules: ban(['components', 'hooks', 'services'], ['^@/']) },
+  { files: ['server/**'], ignores: tests, rules: ban(['components', 'hooks'], ['^@/']) },
   { files: ['server/src/{http,db}/**'], ignores: tests, rules: ban(['features', 'adapters'], ['^@/']) },
   { files: ['domain/**'], ignores: tests, rules: ban([...appLayers, 'server'], ['^(?!\\.|yup$)']) },
   {

@@ -1,0 +1,32 @@
+import { toInstant } from '@tierwalk/domain';
+import { knex, type Knex } from 'knex';
+import { TypeOverrides, types } from 'pg';
+import { camelKeys, snakeCase } from './names';
+
+// Rows arrive in the API's own spelling: instants and dates as text, counts and bounds as numbers.
+const parsers = new TypeOverrides();
+parsers.setTypeParser(types.builtins.TIMESTAMPTZ, toInstant);
+parsers.setTypeParser(types.builtins.DATE, String);
+parsers.setTypeParser(types.builtins.INT8, Number);
+parsers.setTypeParser(types.builtins.NUMERIC, Number);
+
+function camelRows(result: unknown): unknown {
+  if (Array.isArray(result)) return result.map(camelRows);
+  return typeof result === 'object' && result !== null ? camelKeys(result) : result;
+}
+
+export function connect(databaseUrl: string): Knex {
+  return knex({
+    client: 'pg',
+    connection: {
+      connectionString: databaseUrl,
+      types: parsers as Knex.PgConnectionConfig['types'],
+      keepAlive: true,
+    },
+    pool: { min: 0, max: 10 },
+    wrapIdentifier: (name, quote) => quote(snakeCase(name)),
+    postProcessResponse: camelRows,
+    // Errors are logged, and bindings hold users' text.
+    compileSqlOnError: false,
+  });
+}

@@ -1,0 +1,16 @@
+import { answers } from './answers';
+import { audits } from './audits';
+import { findings } from './findings';
+import { notices } from './notices';
+import { plants } from './plants';
+import { questions } from './questions';
+
+/** SQL by name, in order. A released migration is never edited: add another. */
+export const MIGRATIONS: Record<string, string> = {
+  '001_plants': plants,
+  '002_questions': questions,
+  '003_audits': audits,
+  '004_answers': answers,
+  '005_findings': findings,
+  '006_notices': notices,
+};

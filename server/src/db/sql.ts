@@ -1,0 +1,44 @@
+import { Refusal } from '@tierwalk/domain';
+import type { Knex } from 'knex';
+import { DatabaseError } from 'pg';
+import { camelKeys, snakeKeys } from './names';
+
+type Bindings = Record<string, unknown>;
+
+function bound(db: Knex, text: string, bindings: Bindings): Knex.Raw {
+  // Without the space, Knex takes the cast in `null::audits` for a binding named `audits`.
+  return db.raw(text.replaceAll('::', ':: '), bindings as Knex.ValueDict);
+}
+
+async function rowsOf<Row>(query: Knex.Raw): Promise<Row[]> {
+  const result: { rows: object[] } = await query;
+  return result.rows.map(camelKeys<Row>);
+}
+
+/** Runs SQL with `:named` bindings, for what the query builder says less clearly. */
+export function sql<Row>(db: Knex, text: string, bindings: Bindings = {}): Promise<Row[]> {
+  return rowsOf(bound(db, text, bindings));
+}
+
+/** A statement on a hot path, which PostgreSQL then plans once per connection. */
+export function prepared<Row>(name: string, text: string): (db: Knex, bindings: Bindings) => Promise<Row[]> {
+  return (db, bindings) => rowsOf(bound(db, text, bindings).options({ name }));
+}
+
+/** Any number of rows as one binding, for `json_populate_recordset`. */
+export function recordset(rows: Iterable<object>): string {
+  return JSON.stringify(Array.from(rows, snakeKeys));
+}
+
+/** Another plant's rows are invisible, so they are not found either. */
+export function found<Row>(row: Row | undefined): Row {
+  if (row === undefined) throw new Refusal('not_found');
+  return row;
+}
+
+/** For `.catch()`: answers a clash on a unique index with a refusal. */
+export function onDuplicate(refusal: Refusal): (error: unknown) => never {
+  return (error) => {
+    throw error instanceof DatabaseError && error.code === '23505' ? refusal : error;
+  };
+}

@@ -1,0 +1,40 @@
+import { type Answer, type Audit, groupBy, type Question, type WalkableAudit } from '@tierwalk/domain';
+import type { Knex } from 'knex';
+import { sql } from '../../db/sql';
+import { QUESTION_COLUMNS } from '../questions/queries';
+
+/** SQL for the API's Answer, from `answers`. */
+export const ANSWER_COLUMNS = `
+  answers.id, answers.id as client_id, answers.audit_id, answers.question_id, answers.question_version,
+  (select text from question_versions where question_id = answers.question_id and version = answers.question_version)
+    as question_text,
+  answers.value, answers.result, answers.part_number, answers.operator_name, answers.note, answers.photo_ids,
+  answers.answered_at, answers.answered_by, answers.received_at, answers.finding_id`;
+
+/** Adds to each audit the questions of its draw and its current answers. */
+export async function withQuestionsAndAnswers<A extends Audit>(
+  tx: Knex,
+  audits: readonly A[],
+): Promise<(A & WalkableAudit)[]> {
+  const drawn = audits.filter(({ drawId }) => drawId);
+  const questions = await sql<Question & { auditId: string }>(
+    tx,
+    `select d.audit_id, ${QUESTION_COLUMNS}
+     from draws d, unnest(d.question_ids, d.versions) with ordinality as asked (question_id, version, place)
+     join question_versions v using (question_id, version)
+     where d.id = any(:drawIds) order by asked.place`,
+    { drawIds: drawn.map(({ drawId }) => drawId) },
+  );
+  const answers = await sql<Answer>(
+    tx,
+    `select ${ANSWER_COLUMNS} from answers where audit_id = any(:auditIds) and is_current order by answered_at`,
+    { auditIds: drawn.map(({ id }) => id) },
+  );
+  const questionsOf = groupBy(questions, ({ auditId }) => auditId);
+  const answersOf = groupBy(answers, ({ auditId }) => auditId);
+  return audits.map((audit) => ({
+    ...audit,
+    questions: questionsOf.get(audit.id)?.map(({ auditId, ...question }) => question) ?? [],
+    answers: answersOf.get(audit.id) ?? [],
+  }));
+}

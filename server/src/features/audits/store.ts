@@ -1,0 +1,42 @@
+import type { IssuedAudit } from '@tierwalk/domain';
+import type { Knex } from 'knex';
+import { prepared, recordset } from '../../db/sql';
+
+const FIXED = ['id', 'schedule_id', 'layer', 'area_id', 'shift_id', 'period_start', 'period_end'];
+const CHANGING =
+  `assignee_id period_key window_start window_end status draw_id started_at started_by completed_at
+  completed_by synced_late cancelled_at excused_at excused_by excuse_reason handed_at handed_by handed_from`.split(
+    /\s+/,
+  );
+const INTERNAL = ['question_count', 'earlier_issues'];
+
+/** SQL for the API's Audit, from `audits a`. */
+export const AUDIT_COLUMNS = [...FIXED, ...CHANGING].map((column) => `a.${column}`).join();
+export const ISSUED_AUDIT_COLUMNS = [AUDIT_COLUMNS, ...INTERNAL.map((column) => `a.${column}`)].join();
+
+const lock = prepared<IssuedAudit>(
+  'lock_audits',
+  `select ${ISSUED_AUDIT_COLUMNS} from audits a where a.id = any(:ids) order by a.id for no key update`,
+);
+
+/** Whoever writes audits locks them first, in id order, so that no two writers deadlock. */
+export function lockAudits(tx: Knex, ids: readonly string[]): Promise<IssuedAudit[]> {
+  return lock(tx, { ids });
+}
+
+const update = prepared(
+  'update_audits',
+  `update audits a set ${[...CHANGING, ...INTERNAL].map((column) => `${column} = given.${column}`).join()},
+     recency_pending = a.recency_pending or a.id = any(:answeredIds)
+   from json_populate_recordset(null::audits, :audits) given where a.id = given.id and a.id = any(:ids)`,
+);
+
+/** Writes back audits that this transaction has locked. `answeredIds` are those that have new answers. */
+export async function updateAudits(
+  tx: Knex,
+  audits: readonly IssuedAudit[],
+  answeredIds: readonly string[] = [],
+): Promise<void> {
+  if (audits.length > 0)
+    await update(tx, { audits: recordset(audits), ids: audits.map(({ id }) => id), answeredIds });
+}

@@ -1,0 +1,48 @@
+import { LAYERS, type Recheck } from '@tierwalk/domain';
+import type { Knex } from 'knex';
+import { sql } from '../../db/sql';
+
+const PROGRESS = `
+  select f.id as finding_id, f.question_id, f.area_id, f.recheck_count as wanted, since.results, since.finding_ids
+  from findings f, lateral (
+    select array_agg(result order by answered_at) as results, array_agg(finding_id order by answered_at) as finding_ids
+    from (
+      select a.result, a.finding_id, a.answered_at from answers a join audits on audits.id = a.audit_id
+      where a.question_id = f.question_id and a.layer = any(:layers) and a.answered_on >= f.closed_on
+        and a.is_current and a.result <> 'na' and a.answered_at >= f.closed_at
+        and audits.area_id = f.area_id and a.audit_id <> f.audit_id
+      order by a.answered_at limit f.recheck_count) answered) since
+  where f.status = 'closed' and f.recheck_count > 0`;
+
+type Progress = Omit<Recheck, 'held' | 'failedFindingId'> & {
+  results: string[] | null;
+  findingIds: (string | null)[] | null;
+};
+
+function toRecheck({ results, findingIds, ...recheck }: Progress): Recheck {
+  const failed = results?.indexOf('fail') ?? -1;
+  return {
+    ...recheck,
+    held: failed < 0 ? (results?.length ?? 0) : failed,
+    failedFindingId: findingIds?.[failed] ?? null,
+  };
+}
+
+/** Whether the fix held, for those of some findings that were closed with a recheck. */
+export async function loadRechecks(tx: Knex, findingIds: readonly string[]): Promise<Recheck[]> {
+  if (findingIds.length === 0) return [];
+  const rows = await sql<Progress>(tx, `${PROGRESS} and f.id = any(:findingIds) order by f.number`, {
+    findingIds,
+    layers: LAYERS,
+  });
+  return rows.map(toRecheck);
+}
+
+/** Gives the rechecks that still wait for answers, and stops following the rest. */
+export async function settleRechecks(tx: Knex): Promise<Recheck[]> {
+  const rechecks = await loadRechecks(tx, await tx('findings').whereRaw('recheck_pending').pluck('id'));
+  const waiting = rechecks.filter(({ held, wanted, failedFindingId }) => held < wanted && !failedFindingId);
+  const settled = rechecks.filter((recheck) => !waiting.includes(recheck)).map(({ findingId }) => findingId);
+  if (settled.length > 0) await tx('findings').whereIn('id', settled).update({ recheckPending: false });
+  return waiting;
+}

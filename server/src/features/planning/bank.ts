@@ -1,0 +1,16 @@
+import { type DrawableQuestion, type Layer, qualifies } from '@tierwalk/domain';
+import type { Knex } from 'knex';
+import { sql } from '../../db/sql';
+import { LATEST_VERSIONS } from '../questions/queries';
+
+/** The questions that qualify for a layer and area. */
+export type Bank = (pair: { layer: Layer; areaId: string }) => DrawableQuestion[];
+
+export async function loadBank(tx: Knex): Promise<Bank> {
+  const questions = await sql<DrawableQuestion>(
+    tx,
+    `select q.id, q.version, v.active, v.area_ids, v.layers, v.always_ask, v.always_ask_until
+     from ${LATEST_VERSIONS} where v.active order by q.position`,
+  );
+  return ({ layer, areaId }) => questions.filter((question) => qualifies(question, layer, areaId));
+}

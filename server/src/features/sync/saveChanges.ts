@@ -1,0 +1,66 @@
+import { type BatchChanges, byId, unique } from '@tierwalk/domain';
+import type { PlantScope } from '../../db/plantTransaction';
+import { prepared, recordset } from '../../db/sql';
+import { updateAudits } from '../audits/store';
+import { recordEvents } from '../findings/events';
+
+const insertAnswers = prepared(
+  'insert_answers',
+  'insert into answers select * from json_populate_recordset(null::answers, :answers)',
+);
+
+// The owner is the first who is active of: the one asked for, the area's, the plant's admins.
+const openFindings = prepared(
+  'open_findings',
+  `with numbered as (
+     insert into finding_numbers as n (last_number) values (:count)
+     on conflict (plant_id) do update set last_number = n.last_number + excluded.last_number
+     returning last_number - :count as before)
+   insert into findings (id, number, audit_id, answer_id, question_id, question_version, area_id, layer, severity,
+     due_date, status, opened_at, opened_on, contained_at, owner_id)
+   select f.id, numbered.before + f.ordinality, a.audit_id, a.id, a.question_id, a.question_version, a.area_id, a.layer,
+     f.severity, f.due_date, f.status, f.opened_at, f.opened_on, f.contained_at,
+     coalesce(
+       (select id from users where id = f.owner_id and active),
+       (select u.id from areas join users u on u.id = areas.owner_user_id where areas.id = a.area_id and u.active),
+       (select id from users where role = 'admin' order by active desc, created_at limit 1))
+   from numbered, json_populate_recordset(null::findings, :findings) with ordinality f, lateral (
+     select answers.*, (select area_id from audits where id = answers.audit_id)
+     from answers where id = f.answer_id limit 1) a`,
+);
+
+const changeFindings = prepared(
+  'change_findings',
+  `update findings f set answer_id = given.answer_id, status = given.status, contained_at = given.contained_at
+   from json_populate_recordset(null::findings, :findings) given where f.id = given.id and f.id = any(:ids)`,
+);
+
+/** Stores a batch's changes with one statement for each kind of change, whatever the batch's size. */
+export async function saveChanges(scope: PlantScope, changes: BatchChanges): Promise<void> {
+  const { tx, plant } = scope;
+  const { answers, replacedAnswerIds, openedFindings } = changes;
+  const audits = [...changes.audits];
+  const changedFindings = [...changes.changedFindings];
+
+  if (replacedAnswerIds.length > 0)
+    await tx('answers').whereIn('id', replacedAnswerIds).update({ isCurrent: false });
+  if (answers.length > 0) {
+    const auditsById = byId(audits);
+    const rows = answers.map(({ questionText, clientId, ...answer }) => ({
+      ...answer,
+      plantId: plant.id,
+      layer: auditsById.get(answer.auditId)?.layer,
+    }));
+    await insertAnswers(tx, { answers: recordset(rows) });
+  }
+  await updateAudits(tx, audits, unique(answers.map(({ auditId }) => auditId)));
+  // Last, because numbering findings holds a lock that the whole plant shares until the commit.
+  if (openedFindings.length > 0)
+    await openFindings(tx, { count: openedFindings.length, findings: recordset(openedFindings) });
+  if (changedFindings.length > 0)
+    await changeFindings(tx, {
+      findings: recordset(changedFindings),
+      ids: changedFindings.map(({ id }) => id),
+    });
+  await recordEvents(scope, changes.events);
+}

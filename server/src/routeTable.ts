@@ -1,0 +1,21 @@
+import { accountRoutes } from './features/accounts/routes';
+import { myAuditRoutes } from './features/audits/myAudits';
+import { healthRoutes } from './features/health/routes';
+import { plantRoutes } from './features/plants/routes';
+import { questionRoutes } from './features/questions/routes';
+import { scheduleRoutes } from './features/schedules/routes';
+import { syncRoutes } from './features/sync/routes';
+import type { Route } from './http/route';
+import type { Services } from './services';
+
+export function routeTable(services: Services): Route[] {
+  return [
+    ...healthRoutes,
+    ...syncRoutes,
+    ...myAuditRoutes,
+    ...accountRoutes(services),
+    ...plantRoutes,
+    ...questionRoutes,
+    ...scheduleRoutes,
+  ];
+}

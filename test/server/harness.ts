@@ -1,0 +1,84 @@
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import type { Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { LAYERS, toInstant } from '@tierwalk/domain';
+import { pino } from 'pino';
+import { createDatabase, dropDatabase, siblingDatabaseUrl } from '@/dev/server/databases';
+import { createApp } from '@/server/src/app';
+import { connect } from '@/server/src/db/connection';
+import { hashPassword } from '@/server/src/features/accounts/passwords';
+import { issueToken } from '@/server/src/features/accounts/sessions';
+import { tick } from '@/server/src/jobs/tick';
+import type { Services } from '@/server/src/services';
+import { apiClient } from './client';
+import { newLogin, newPlant, type Person, type TestPlant } from './stories';
+
+/** A Tuesday, 08:30 in Detroit: the day shift is open. */
+export const START = '2026-11-03T13:30:00.000Z';
+
+/**
+ * Runs the real server for one test file, on a database of its own. Its clock stands still, at START before each test.
+ * `standIns` replaces some of its services.
+ */
+export function serverForTests(standIns: () => Partial<Services> | Promise<Partial<Services>> = () => ({})) {
+  const database = `${process.env.TEMPLATE_DATABASE}_${randomBytes(4).toString('hex')}`;
+  const db = connect(siblingDatabaseUrl(database));
+  let listener: Server;
+
+  const server = {
+    db,
+    url: '',
+    now: START,
+    services: {} as Services,
+    /** Moves the clock without running any job. */
+    setTime(time: string) {
+      server.now = toInstant(time);
+    },
+    /** Moves the clock and runs the minute's job. Sessions are kept alive, as daily use would keep them. */
+    async advanceTo(time: string) {
+      server.setTime(time);
+      await db('sessions').update({ lastUsedAt: server.now });
+      await tick(server.services);
+    },
+    newPlant: (setup?: object) => newPlant(server.url, setup),
+    /** Adds a signed-in auditor who holds every layer, without the round of an invite. */
+    async addPerson(plant: TestPlant, person: object = {}): Promise<Person> {
+      const { email, password } = newLogin();
+      const account = {
+        plantId: plant.id,
+        email,
+        passwordHash: await hashPassword(password),
+        createdAt: server.now,
+      };
+      const [user] = await db('users').insert(
+        { ...account, displayName: 'Day supervisor', role: 'auditor', layers: LAYERS, ...person },
+        ['id', 'email'],
+      );
+      return { ...apiClient(server.url, await issueToken(db, user.id, server.now)), ...user, password };
+    },
+  };
+
+  beforeAll(async () => {
+    await createDatabase(database, process.env.TEMPLATE_DATABASE);
+    server.services = {
+      db,
+      clock: { now: () => server.now },
+      log: pino({ level: 'error' }),
+      appUrl: 'https://tierwalk.test/app',
+      // Tests send waiting mail with the tick.
+      sendMailSoon: () => undefined,
+      ...(await standIns()),
+    };
+    listener = createApp(server.services).listen(0, '127.0.0.1');
+    await once(listener, 'listening');
+    server.url = `http://127.0.0.1:${(listener.address() as AddressInfo).port}`;
+  });
+  beforeEach(() => server.setTime(START));
+  afterAll(async () => {
+    listener.close().closeAllConnections();
+    await db.destroy();
+    await dropDatabase(database);
+  });
+  return server;
+}
