@@ -39,6 +39,13 @@ module.exports = defineConfig([
       'import/no-unresolved': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.property.name="pluck"] > Literal[value=/[A-Z]/]',
+          message: 'Knex plucks before it renames columns, so name this one in snake_case.',
+        },
+      ],
       'no-restricted-globals': ['error', { name: '__DEV__', message: 'Hand stand-ins in from a dev entry.' }],
     },
   },
