@@ -6,7 +6,7 @@ const nodeProject = {
       {
         configFile: false,
         presets: ['@babel/preset-typescript'],
-        plugins: ['@babel/plugin-transform-modules-commonjs'],
+        plugins: [require.resolve('./test/importAsRequire'), '@babel/plugin-transform-modules-commonjs'],
       },
     ],
   },
