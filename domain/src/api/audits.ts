@@ -5,6 +5,7 @@ import type { AuditWindow } from '../time/windows';
 import type { AuditStatus, Layer } from '../vocabulary';
 import type { Answer } from './answers';
 import { field } from './fields';
+import type { Finding } from './findings';
 import { pageQuery } from './paging';
 import type { Question } from './questions';
 
@@ -38,12 +39,19 @@ export interface Audit extends AuditWindow {
   handedFrom: string | null;
 }
 
+export type KnownFinding = Pick<
+  Finding,
+  'id' | 'number' | 'auditId' | 'questionId' | 'status' | 'ownerId' | 'dueDate'
+>;
+
 /** An audit with all that a device needs to walk it. */
 export interface WalkableAudit extends Audit {
   /** At the versions drawn, in the order asked. Empty until it is drawn. */
   questions: Question[];
   /** The current answer to each question that has one. */
   answers: Answer[];
+  /** While it is unfinished: the unclosed findings of its questions in its area, oldest first. */
+  unclosedFindings: KnownFinding[];
 }
 
 export const myAuditsQuery = pageQuery.concat(yup.object({ from: field.date(), to: field.endDate() }));
