@@ -6,6 +6,7 @@ export * from './api/fields';
 export * from './api/findings';
 export * from './api/notices';
 export * from './api/paging';
+export * from './api/photos';
 export * from './api/plants';
 export * from './api/questions';
 export * from './api/schedules';

@@ -37,6 +37,12 @@ const CATALOGUE = {
   id_reused: [409, 'This id was already used for something different. Send it with a new id.'],
   may_not_excuse: [403, 'Only an admin can excuse this audit.'],
 
+  // Photos
+  photo_not_jpeg: [422, 'This file is not a JPEG. Send the photo as a JPEG.'],
+  photo_broken: [422, 'This photo is damaged or cut short. Take it again.'],
+  photo_private: [403, 'Only this audit’s auditor and the admins can see this photo.'],
+  photo_lost: [404, 'This photo’s file is missing on the server. Tell whoever runs it.'],
+
   // Findings
   note_required: [422, 'Note required'],
 

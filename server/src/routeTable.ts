@@ -1,6 +1,7 @@
 import { accountRoutes } from './features/accounts/routes';
 import { myAuditRoutes } from './features/audits/myAudits';
 import { healthRoutes } from './features/health/routes';
+import { photoRoutes } from './features/photos/routes';
 import { plantRoutes } from './features/plants/routes';
 import { questionRoutes } from './features/questions/routes';
 import { scheduleRoutes } from './features/schedules/routes';
@@ -12,6 +13,7 @@ export function routeTable(services: Services): Route[] {
   return [
     ...healthRoutes,
     ...syncRoutes,
+    ...photoRoutes(services),
     ...myAuditRoutes,
     ...accountRoutes(services),
     ...plantRoutes,

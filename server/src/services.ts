@@ -1,11 +1,13 @@
 import type { Knex } from 'knex';
 import type { Logger } from 'pino';
+import type { PhotoStore } from './features/photos/photoStore';
 import type { Clock } from './time/clock';
 
 /** The server's outside world. An entry point builds it and hands it in. */
 export interface Services {
   db: Knex;
   clock: Clock;
+  photos: PhotoStore;
   log: Logger;
   /** Where people open the web app, for links: `https://audits.example.com/app`. */
   appUrl: string;

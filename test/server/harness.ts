@@ -1,10 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { LAYERS, toInstant } from '@tierwalk/domain';
 import { pino } from 'pino';
 import { createDatabase, dropDatabase, siblingDatabaseUrl } from '@/dev/server/databases';
+import { photoFolder } from '@/server/src/adapters/photoFolder';
 import { createApp } from '@/server/src/app';
 import { connect } from '@/server/src/db/connection';
 import { hashPassword } from '@/server/src/features/accounts/passwords';
@@ -29,6 +33,7 @@ export function serverForTests(standIns: () => Partial<Services> | Promise<Parti
   const server = {
     db,
     url: '',
+    photoDir: join(tmpdir(), database),
     now: START,
     services: {} as Services,
     /** Moves the clock without running any job. */
@@ -64,6 +69,7 @@ export function serverForTests(standIns: () => Partial<Services> | Promise<Parti
     server.services = {
       db,
       clock: { now: () => server.now },
+      photos: photoFolder(server.photoDir),
       log: pino({ level: 'error' }),
       appUrl: 'https://tierwalk.test/app',
       // Tests send waiting mail with the tick.
@@ -79,6 +85,7 @@ export function serverForTests(standIns: () => Partial<Services> | Promise<Parti
     listener.close().closeAllConnections();
     await db.destroy();
     await dropDatabase(database);
+    await rm(server.photoDir, { recursive: true, force: true });
   });
   return server;
 }

@@ -2,6 +2,7 @@ import { answers } from './answers';
 import { audits } from './audits';
 import { findings } from './findings';
 import { notices } from './notices';
+import { photos } from './photos';
 import { plants } from './plants';
 import { questions } from './questions';
 
@@ -13,4 +14,5 @@ export const MIGRATIONS: Record<string, string> = {
   '004_answers': answers,
   '005_findings': findings,
   '006_notices': notices,
+  '007_photos': photos,
 };
