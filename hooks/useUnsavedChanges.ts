@@ -29,6 +29,8 @@ export function useUnsavedChanges(unsaved: boolean, fallback: Href = '/'): Leave
 
   usePreventRemove(unsaved, async ({ data }) => {
     if (leaving.current || (await confirm(discardChanges))) navigation.dispatch(data.action);
+    // The browser's Back has changed the address already.
+    else if (Platform.OS === 'web' && data.action.type === 'RESET') window.history.forward();
   });
 
   useEffect(() => {

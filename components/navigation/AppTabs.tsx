@@ -8,6 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { AboveBottomBar } from '@/components/ui/usePage';
 import { pathOfRoute, tabs } from '@/config/navigation';
 import { colors } from '@/config/theme';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { useWidth } from '@/hooks/useWidth';
 import { menuIcons } from './menuIcons';
 
@@ -60,13 +61,14 @@ function TabScene({ children }: { children: ReactNode }): ReactElement {
 /** Home, Findings and Reports. At a desk the drawer takes the bar's place. */
 export function AppTabs(): ReactElement {
   const { isDesk } = useWidth();
+  const showsBar = !useKeyboardOpen() && !isDesk;
   return (
-    <AboveBottomBar value={!isDesk}>
+    <AboveBottomBar value={showsBar}>
       <Tabs
         backBehavior="history"
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-        tabBar={(props) => !isDesk && <TabBar {...props} />}
+        tabBar={(props) => showsBar && <TabBar {...props} />}
       />
     </AboveBottomBar>
   );

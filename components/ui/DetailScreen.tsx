@@ -1,9 +1,9 @@
 import type { Href } from 'expo-router';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DetailHeader, type DetailHeaderProps } from '@/components/navigation/DetailHeader';
 import { ShellContext } from '@/components/navigation/ShellContext';
+import { useBottomInset } from '@/hooks/useKeyboardOpen';
 import { goBack } from '@/hooks/useUnsavedChanges';
 import { useWidth } from '@/hooks/useWidth';
 import { Screen, type ScreenProps } from './Screen';
@@ -38,7 +38,7 @@ export function DetailScreen({
   const shell = use(ShellContext);
   const underTopBar = useWidth().isDesk && shell !== null;
   const { backgroundColor, column } = usePageLayout({ ground, narrow });
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   return (
     <View className="flex-1" style={{ backgroundColor }}>
       <DetailHeader {...header} onBack={onBack} pageColumn={underTopBar ? column : undefined} />

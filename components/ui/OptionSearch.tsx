@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, Platform, ScrollView, type ScrollViewProps } from 'react-native';
 import { matchOptions, type Option } from './options';
 import { SearchField } from './SearchField';
 import { Text } from './Text';
@@ -10,6 +10,13 @@ interface OptionSearchProps<Value extends string> {
   /** Stands between the search and the options that it found. */
   renderLead?: (found: Option<Value>[]) => ReactElement;
 }
+
+// In a browser, a list in a sheet that another list opened takes itself for a part of that list, and
+// would neither scroll nor draw its later rows.
+const standAlone = Platform.OS === 'web' && {
+  renderScrollComponent: (props: ScrollViewProps) => <ScrollView {...props} />,
+  initialNumToRender: Number.MAX_SAFE_INTEGER,
+};
 
 /** The body of a sheet with a long list of options. */
 export function OptionSearch<Value extends string>({
@@ -28,6 +35,7 @@ export function OptionSearch<Value extends string>({
         keyExtractor={(option) => option.value}
         renderItem={({ item }) => renderOption(item)}
         initialNumToRender={20}
+        {...standAlone}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={<Text className="py-6 text-center">Nothing matches. Try fewer letters.</Text>}
       />

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shadows } from '@/config/theme';
+import { useBottomInset } from '@/hooks/useKeyboardOpen';
 import { useWidth } from '@/hooks/useWidth';
 import { IconButton } from './IconButton';
 import { X } from './icons';
@@ -20,7 +21,8 @@ interface PanelProps {
 
 export function SheetPanel({ title, onClose, footer, scroll = true, children }: PanelProps): ReactElement {
   const { isPhone } = useWidth();
-  const insets = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -32,11 +34,11 @@ export function SheetPanel({ title, onClose, footer, scroll = true, children }: 
       <View
         pointerEvents="box-none"
         className={`flex-1 items-center ${isPhone ? 'justify-end' : 'justify-center pb-6'}`}
-        style={{ paddingTop: insets.top + 24 }}
+        style={{ paddingTop: top + 24 }}
       >
         <View
           className={`w-full shrink bg-white ${isPhone ? 'rounded-t-3xl' : 'max-w-dialog rounded-3xl'} ${scroll ? '' : 'h-[640px]'}`}
-          style={{ ...shadows.raised, paddingBottom: 16 + (isPhone ? insets.bottom : 4) }}
+          style={{ ...shadows.raised, paddingBottom: 16 + (isPhone ? bottom : 4) }}
         >
           <View className="flex-row items-center gap-2 pb-1 pl-5 pr-2 pt-2">
             <Text variant="section" heading={2} className="flex-1 py-2">

@@ -55,7 +55,8 @@ export function SwitchField({
         </View>
         <View
           aria-hidden
-          className={`pointer-events-none flex-row items-center gap-2 ${disabled ? 'opacity-50' : ''}`}
+          pointerEvents="none"
+          className={`flex-row items-center gap-2 ${disabled ? 'opacity-50' : ''}`}
         >
           <Text variant="label">{value ? 'On' : 'Off'}</Text>
           <Track on={value} />
