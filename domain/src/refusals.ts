@@ -17,6 +17,7 @@ const CATALOGUE = {
   no_plant: [403, 'Set up your plant first.'],
   schedule_exists: [409, 'This area already has a schedule for that layer. Edit that one instead.'],
   has_plant: [409, 'You already belong to a plant.'],
+  nothing_to_hand_over: [409, 'This audit has been excused, so there is nothing to hand over.'],
 
   // Questions
   stale_question: [409, 'Someone else has changed this question. Open it again to see their version.'],

@@ -1,5 +1,7 @@
 import { accountRoutes } from './features/accounts/routes';
 import { myAuditRoutes } from './features/audits/myAudits';
+import { closureRoutes } from './features/closures/routes';
+import { handoverRoutes } from './features/handovers/routes';
 import { healthRoutes } from './features/health/routes';
 import { photoRoutes } from './features/photos/routes';
 import { plantRoutes } from './features/plants/routes';
@@ -17,6 +19,8 @@ export function routeTable(services: Services): Route[] {
     ...myAuditRoutes,
     ...accountRoutes(services),
     ...plantRoutes,
+    ...closureRoutes,
+    ...handoverRoutes,
     ...questionRoutes,
     ...scheduleRoutes,
   ];

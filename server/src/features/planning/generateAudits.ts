@@ -50,9 +50,10 @@ export async function generateAudits(
   accessEndsAt: Instant,
 ): Promise<LiveAudit[]> {
   const planFor = auditPlanner(basis);
+  const activeAreas = new Set<string>(await tx('areas').where({ active: true }).pluck('id'));
   const plan = (await listSchedules(tx)).flatMap((schedule) => {
     const { id: scheduleId, layer, areaId, questionCount } = schedule;
-    const active = schedule.active && bank(schedule).length > 0;
+    const active = schedule.active && activeAreas.has(areaId) && bank(schedule).length > 0;
     return planFor({ ...schedule, active }).map((planned) => ({
       ...planned,
       scheduleId,

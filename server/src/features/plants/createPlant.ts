@@ -1,24 +1,11 @@
-import {
-  addTime,
-  DAY,
-  fieldRefusal,
-  type Plant,
-  type PlantInput,
-  Refusal,
-  TRIAL_DAYS,
-} from '@tierwalk/domain';
+import { addTime, DAY, type Plant, type PlantInput, Refusal, TRIAL_DAYS } from '@tierwalk/domain';
 import { enterPlant, type PlantRow } from '../../db/plantTransaction';
 import { found } from '../../db/sql';
 import type { AccountContext } from '../../http/route';
-import { properZoneName } from '../../time/zone';
+import { insertAreas } from './areas';
 import { describePlant } from './queries';
-
-export function requireZone(name: string): string {
-  const timeZone = properZoneName(name);
-  if (!timeZone)
-    throw fieldRefusal('invalid', 'timeZone', 'Choose a time zone from the list, such as America/Detroit');
-  return timeZone;
-}
+import { insertShifts } from './shifts';
+import { requireZone } from './timeZones';
 
 /** Starts the trial. The first admin owns the first areas. */
 export function createPlant(
@@ -41,8 +28,8 @@ export function createPlant(
     if (!joined) throw new Refusal('has_plant');
 
     const scope = await enterPlant(tx, plant, now);
-    await tx('shifts').insert(input.shifts);
-    await tx('areas').insert(input.areas.map(({ name }) => ({ name, ownerUserId: actor.id })));
+    await insertShifts(tx, input.shifts, 'shifts');
+    await insertAreas(tx, input.areas, actor.id);
     return describePlant(scope);
   });
 }

@@ -14,8 +14,10 @@ export function listShifts(tx: Knex): Promise<Shift[]> {
   return tx<Shift>('shifts').orderBy(['start', 'name']);
 }
 
+export const AREA_COLUMNS = ['id', 'plantId', 'name', 'ownerUserId', 'active'];
+
 export function listAreas(tx: Knex): Promise<Area[]> {
-  return tx('areas').select('id', 'plantId', 'name', 'ownerUserId', 'active').orderBy('position');
+  return tx('areas').select(AREA_COLUMNS).orderBy('position');
 }
 
 export async function describePlant({

@@ -1,35 +1,32 @@
-import { randomUUID } from 'node:crypto';
-import { type Schedule, scheduleInput } from '@tierwalk/domain';
-import { found } from '../../db/sql';
+import { bulkScheduleInput, scheduleChange, scheduleInput } from '@tierwalk/domain';
 import { route } from '../../http/route';
-import { editPlan } from '../planning/replan';
-import { saveSchedules } from './saveSchedules';
+import { addSchedule, changeSchedule, scheduleInBulk } from './editSchedules';
+import { listWithOutlook, previewSchedule } from './outlook';
 
 export const scheduleRoutes = [
-  route({
-    method: 'post',
-    path: '/schedules',
-    access: 'admin',
-    input: scheduleInput,
-    handler: async (context, input) => {
-      const schedule = { ...input, id: randomUUID(), plantId: context.plant.id };
-      await editPlan(context, () => saveSchedules(context, [schedule]));
-      return schedule;
-    },
-  }),
+  route({ method: 'get', path: '/schedules', access: 'admin', handler: listWithOutlook }),
+  route({ method: 'post', path: '/schedules', access: 'admin', input: scheduleInput, handler: addSchedule }),
   route({
     method: 'put',
     path: '/schedules/:id',
     access: 'admin',
+    input: scheduleChange,
+    handler: changeSchedule,
+  }),
+  route({
+    method: 'post',
+    path: '/schedules/bulk',
+    access: 'admin',
+    input: bulkScheduleInput,
+    handler: scheduleInBulk,
+  }),
+  route({
+    method: 'post',
+    path: '/schedules/preview',
+    access: 'admin',
+    openWhenExpired: true,
+    snapshot: true,
     input: scheduleInput,
-    handler: async (context, input) => {
-      const { tx, id } = context;
-      const fixed = found(
-        await tx<Schedule>('schedules').where({ id }).first('id', 'plantId', 'layer', 'areaId'),
-      );
-      const schedule = { ...input, ...fixed };
-      await editPlan(context, () => saveSchedules(context, [schedule]));
-      return schedule;
-    },
+    handler: previewSchedule,
   }),
 ];

@@ -1,6 +1,5 @@
 import { fieldRefusal, type Schedule } from '@tierwalk/domain';
 import type { PlantScope } from '../../db/plantTransaction';
-import { requireIds } from '../../db/references';
 import { onDuplicate, recordset, sql } from '../../db/sql';
 
 function assigneeRows({ id, assigneeIds, shiftAssignees }: Schedule) {
@@ -12,18 +11,6 @@ function assigneeRows({ id, assigneeIds, shiftAssignees }: Schedule) {
 /** Creates or replaces schedules by id. Call it inside `editPlan`. */
 export async function saveSchedules({ tx, now }: PlantScope, schedules: readonly Schedule[]): Promise<void> {
   const assignees = schedules.flatMap(assigneeRows);
-  await requireIds(
-    tx,
-    'areas',
-    'areaId',
-    schedules.map(({ areaId }) => areaId),
-  );
-  await requireIds(
-    tx,
-    'users',
-    'assigneeIds',
-    assignees.map(({ userId }) => userId),
-  );
   await sql(
     tx,
     `insert into schedules select * from json_populate_recordset(null::schedules, :schedules)

@@ -1,0 +1,60 @@
+import {
+  type Area,
+  type AreaChange,
+  fieldRefusal,
+  type NewAreasInput,
+  type Page,
+  repeatedName,
+} from '@tierwalk/domain';
+import type { Knex } from 'knex';
+import { requireIds } from '../../db/references';
+import { found, onDuplicate } from '../../db/sql';
+import type { MemberContext } from '../../http/route';
+import { editPlan } from '../planning/replan';
+import { requireActiveCount } from './activeCount';
+import { AREA_COLUMNS, listAreas } from './queries';
+
+const nameTaken = (field: string) =>
+  onDuplicate(fieldRefusal('invalid', field, 'Another area has this name'));
+
+async function requireOwner(tx: Knex, id: string): Promise<void> {
+  await requireIds(tx, 'users', 'ownerUserId', [id]);
+  if (!(await tx('users').where({ id, active: true }).first('id')))
+    throw fieldRefusal('invalid', 'ownerUserId', 'This person has been deactivated. Choose another owner.');
+}
+
+export function insertAreas(tx: Knex, areas: NewAreasInput['areas'], ownerUserId: string): Promise<Area[]> {
+  return tx('areas')
+    .insert(areas.map(({ name }) => ({ name, ownerUserId })))
+    .returning(AREA_COLUMNS)
+    .catch(nameTaken('areas'));
+}
+
+export function addAreas(context: MemberContext, input: NewAreasInput): Promise<Page<Area>> {
+  const { tx, actor } = context;
+  const { areas, ownerUserId = actor.id } = input;
+  return editPlan(context, async () => {
+    const present = (await listAreas(tx)).filter(({ active }) => active);
+    const repeat = repeatedName([...present, ...areas]);
+    if (repeat)
+      throw fieldRefusal('invalid', 'areas', `The plant already has an area named “${repeat.name}”`);
+    await requireOwner(tx, ownerUserId);
+    const items = await insertAreas(tx, areas, ownerUserId);
+    await requireActiveCount(tx, 'areas', 'areas');
+    return { items, next: null };
+  });
+}
+
+export function changeArea(context: MemberContext, change: AreaChange): Promise<Area> {
+  const { tx, id } = context;
+  return editPlan(context, async () => {
+    if (change.ownerUserId) await requireOwner(tx, change.ownerUserId);
+    const [area]: Area[] = await tx('areas')
+      .where({ id })
+      .update({ id, ...change })
+      .returning(AREA_COLUMNS)
+      .catch(nameTaken('name'));
+    await requireActiveCount(tx, 'areas', 'active');
+    return found(area);
+  });
+}
