@@ -4,9 +4,7 @@ const { withNativeWind } = require('nativewind/metro');
 const appConfig = require('./app.config');
 
 // These are written into modules that Metro caches, so a change in them must start a new cache.
-const publicSettings = Object.entries(process.env).filter(
-  ([name]) => name.startsWith('EXPO_PUBLIC_') && name !== 'EXPO_PUBLIC_PROJECT_ROOT',
-);
+const publicSettings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
 const cacheVersion = JSON.stringify([appConfig({}), publicSettings.sort()]);
 
 /** The production entry and the dev entry are bundled alike; only the project's folder differs. */
