@@ -16,6 +16,7 @@ export const LIMITS = {
   areas: 500,
   ids: 500,
   questionsPerAudit: 50,
+  rechecks: 10,
   photosPerAnswer: 5,
   photoLongSide: 2048,
   photoBytes: 10 * MEGABYTE,

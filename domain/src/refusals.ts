@@ -46,6 +46,10 @@ const CATALOGUE = {
 
   // Findings
   note_required: [422, 'Note required'],
+  finding_moved: [409, 'This finding has already been moved. Check its history before you move it again.'],
+  move_not_allowed: [409, 'A finding goes from open to contained to closed, and back only by reopening it.'],
+  finding_closed: [409, 'This finding is closed. An admin can reopen it.'],
+  not_finding_owner: [403, 'Only this finding’s owner or an admin can close or reassign it.'],
 
   // Subscription
   plant_expired: [

@@ -2,6 +2,8 @@ import { accountRoutes } from './features/accounts/routes';
 import { myAuditRoutes } from './features/audits/myAudits';
 import { closureRoutes } from './features/closures/routes';
 import { handoverRoutes } from './features/handovers/routes';
+import { auditRoutes } from './features/audits/routes';
+import { findingRoutes } from './features/findings/routes';
 import { healthRoutes } from './features/health/routes';
 import { photoRoutes } from './features/photos/routes';
 import { plantRoutes } from './features/plants/routes';
@@ -17,6 +19,8 @@ export function routeTable(services: Services): Route[] {
     ...syncRoutes,
     ...photoRoutes(services),
     ...myAuditRoutes,
+    ...auditRoutes,
+    ...findingRoutes,
     ...accountRoutes(services),
     ...plantRoutes,
     ...closureRoutes,

@@ -1,6 +1,21 @@
+import * as yup from 'yup';
+import { LIMITS } from '../limits';
 import type { PlantDate } from '../time/dates';
 import type { Instant } from '../time/instants';
-import type { FindingStatus, Layer, Severity } from '../vocabulary';
+import {
+  type Cause,
+  CAUSES,
+  FINDING_STATUSES,
+  type FindingStatus,
+  type Layer,
+  LAYERS,
+  SEVERITIES,
+  type Severity,
+} from '../vocabulary';
+import type { Answer } from './answers';
+import { field } from './fields';
+import { pageQuery } from './paging';
+import type { Question } from './questions';
 
 export interface Finding {
   id: string;
@@ -9,7 +24,10 @@ export interface Finding {
   auditId: string;
   answerId: string;
   questionId: string;
+  questionVersion: number;
   questionText: string;
+  /** What was measured, as "4.8 bar". Null unless the question takes a number. */
+  reading: string | null;
   areaId: string;
   areaName: string;
   layer: Layer;
@@ -20,7 +38,11 @@ export interface Finding {
   status: FindingStatus;
   overdue: boolean;
   openedAt: Instant;
+  openedOn: PlantDate;
+  containedAt: Instant | null;
   closedAt: Instant | null;
+  cause: Cause | null;
+  afterPhotoId: string | null;
 }
 
 export interface FindingEvent {
@@ -48,3 +70,70 @@ export interface Recheck {
   held: number;
   failedFindingId: string | null;
 }
+
+/** An event with the names that its history shows. */
+export interface NamedEvent extends FindingEvent {
+  byName: string;
+  /** The owners before and after, on a change of owner. */
+  oldName: string | null;
+  newName: string | null;
+}
+
+export interface FindingDetail extends Finding {
+  /** At the version answered. */
+  question: Question;
+  answer: Answer;
+  events: NamedEvent[];
+  recheck: (Recheck & { failedFindingNumber: number | null }) | null;
+  /** Whether the caller may open the audit that it came from. */
+  auditReadable: boolean;
+}
+
+export interface FindingCounts {
+  unclosed: number;
+  /** Unclosed, and owned by the caller. */
+  mine: number;
+  overdue: number;
+}
+
+export const findingFilters = yup.object({
+  status: field.choice([...FINDING_STATUSES, 'unclosed', 'all'] as const),
+  owner: field.id(),
+  area: field.id(),
+  severity: field.choice(SEVERITIES),
+  overdue: yup.boolean(),
+  question: field.id(),
+  layer: field.choice(LAYERS),
+  /** The category that the question has today. */
+  category: field.text(LIMITS.name),
+  cause: field.choice(CAUSES),
+  /** The plant dates on which it may have opened. */
+  from: field.date(),
+  to: field.endDate(),
+  q: field.text(LIMITS.search),
+});
+export type FindingFilters = yup.InferType<typeof findingFilters>;
+
+export const findingsQuery = findingFilters
+  .concat(pageQuery)
+  .shape({ sort: field.choice(['newest', 'due'] as const).default('newest') });
+export type FindingsQuery = yup.InferType<typeof findingsQuery>;
+
+export const reassignInput = yup.object({ ownerId: field.id(), dueDate: field.date() });
+export type ReassignInput = yup.InferType<typeof reassignInput>;
+
+/** The note is judged by `moveRefusal`. The last three fields count only when closing. */
+export const moveInput = yup.object({
+  to: field.choice(FINDING_STATUSES).required(),
+  from: field.choice(FINDING_STATUSES).nullable(),
+  note: field.optionalText(LIMITS.note),
+  cause: field.choice(CAUSES).nullable(),
+  afterPhotoId: field.id().nullable(),
+  /** In how many of the area's next audits the question is asked again. */
+  recheckCount: yup.number().typeError('Enter a number').integer().min(0).max(LIMITS.rechecks).nullable(),
+});
+export type MoveInput = yup.InferType<typeof moveInput>;
+
+export const eraseOperatorInput = yup.object({
+  operatorName: field.text(LIMITS.operatorName).required('Enter the operator’s name'),
+});

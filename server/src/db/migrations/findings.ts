@@ -34,7 +34,10 @@ ${plantTable(
   foreign key (plant_id, question_id, question_version) references question_versions`,
 )}
 create index findings_by_audit on findings (plant_id, audit_id);
-create index findings_by_date on findings (plant_id, opened_on);
+create index findings_by_date on findings (plant_id, opened_on, number);
+create index findings_by_owner on findings (plant_id, owner_id, opened_on, number);
+create index findings_by_area on findings (plant_id, area_id, opened_on, number);
+create index findings_by_question on findings (plant_id, question_id, opened_on, number);
 create index findings_unclosed on findings (plant_id, due_date, number) where status <> 'closed';
 create index findings_recheck_pending on findings (plant_id) where recheck_pending;
 alter table answers add ${refers('finding_id', 'findings')} deferrable initially deferred;

@@ -1,0 +1,66 @@
+import {
+  type AuditFilters,
+  type AuditsQuery,
+  earlier,
+  field,
+  type ListedAudit,
+  monthOf,
+  type Page,
+  type User,
+  weekOf,
+} from '@tierwalk/domain';
+import type { Knex } from 'knex';
+import { pageOf, type SortKey } from '../../db/paging';
+import { nameById } from './nameById';
+import { AUDIT_COLUMNS } from './store';
+
+type Reader = Pick<User, 'id' | 'role'>;
+
+/** SQL for the one person under whom an audit is listed. The index `audits_by_person` has the same expression. */
+export const AUDIT_PERSON = 'coalesce(a.completed_by, a.started_by, a.assignee_id)';
+
+const LISTED_COLUMNS = `${AUDIT_COLUMNS}, ${AUDIT_PERSON} as person_id, ${nameById(AUDIT_PERSON)} as person_name,
+  (select name from areas where id = a.area_id) as area_name,
+  (select count(*) from findings where audit_id = a.id) as finding_count`;
+
+/** A query for the API's ListedAudits, over `audits a`. */
+export function selectAudits(tx: Knex): Knex.QueryBuilder<ListedAudit, ListedAudit[]> {
+  return tx('audits as a').select(tx.raw(LISTED_COLUMNS));
+}
+
+/** Gives the filters as a function for `.modify()` on a query over `audits a`. An auditor gets only their own. */
+export function auditConditions(
+  reader: Reader,
+  { from, to, layer, area, person, status, unassigned }: AuditFilters,
+): (query: Knex.QueryBuilder) => void {
+  return (query) => {
+    query.whereNull('a.cancelledAt');
+    if (reader.role !== 'admin') query.whereRaw(`${AUDIT_PERSON} = ?`, [reader.id]);
+    if (person) query.whereRaw(`${AUDIT_PERSON} = ?`, [person]);
+    if (unassigned !== undefined) query.whereRaw(`${AUDIT_PERSON} is ${unassigned ? 'null' : 'not null'}`);
+    if (layer) query.where('a.layer', layer);
+    if (area) query.where('a.areaId', area);
+    if (status) query.where('a.status', status);
+    if (to) query.where('a.periodStart', '<=', to);
+    if (!from) return;
+    // The indexes are by start, and no period that reaches `from` starts before its week or its month.
+    query
+      .where('a.periodEnd', '>=', from)
+      .where('a.periodStart', '>=', earlier(weekOf(from).from, monthOf(from).from));
+  };
+}
+
+const BY_START: SortKey<ListedAudit>[] = [
+  { column: 'a.period_start', key: 'periodStart', schema: field.date() },
+  { column: 'a.window_start', key: 'windowStart', schema: field.instant() },
+  { column: 'a.id', key: 'id', schema: field.id() },
+];
+
+export function listAudits(tx: Knex, reader: Reader, query: AuditsQuery): Promise<Page<ListedAudit>> {
+  const direction = query.sort === 'oldest' ? 'asc' : 'desc';
+  return pageOf(
+    selectAudits(tx).modify(auditConditions(reader, query)),
+    { direction, keys: BY_START },
+    query,
+  );
+}
