@@ -3,6 +3,7 @@ const CATALOGUE = {
   malformed: [400, 'The request could not be read. Send valid JSON.'],
   no_session: [401, 'Your session has ended. Sign in again.'],
   admin_only: [403, 'Only an admin can do this. Ask one of your plant’s admins.'],
+  https_required: [403, 'This server takes only encrypted connections. Use its https address.'],
   not_found: [404, 'That could not be found. Check the link, or go back and refresh.'],
   too_large: [413, 'That is too large to send. Send less at a time.'],
   invalid: [422, 'Check the marked fields and try again.'],

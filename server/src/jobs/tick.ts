@@ -1,14 +1,62 @@
+import { Readable } from 'node:stream';
 import { allPlants } from '../db/acrossPlants';
+import { inPlant, type PlantRow, type PlantScope } from '../db/plantTransaction';
 import { catchUp } from '../features/planning/replan';
 import type { Services } from '../services';
+import { pruneSessions } from './pruneSessions';
 
-/** Does whatever has fallen due in any plant. It can be repeated at will, and one plant's fault stops no other. */
-export async function tick({ db, clock, log }: Services): Promise<void> {
-  for (const plant of await allPlants(db)) {
-    try {
-      await catchUp(db, plant, clock.now());
-    } catch (error) {
-      log.error({ err: error, plantId: plant.id }, 'tick failed for a plant');
-    }
+// Every step works from what the database holds. It may be repeated, or run by two processes at once.
+type PlantStep = (scope: PlantScope, services: Services) => Promise<unknown>;
+type Step = (services: Services) => Promise<unknown>;
+
+/** These come first, since a payment may change what a plant is due. */
+// prettier-ignore
+const STEPS_ACROSS_PLANTS: Step[] = [
+  pruneSessions,
+];
+
+/** These run in each plant's transaction, once its audits are up to date. */
+// prettier-ignore
+const PLANT_STEPS: PlantStep[] = [
+];
+
+/** These end each tick, and also run on `sendMailSoon`. What they cannot send waits for the next tick. */
+// prettier-ignore
+const MAIL_STEPS: Step[] = [
+];
+
+/** Leaves most of the pool's connections to requests. */
+const PLANTS_AT_ONCE = 3;
+
+async function runSteps(steps: readonly Step[], services: Services): Promise<void> {
+  for (const step of steps)
+    await step(services).catch((err: unknown) => services.log.error({ err, step: step.name }, 'job failed'));
+}
+
+async function tickPlant(plant: PlantRow, services: Services): Promise<void> {
+  const { db, clock, log } = services;
+  const now = clock.now();
+  try {
+    await catchUp(db, plant, now);
+    await inPlant(db, plant, now, async (scope) => {
+      for (const step of PLANT_STEPS) await step(scope, services);
+    });
+  } catch (err) {
+    log.error({ err, plantId: plant.id }, 'tick failed for a plant');
   }
+}
+
+let lastMailRun = Promise.resolve();
+
+/** Runs take turns, so when this resolves, no mail that was waiting is still on its way out. */
+export function runMailSteps(services: Services): Promise<void> {
+  return (lastMailRun = lastMailRun.then(() => runSteps(MAIL_STEPS, services)));
+}
+
+/** Does whatever has fallen due in any plant. One plant's fault stops no other. */
+export async function tick(services: Services): Promise<void> {
+  await runSteps(STEPS_ACROSS_PLANTS, services);
+  const plants = Readable.from(await allPlants(services.db));
+  await plants.forEach((plant) => tickPlant(plant, services), { concurrency: PLANTS_AT_ONCE });
+  await runMailSteps(services);
 }

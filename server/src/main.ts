@@ -1,0 +1,33 @@
+import path from 'node:path';
+import { photoFolder } from './adapters/photoFolder';
+import { createApp } from './app';
+import { addressIn, readConfig } from './config';
+import { runUntilSignal } from './runtime/lifecycle';
+import { createLog } from './runtime/log';
+import { WEB_APP_PATH } from './runtime/webApp';
+import { startServer } from './start';
+import { systemClock } from './time/clock';
+
+const BUILT_WEB_APP = path.join(__dirname, '../../dist');
+
+runUntilSignal(async () => {
+  const config = readConfig(process.env);
+  const log = createLog(config.LOG_LEVEL);
+  const server = await startServer({
+    databaseUrl: config.DATABASE_URL,
+    address: addressIn(config),
+    services: {
+      log,
+      clock: systemClock,
+      photos: photoFolder(config.PHOTO_DIR),
+      appUrl: new URL(WEB_APP_PATH, config.PUBLIC_URL).href,
+    },
+    app: (services) =>
+      createApp(services, {
+        webDir: config.WEB_DIR ?? BUILT_WEB_APP,
+        trustedProxies: config.TRUSTED_PROXIES,
+      }),
+  });
+  log.info({ port: config.PORT }, 'Tierwalk is running');
+  return server;
+});
