@@ -1,0 +1,40 @@
+import path from 'node:path';
+import { photoFolder } from '../../server/src/adapters/photoFolder';
+import { createApp } from '../../server/src/app';
+import { runUntilSignal } from '../../server/src/runtime/lifecycle';
+import { createLog } from '../../server/src/runtime/log';
+import { WEB_APP_PATH } from '../../server/src/runtime/webApp';
+import { startServer } from '../../server/src/start';
+import { clockRoute, devClock } from './clock';
+import { ensureDatabase } from './databases';
+import { devGate } from './gate';
+import { readDevSettings } from './settings';
+import { type TestLogin, welcome } from './welcome';
+
+runUntilSignal(async () => {
+  const settings = readDevSettings();
+  const databaseUrl = await ensureDatabase();
+  const clock = devClock();
+  const logins: TestLogin[] = [];
+
+  const server = await startServer({
+    databaseUrl,
+    address: { host: settings.LAN_HOST ? '0.0.0.0' : '127.0.0.1', port: settings.PORT },
+    services: {
+      clock,
+      log: createLog('warn'),
+      photos: photoFolder(path.join(settings.DATA_DIR, 'photos')),
+      appUrl: settings.APP_URL ?? settings.apiUrl + WEB_APP_PATH,
+    },
+    app: async (services) => {
+      // prettier-ignore
+      const devRoutes = [
+        clockRoute(clock, services),
+      ];
+      const gate = devGate(services, devRoutes, settings.LAN_HOST);
+      return createApp(services, { gate, webDir: settings.WEB_DIR });
+    },
+  });
+  console.log(welcome(settings, logins));
+  return server;
+});
