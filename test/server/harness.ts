@@ -5,21 +5,18 @@ import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { LAYERS, toInstant } from '@tierwalk/domain';
+import { toInstant } from '@tierwalk/domain';
 import { pino } from 'pino';
 import { createDatabase, dropDatabase, siblingDatabaseUrl } from '@/dev/server/databases';
 import { photoFolder } from '@/server/src/adapters/photoFolder';
 import { createApp } from '@/server/src/app';
 import { connect } from '@/server/src/db/connection';
-import { hashPassword } from '@/server/src/features/accounts/passwords';
-import { issueToken } from '@/server/src/features/accounts/sessions';
 import { tick } from '@/server/src/jobs/tick';
 import type { Services } from '@/server/src/services';
-import { apiClient } from './client';
-import { newLogin, newPlant, type Person, type TestPlant } from './stories';
+import { insertPerson } from './insertPerson';
+import { newPlant, type Person, START, type TestPlant } from './stories';
 
-/** A Tuesday, 08:30 in Detroit: the day shift is open. */
-export const START = '2026-11-03T13:30:00.000Z';
+export { START };
 
 /**
  * Runs the real server for one test file, on a database of its own. Its clock stands still, at START before each test.
@@ -47,21 +44,7 @@ export function serverForTests(standIns: () => Partial<Services> | Promise<Parti
       await tick(server.services);
     },
     newPlant: (setup?: object) => newPlant(server.url, setup),
-    /** Adds a signed-in auditor who holds every layer, without the round of an invite. */
-    async addPerson(plant: TestPlant, person: object = {}): Promise<Person> {
-      const { email, password } = newLogin();
-      const account = {
-        plantId: plant.id,
-        email,
-        passwordHash: await hashPassword(password),
-        createdAt: server.now,
-      };
-      const [user] = await db('users').insert(
-        { ...account, displayName: 'Day supervisor', role: 'auditor', layers: LAYERS, ...person },
-        ['id', 'email'],
-      );
-      return { ...apiClient(server.url, await issueToken(db, user.id, server.now)), ...user, password };
-    },
+    addPerson: (plant: TestPlant, person?: object): Promise<Person> => insertPerson(server, plant, person),
   };
 
   beforeAll(async () => {

@@ -3,6 +3,9 @@ import { randomUUID } from 'node:crypto';
 import type { Plant, Question, User, WalkableAudit } from '@tierwalk/domain';
 import { type ApiClient, apiClient } from './client';
 
+/** A Tuesday, 08:30 in Detroit: the day shift is open. */
+export const START = '2026-11-03T13:30:00.000Z';
+
 export const THREE_SHIFTS = [
   { name: 'Day', start: '06:00', end: '14:00' },
   { name: 'Swing', start: '14:00', end: '22:00' },

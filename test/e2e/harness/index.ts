@@ -1,0 +1,70 @@
+import { test as base, expect, type Page } from '@playwright/test';
+import { type Person, START, type TestPlant } from '@/test/server/stories';
+import { type DevServer, startDevServer } from './devServer';
+import { openSignedIn } from './session';
+
+export { expect, openSignedIn };
+export { expectAccessible } from './axe';
+export { screenshots } from './screenshots';
+
+interface Fixtures {
+  /** The worker's server, with its clock set to START. */
+  server: DevServer;
+  /** A new plant with three shifts, two areas and its admin. */
+  plant: TestPlant;
+  /** Opens a screen, such as `/findings`, in the test's page. */
+  openAs: (person: Person, screen?: string) => Promise<void>;
+  /** Opens a screen on another device, which shares no storage with the test's page. */
+  secondDevice: (person: Person, screen?: string) => Promise<Page>;
+  /** Uncaught errors on any device. The test fails if any are left in it. */
+  pageErrors: Error[];
+}
+
+export const test = base.extend<Fixtures, { workerServer: DevServer }>({
+  workerServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, provide) => {
+      const server = await startDevServer();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  server: [
+    async ({ workerServer: server }, provide) => {
+      // Every test signs up from the same address.
+      await server.db('throttles').delete();
+      await server.advanceTo(START);
+      const logStart = server.output().length;
+      await provide(server);
+      if (test.info().errors.length > 0) console.log(server.output().slice(logStart));
+    },
+    { auto: true },
+  ],
+
+  pageErrors: [
+    async ({ context }, provide) => {
+      const errors: Error[] = [];
+      context.on('weberror', (thrown) => errors.push(thrown.error()));
+      await provide(errors);
+      expect(errors, 'uncaught errors in the page').toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  baseURL: ({ workerServer }, provide) => provide(workerServer.url),
+  plant: async ({ server }, provide) => provide(await server.newPlant()),
+  openAs: ({ page }, provide) => provide((person, screen) => openSignedIn(page, person, screen)),
+
+  secondDevice: async ({ browser, pageErrors }, provide) => {
+    const pages: Page[] = [];
+    await provide(async (person, screen) => {
+      const page = await browser.newPage();
+      pages.push(page.on('pageerror', (error) => pageErrors.push(error)));
+      await openSignedIn(page, person, screen);
+      return page;
+    });
+    await Promise.all(pages.map((page) => page.close()));
+  },
+});
