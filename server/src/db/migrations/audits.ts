@@ -68,6 +68,7 @@ create index audits_by_window on audits (plant_id, window_end, id);
 create index audits_by_period on audits (plant_id, period_start, window_start, id);
 create index audits_by_person on audits (plant_id, coalesce(completed_by, started_by, assignee_id), period_start);
 create index audits_by_area on audits (plant_id, area_id, layer, period_start);
+create index audits_unassigned on audits (plant_id, period_start) where assignee_id is null;
 create index audits_not_completed on audits (plant_id, status, period_start) where status <> 'completed';
 create index audits_recency_pending on audits (plant_id) where recency_pending;
 

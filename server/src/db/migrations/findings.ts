@@ -35,6 +35,7 @@ ${plantTable(
 )}
 create index findings_by_audit on findings (plant_id, audit_id);
 create index findings_by_date on findings (plant_id, opened_on, number);
+create index findings_by_due_date on findings (plant_id, due_date, number);
 create index findings_by_owner on findings (plant_id, owner_id, opened_on, number);
 create index findings_by_area on findings (plant_id, area_id, opened_on, number);
 create index findings_by_question on findings (plant_id, question_id, opened_on, number);

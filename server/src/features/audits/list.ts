@@ -18,6 +18,7 @@ type Reader = Pick<User, 'id' | 'role'>;
 
 /** SQL for the one person under whom an audit is listed. The index `audits_by_person` has the same expression. */
 export const AUDIT_PERSON = 'coalesce(a.completed_by, a.started_by, a.assignee_id)';
+const UNASSIGNED = '(a.assignee_id is null and a.started_by is null)';
 
 const LISTED_COLUMNS = `${AUDIT_COLUMNS}, ${AUDIT_PERSON} as person_id, ${nameById(AUDIT_PERSON)} as person_name,
   (select name from areas where id = a.area_id) as area_name,
@@ -37,7 +38,7 @@ export function auditConditions(
     query.whereNull('a.cancelledAt');
     if (reader.role !== 'admin') query.whereRaw(`${AUDIT_PERSON} = ?`, [reader.id]);
     if (person) query.whereRaw(`${AUDIT_PERSON} = ?`, [person]);
-    if (unassigned !== undefined) query.whereRaw(`${AUDIT_PERSON} is ${unassigned ? 'null' : 'not null'}`);
+    if (unassigned !== undefined) query.whereRaw(unassigned ? UNASSIGNED : `not ${UNASSIGNED}`);
     if (layer) query.where('a.layer', layer);
     if (area) query.where('a.areaId', area);
     if (status) query.where('a.status', status);
