@@ -23,6 +23,8 @@ export const LIMITS = {
   photoPixels: 50_000_000,
   importBytes: 5 * MEGABYTE,
   importRows: 5000,
+  importColumns: 100,
+  importUnpackedBytes: 40 * MEGABYTE,
   syncItems: 200,
   page: 200,
   jsonBytes: 4 * MEGABYTE,

@@ -1,8 +1,10 @@
 import * as yup from 'yup';
 import { LIMITS } from '../limits';
 import { readDecimal } from '../rules/decimals';
+import type { Instant } from '../time/instants';
 import { ANSWER_TYPES, type AnswerType, type Choice, CHOICES, LAYERS, SEVERITIES } from '../vocabulary';
 import { field } from './fields';
+import { type Page, pageQuery } from './paging';
 
 const LARGEST_BOUND = 1e12;
 
@@ -72,3 +74,81 @@ export interface Question extends QuestionInput {
   plantId: string;
   version: number;
 }
+
+export type QuestionField = keyof QuestionInput;
+
+export interface QuestionVersion extends Question {
+  createdAt: Instant;
+  createdByName: string;
+}
+
+const DETAILS = [
+  'unit',
+  'category',
+  'guidance',
+  'reactionPlan',
+  'allowNa',
+  'alwaysAsk',
+  'alwaysAskUntil',
+  'reference',
+] as const;
+const mayBeLeftOut = (name: QuestionField): yup.Schema =>
+  (questionInput.fields[name] as yup.Schema).optional().default(undefined);
+
+/** A detail that an edit leaves out keeps its value, so a client that does not know of it cannot erase it. */
+export const questionEdit = questionInput.shape({
+  ...Object.fromEntries(DETAILS.map((name) => [name, mayBeLeftOut(name)])),
+  version: yup.number().integer().min(1).required(),
+});
+export type QuestionEdit = QuestionInput & Pick<Question, 'version'>;
+
+export const questionsQuery = pageQuery.shape({
+  layer: field.choice(LAYERS),
+  area: field.id(),
+  active: yup.boolean(),
+  q: field.text(LIMITS.search),
+});
+export type QuestionsQuery = yup.InferType<typeof questionsQuery>;
+export type QuestionFilters = Omit<QuestionsQuery, 'cursor' | 'limit'>;
+
+export interface QuestionPage extends Page<Question> {
+  /** How many match, on all pages together. */
+  total: number;
+}
+
+export const LIST_CHANGES = ['add', 'remove', 'replace'] as const;
+export type ListChange = (typeof LIST_CHANGES)[number];
+
+export const bulkQuestionChange = yup.object({
+  ids: field.ids(LIMITS.importRows).min(1, 'Choose at least one question').required(),
+  /** What the lists below do to each question's own. */
+  mode: field.choice(LIST_CHANGES).default('replace'),
+  areaIds: field.ids(),
+  layers: field.choices(LAYERS),
+  alertTeamIds: field.ids(),
+  active: yup.boolean(),
+});
+export type BulkQuestionChange = yup.InferType<typeof bulkQuestionChange>;
+
+/** What a change to many questions did to the bank. */
+export interface BankTally {
+  created: number;
+  updated: number;
+  unchanged: number;
+}
+
+export type StarterQuestion = Omit<QuestionInput, 'areaIds' | 'alertTeamIds'>;
+
+export interface StarterOffer extends StarterQuestion {
+  inBank: boolean;
+}
+
+export const starterSetInput = yup.object({
+  /** The texts of the questions to add. Left out, all are added. */
+  texts: field
+    .list(field.text(LIMITS.questionText).required(), LIMITS.ids)
+    .min(1, 'Choose at least one question'),
+  /** Left out, they are asked in every area. */
+  areaIds: field.ids().min(1, 'Choose at least one area'),
+});
+export type StarterSetInput = yup.InferType<typeof starterSetInput>;
