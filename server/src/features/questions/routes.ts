@@ -1,19 +1,78 @@
-import { randomUUID } from 'node:crypto';
-import { questionInput } from '@tierwalk/domain';
+import {
+  bulkQuestionChange,
+  questionEdit,
+  questionInput,
+  questionsQuery,
+  SHEET_FORMATS,
+  starterSetInput,
+} from '@tierwalk/domain';
 import { route } from '../../http/route';
-import { editPlan } from '../planning/replan';
-import { saveVersions } from './saveVersions';
+import { changeQuestions, createQuestion, editQuestion } from './edits';
+import { exportBank } from './exportBank';
+import { listQuestions, loadQuestion, loadVersions } from './queries';
+import { addStarterSet, offerStarterSet } from './starterSet';
 
 export const questionRoutes = [
+  route({
+    method: 'get',
+    path: '/questions',
+    access: 'member',
+    input: questionsQuery,
+    handler: ({ tx }, query) => listQuestions(tx, query),
+  }),
   route({
     method: 'post',
     path: '/questions',
     access: 'admin',
     input: questionInput,
-    handler: async (context, input) => {
-      const question = { ...input, id: randomUUID(), plantId: context.plant.id, version: 1 };
-      await editPlan(context, () => saveVersions(context, [question]));
-      return question;
-    },
+    handler: createQuestion,
   }),
+  route({
+    method: 'patch',
+    path: '/questions',
+    access: 'admin',
+    input: bulkQuestionChange,
+    handler: changeQuestions,
+  }),
+  route({
+    method: 'get',
+    path: '/questions/:id',
+    access: 'member',
+    handler: ({ tx, id }) => loadQuestion(tx, id),
+  }),
+  route({
+    method: 'put',
+    path: '/questions/:id',
+    access: 'admin',
+    input: questionEdit,
+    handler: (context, edit) => editQuestion(context, context.id, edit),
+  }),
+  route({
+    method: 'get',
+    path: '/questions/:id/versions',
+    access: 'admin',
+    handler: async ({ tx, id }) => ({ items: await loadVersions(tx, id), next: null }),
+  }),
+  route({
+    method: 'get',
+    path: '/starter-questions',
+    access: 'admin',
+    handler: async ({ tx }) => ({ items: await offerStarterSet(tx), next: null }),
+  }),
+  route({
+    method: 'post',
+    path: '/starter-questions',
+    access: 'admin',
+    input: starterSetInput,
+    handler: addStarterSet,
+  }),
+  ...SHEET_FORMATS.map((format) =>
+    route({
+      method: 'get',
+      path: `/exports/questions.${format}`,
+      access: 'admin',
+      snapshot: true,
+      handler: (context) => exportBank(context, format),
+    }),
+  ),
 ];
