@@ -36,5 +36,7 @@ runUntilSignal(async () => {
     },
   });
   console.log(welcome(settings, logins));
+  // `npm run dev` waits for this.
+  process.send?.('ready');
   return server;
 });

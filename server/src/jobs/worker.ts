@@ -11,6 +11,12 @@ export interface Worker extends Pick<Services, 'sendMailSoon'> {
 const MAIL_GATHERS_FOR = 250;
 const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
 
+/** A worker that loses the database during a job exits, and by default takes all the others with it. */
+const replaceLostWorkers: GraphileConfig.Plugin = {
+  name: 'ReplaceLostWorkers',
+  worker: { middleware: { poolWorkerPrematureExit: (_next, event) => event.replaceWithNewWorker() } },
+};
+
 export async function startWorker(databaseUrl: string, services: Services): Promise<Worker> {
   const { log } = services;
   const runner = await run({
@@ -18,6 +24,7 @@ export async function startWorker(databaseUrl: string, services: Services): Prom
     concurrency: 2,
     maxPoolSize: 3,
     noHandleSignals: true,
+    preset: { plugins: [replaceLostWorkers] },
     logger: new Logger(() => (level, message) => log[LOG_LEVELS[level]](message)),
     taskList: { tick: () => tick(services), mail: () => runMailSteps(services) },
     // With a key, a job that is still waiting is replaced, so none pile up.
