@@ -1,0 +1,14 @@
+import type { Plant, User } from '@tierwalk/domain';
+import { selectExpired, selectPlant, selectUser } from '@/store/session/selectors';
+import { useAppSelector } from './useStore';
+
+export const useUser = (): User => useAppSelector(selectUser);
+
+export const usePlant = (): Plant => useAppSelector(selectPlant);
+
+/** The plant's access has ended, so it is read-only. */
+export const useExpired = (): boolean => useAppSelector(selectExpired);
+
+/** Sign-in is showing because the server ended the session. */
+export const useSessionExpired = (): boolean =>
+  useAppSelector(({ session }) => session.ended?.how === 'expired');

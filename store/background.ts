@@ -1,0 +1,84 @@
+import { setupListeners } from '@reduxjs/toolkit/query/react';
+import type { AppServices, Unsubscribe } from '@/services/appServices';
+import { createRunner } from '@/services/runner';
+import type { AppStore, RootState } from './createStore';
+import { connectionDoubted, readClock } from './deviceSlice';
+import { restoreOutbox } from './outbox/saved';
+import { checkConnection } from './request';
+import { queues } from './savedWork';
+import { selectSignedIn } from './session/selectors';
+import { resumeSession } from './session/thunks';
+
+const CLOCK_READ_MS = 1000;
+
+const selectOnline = (state: RootState): boolean => state.device.online;
+
+const all =
+  (...stops: Unsubscribe[]): Unsubscribe =>
+  () =>
+    stops.forEach((stop) => stop());
+
+function whenTurnsTrue(
+  store: AppStore,
+  select: (state: RootState) => boolean,
+  listener: () => void,
+): Unsubscribe {
+  let last = select(store.getState());
+  return store.subscribe(() => {
+    const before = last;
+    last = select(store.getState());
+    if (last && !before) listener();
+  });
+}
+
+function keepSending(store: AppStore, { network, foreground }: AppServices): Unsubscribe {
+  const { dispatch, getState } = store;
+  const runners = [
+    ...queues.map(({ hasWork, send }) =>
+      createRunner(
+        () => selectSignedIn(getState()) && hasWork(getState()),
+        () => dispatch(send()),
+      ),
+    ),
+    createRunner(
+      () => getState().device.inDoubt || !selectOnline(getState()),
+      () => dispatch(checkConnection()),
+    ),
+  ];
+  const wake = (): void => runners.forEach((runner) => runner.wake());
+  return all(
+    store.subscribe(() => runners.forEach((runner) => runner.run())),
+    whenTurnsTrue(store, selectOnline, wake),
+    whenTurnsTrue(store, selectSignedIn, wake),
+    network.onChange(() => {
+      dispatch(connectionDoubted());
+      wake();
+    }),
+    foreground.onChange((active) => {
+      if (!active) return;
+      if (getState().outbox.partlyRead) void dispatch(restoreOutbox());
+      wake();
+    }),
+    ...runners.map((runner) => runner.stop),
+  );
+}
+
+function keepQueriesFresh(store: AppStore, { foreground }: AppServices): Unsubscribe {
+  return setupListeners(store.dispatch, (dispatch, { onFocus, onFocusLost, onOnline }) =>
+    all(
+      foreground.onChange((active) => dispatch(active ? onFocus() : onFocusLost())),
+      whenTurnsTrue(store, selectOnline, () => dispatch(onOnline())),
+    ),
+  );
+}
+
+/** Resumes the saved session, and does all that goes on without a screen. */
+export function startBackground(store: AppStore, services: AppServices): Unsubscribe {
+  const { dispatch } = store;
+  // Reading the clock any sooner would save the device's own time over the corrected one.
+  const clockRestored = services.clock.restore();
+  const tick = (): Promise<void> => clockRestored.then(() => dispatch(readClock()));
+  void tick().then(() => dispatch(resumeSession()));
+  const ticker = setInterval(tick, CLOCK_READ_MS);
+  return all(keepSending(store, services), keepQueriesFresh(store, services), () => clearInterval(ticker));
+}

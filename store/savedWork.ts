@@ -1,0 +1,32 @@
+import type { AppThunk, RootState } from './createStore';
+import { restoreOutbox } from './outbox/saved';
+import { selectHasSendable, selectOutboxCounts } from './outbox/selectors';
+import { sendBatch } from './outbox/send';
+
+// Every kind of work that the device keeps is listed here.
+
+/** Each reads one kind from disk into its slice, before the first screen shows. */
+const restorers: (() => AppThunk)[] = [restoreOutbox];
+
+export interface Queue {
+  /** Asked after every action, so it must be quick. */
+  hasWork: (state: RootState) => boolean;
+  /** Sends some of the work. When it rejects, it is tried again after a backoff. */
+  send: () => AppThunk;
+}
+
+export const queues: Queue[] = [{ hasWork: selectHasSendable, send: sendBatch }];
+
+/** How many of each thing wait to be sent, by its name in the singular. */
+export function selectWaiting(state: RootState): Record<string, number> {
+  return { ...selectOutboxCounts(state).waiting };
+}
+
+/** How many things need the user before they can be sent. */
+export function selectRefusedCount(state: RootState): number {
+  return selectOutboxCounts(state).refused;
+}
+
+export const restoreSavedWork = (): AppThunk => async (dispatch) => {
+  await Promise.allSettled(restorers.map((restore) => dispatch(restore())));
+};
