@@ -1,13 +1,22 @@
 import '@/global.css';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import type { AppServices } from '@/services/appServices';
+import { createStore } from '@/store/createStore';
+import { StoreProvider } from './context/StoreProvider';
 
 // UiProvider hides it once the fonts are ready.
 void SplashScreen.preventAutoHideAsync();
 
 const routes = require.context('../app', true, /\.tsx$/);
 
-export function Root(): ReactElement {
-  return <ExpoRoot context={routes} />;
+/** The store stands outside the routes, so the outbox goes on sending behind the crash screen. */
+export function Root({ services }: { services: AppServices }): ReactElement {
+  const [store] = useState(() => createStore(services));
+  return (
+    <StoreProvider services={services} store={store}>
+      <ExpoRoot context={routes} />
+    </StoreProvider>
+  );
 }

@@ -1,0 +1,69 @@
+import { type Plant, toInstant, type User } from '@tierwalk/domain';
+import { act, renderRouter } from 'expo-router/testing-library';
+import type { ComponentType, ReactNode } from 'react';
+import { StoreProvider } from '@/components/context/StoreProvider';
+import { fixedSignIn } from '@/dev/device/fixedSignIn';
+import type { AppServices } from '@/services/appServices';
+import { createStore } from '@/store/createStore';
+import { type Call, fetchFrom, page, type Replies } from '../device/replies';
+import { type TestDevice, testDevice } from '../device/testDevice';
+
+const SERVER_URL = 'https://tierwalk.test';
+
+interface Setting {
+  replies?: Replies;
+  /** Changes to the fixed user, an admin, and to their plant. */
+  user?: Partial<User>;
+  plant?: Partial<Plant> | null;
+  signedOut?: boolean;
+  /** An earlier app's device, to start again on its disk. */
+  device?: TestDevice;
+  services?: Partial<AppServices>;
+  /** Stands in for route files, by their path under app/. */
+  routes?: Record<string, ComponentType>;
+}
+
+/** Lets time pass. Timers are fake in these tests. */
+export const pass = (milliseconds = 0) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
+/** Starts the whole app at a path, against canned replies. */
+export async function renderApp(path: string, { device = testDevice(), ...setting }: Setting = {}) {
+  const session = fixedSignIn(setting.user, setting.plant);
+  const { token, ...me } = session;
+  if (!setting.signedOut) device.keychain = { serverUrl: SERVER_URL, userId: me.user.id, token };
+  const replies: Replies = {
+    'GET /health': { ok: true },
+    'POST /auth/sign-in': session,
+    'POST /auth/sign-out': null,
+    'GET /me': me,
+    'GET /me/audits': page([]),
+    'GET /findings': page([]),
+    'GET /users': page([me.user]),
+    ...setting.replies,
+  };
+  const calls: Call[] = [];
+  const fetch = fetchFrom(replies, () => toInstant(device.time.wall()), calls);
+  const services = { ...device.services(SERVER_URL, fetch), ...setting.services };
+  jest.useFakeTimers();
+  const store = createStore(services);
+  const wrapper = ({ children }: { children: ReactNode }) => (
+    <StoreProvider services={services} store={store}>
+      {children}
+    </StoreProvider>
+  );
+  const overrides: any = Object.fromEntries(
+    Object.entries(setting.routes ?? {}).map(([file, route]) => [`./${file}.tsx`, route]),
+  );
+  const view = renderRouter({ appDir: 'app', overrides }, { initialUrl: path, wrapper });
+  // First the saved session is read, then the screen's own requests are answered.
+  await pass();
+  await pass(50);
+  return {
+    device,
+    store,
+    replies,
+    callsTo: (route: string) => calls.filter((call) => call.route === route),
+    path: view.getPathnameWithParams,
+    close: view.unmount,
+  };
+}
