@@ -8,13 +8,16 @@ import { startServer } from '../../server/src/start';
 import { clockRoute, devClock } from './clock';
 import { ensureDatabase } from './databases';
 import { devGate } from './gate';
+import { mailRoute } from './mailRoute';
 import { readDevSettings } from './settings';
+import { printMail, startSmtpStandIn } from './smtpStandIn';
 import { type TestLogin, welcome } from './welcome';
 
 runUntilSignal(async () => {
   const settings = readDevSettings();
   const databaseUrl = await ensureDatabase();
   const clock = devClock();
+  const smtp = await startSmtpStandIn(printMail);
   const logins: TestLogin[] = [];
 
   const server = await startServer({
@@ -23,6 +26,7 @@ runUntilSignal(async () => {
     services: {
       clock,
       log: createLog('warn'),
+      mailer: smtp.mailer,
       photos: photoFolder(path.join(settings.DATA_DIR, 'photos')),
       appUrl: settings.APP_URL ?? settings.apiUrl + WEB_APP_PATH,
     },
@@ -30,6 +34,7 @@ runUntilSignal(async () => {
       // prettier-ignore
       const devRoutes = [
         clockRoute(clock, services),
+        mailRoute(smtp, services),
       ];
       const gate = devGate(services, devRoutes, settings.LAN_HOST);
       return createApp(services, { gate, webDir: settings.WEB_DIR });

@@ -13,6 +13,28 @@ const CATALOGUE = {
   // Accounts and people
   wrong_password: [401, 'The e-mail or password is wrong.'],
   email_taken: [409, 'This e-mail already has an account. Sign in instead.'],
+  already_member: [409, 'This person is already in your plant. Find them under People.'],
+  in_another_plant: [
+    409,
+    'This e-mail already has an account in another plant. Have that account deleted, or ask for an invite to another address.',
+  ],
+  invite_unknown: [
+    422,
+    'This code is not valid. Use the one in your newest invite, or ask your admin to send it again.',
+  ],
+  invite_used: [409, 'This invite has already been used. Sign in with your e-mail and password.'],
+  invite_expired: [409, 'This invite has expired. Ask your admin to send it again.'],
+  invite_revoked: [409, 'This invite was revoked. Ask your admin for a new one.'],
+  reset_unknown: [422, 'This code is not valid. Check it against the e-mail, or ask for a new one.'],
+  reset_used: [
+    409,
+    'This code has already been used. Sign in with your new password, or ask for a new code.',
+  ],
+  reset_expired: [409, 'This code has expired. Ask for a new one.'],
+  last_admin: [409, 'A plant needs an admin. Make someone else an admin first.'],
+  user_erased: [409, 'This person’s data has been erased. To bring them back, invite them again.'],
+  deletion_not_requested: [409, 'This person has not asked for deletion. Deactivate them first.'],
+  team_exists: [409, 'There is already a team with this name.'],
 
   // Plant and schedules
   no_plant: [403, 'Set up your plant first.'],

@@ -3,6 +3,7 @@ import { accessSync, constants, existsSync, mkdirSync, readFileSync } from 'node
 import path from 'node:path';
 import express from 'express';
 import { type InferType, object, string } from 'yup';
+import { connectionOptions } from './adapters/smtpMailer';
 import { StartError } from './runtime/lifecycle';
 import type { Address } from './runtime/listen';
 import {
@@ -31,6 +32,13 @@ const settings = object({
   PHOTO_DIR: setting('must name a folder that the server can write to', isWritableFolder).required(
     'is missing: set it to the folder in which photos are kept',
   ),
+  SMTP_URL: setting(
+    'must be an address such as smtp://user:password@host:587 or smtps://user:password@host:465',
+    (value) => /^smtps?:/.test(value) && connectionOptions(value).host,
+  ).required('is missing: set it to the address of the server that sends your mail'),
+  MAIL_FROM: setting('must be a sender such as Tierwalk <audits@example.com>', (value) =>
+    /\S@\S/.test(value),
+  ).required('is missing: set it to the address that mail comes from'),
 
   HOST: string(),
   PORT: portSetting.default(3000),

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { photoFolder } from './adapters/photoFolder';
+import { smtpMailer } from './adapters/smtpMailer';
 import { createApp } from './app';
 import { addressIn, readConfig } from './config';
 import { runUntilSignal } from './runtime/lifecycle';
@@ -13,12 +14,14 @@ const BUILT_WEB_APP = path.join(__dirname, '../../dist');
 runUntilSignal(async () => {
   const config = readConfig(process.env);
   const log = createLog(config.LOG_LEVEL);
+  const mailer = smtpMailer(config);
   const server = await startServer({
     databaseUrl: config.DATABASE_URL,
     address: addressIn(config),
     services: {
       log,
       clock: systemClock,
+      mailer,
       photos: photoFolder(config.PHOTO_DIR),
       appUrl: new URL(WEB_APP_PATH, config.PUBLIC_URL).href,
     },

@@ -5,11 +5,14 @@ import { handoverRoutes } from './features/handovers/routes';
 import { auditRoutes } from './features/audits/routes';
 import { findingRoutes } from './features/findings/routes';
 import { healthRoutes } from './features/health/routes';
+import { inviteRoutes } from './features/invites/routes';
 import { photoRoutes } from './features/photos/routes';
 import { plantRoutes } from './features/plants/routes';
 import { questionRoutes } from './features/questions/routes';
 import { scheduleRoutes } from './features/schedules/routes';
 import { syncRoutes } from './features/sync/routes';
+import { teamRoutes } from './features/teams/routes';
+import { userRoutes } from './features/users/routes';
 import type { Route } from './http/route';
 import type { Services } from './services';
 
@@ -22,6 +25,9 @@ export function routeTable(services: Services): Route[] {
     ...auditRoutes,
     ...findingRoutes,
     ...accountRoutes(services),
+    ...inviteRoutes,
+    ...userRoutes,
+    ...teamRoutes,
     ...plantRoutes,
     ...closureRoutes,
     ...handoverRoutes,

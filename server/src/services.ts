@@ -1,5 +1,6 @@
 import type { Knex } from 'knex';
 import type { Logger } from 'pino';
+import type { Mailer } from './features/mail/mailer';
 import type { PhotoStore } from './features/photos/photoStore';
 import type { Clock } from './time/clock';
 
@@ -7,6 +8,7 @@ import type { Clock } from './time/clock';
 export interface Services {
   db: Knex;
   clock: Clock;
+  mailer: Mailer;
   photos: PhotoStore;
   log: Logger;
   /** Where people open the web app, for links: `https://audits.example.com/app`. */

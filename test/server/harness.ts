@@ -8,10 +8,11 @@ import { join } from 'node:path';
 import { toInstant } from '@tierwalk/domain';
 import { pino } from 'pino';
 import { createDatabase, dropDatabase, siblingDatabaseUrl } from '@/dev/server/databases';
+import { type SmtpStandIn, startSmtpStandIn } from '@/dev/server/smtpStandIn';
 import { photoFolder } from '@/server/src/adapters/photoFolder';
 import { createApp } from '@/server/src/app';
 import { connect } from '@/server/src/db/connection';
-import { tick } from '@/server/src/jobs/tick';
+import { runMailSteps, tick } from '@/server/src/jobs/tick';
 import type { Services } from '@/server/src/services';
 import { insertPerson } from './insertPerson';
 import { newPlant, type Person, START, type TestPlant } from './stories';
@@ -33,6 +34,12 @@ export function serverForTests(standIns: () => Partial<Services> | Promise<Parti
     photoDir: join(tmpdir(), database),
     now: START,
     services: {} as Services,
+    smtp: {} as SmtpStandIn,
+    /** Sends waiting mail, and gives all that an address has received, oldest first. */
+    async mailTo(email: string) {
+      await runMailSteps(server.services);
+      return server.smtp.received.filter(({ to }) => to === email);
+    },
     /** Moves the clock without running any job. */
     setTime(time: string) {
       server.now = toInstant(time);
@@ -49,9 +56,11 @@ export function serverForTests(standIns: () => Partial<Services> | Promise<Parti
 
   beforeAll(async () => {
     await createDatabase(database, process.env.TEMPLATE_DATABASE);
+    server.smtp = await startSmtpStandIn();
     server.services = {
       db,
       clock: { now: () => server.now },
+      mailer: server.smtp.mailer,
       photos: photoFolder(server.photoDir),
       log: pino({ level: 'error' }),
       appUrl: 'https://tierwalk.test/app',
@@ -66,6 +75,7 @@ export function serverForTests(standIns: () => Partial<Services> | Promise<Parti
   beforeEach(() => server.setTime(START));
   afterAll(async () => {
     listener.close().closeAllConnections();
+    await server.smtp.close();
     await db.destroy();
     await dropDatabase(database);
     await rm(server.photoDir, { recursive: true, force: true });

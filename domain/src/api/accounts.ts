@@ -35,6 +35,8 @@ export interface Session extends Me {
 
 export const displayNameField = field.text(LIMITS.name).required('Enter your name');
 export const emailField = field.email().required('Enter your e-mail');
+/** An invite or reset code, or the whole link that ends in one. */
+export const codeField = field.text(LIMITS.link).required('Enter the code from your e-mail');
 export const newPasswordField = yup
   .string()
   .min(LIMITS.passwordMin)
@@ -53,3 +55,21 @@ export const signInInput = yup.object({
   password: yup.string().max(LIMITS.password).required('Enter your password'),
 });
 export type SignInInput = yup.InferType<typeof signInInput>;
+
+export const forgotPasswordInput = yup.object({ email: emailField });
+export type ForgotPasswordInput = yup.InferType<typeof forgotPasswordInput>;
+
+export const resetPasswordInput = yup.object({ code: codeField, password: newPasswordField });
+export type ResetPasswordInput = yup.InferType<typeof resetPasswordInput>;
+
+export const changePasswordInput = yup.object({
+  currentPassword: yup.string().max(LIMITS.password).required('Enter your current password'),
+  password: newPasswordField,
+});
+export type ChangePasswordInput = yup.InferType<typeof changePasswordInput>;
+
+export const profileInput = yup.object({
+  displayName: field.text(LIMITS.name).min(1, 'Enter your name'),
+  notifications: yup.boolean(),
+});
+export type ProfileInput = yup.InferType<typeof profileInput>;

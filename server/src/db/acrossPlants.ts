@@ -1,5 +1,5 @@
 // The only look-ups that run outside a plant's transaction, and so outside row-level security.
-import type { Instant, User } from '@tierwalk/domain';
+import type { Instant, Invite, User } from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import type { PlantRow } from './plantTransaction';
 import { prepared, sql } from './sql';
@@ -51,4 +51,82 @@ export function findPlant(db: Knex, id: string): Promise<PlantRow | undefined> {
 
 export function allPlants(db: Knex): Promise<PlantRow[]> {
   return db<PlantRow>('plants').orderBy('createdAt');
+}
+
+/** Takes the lock that `lockPlant` takes, on several plants, in an order that cannot deadlock. */
+export async function lockPlants(tx: Knex, ids: string[]): Promise<void> {
+  await tx('plants').select('id').whereIn('id', ids).orderBy('id').forNoKeyUpdate();
+}
+
+/** Whether a plant has any answer, or anyone but this person. */
+export async function isInUseBeyond(db: Knex, plantId: string, userId: string): Promise<boolean> {
+  const signs = await sql(
+    db,
+    `select id from users where plant_id = :plantId and id <> :userId and erased_at is null
+     union all select id from answers where plant_id = :plantId limit 1`,
+    { plantId, userId },
+  );
+  return signs.length > 0;
+}
+
+export interface InviteRow extends Omit<Invite, 'email' | 'status'> {
+  /** Null once it has an outcome. */
+  email: string | null;
+  outcome: 'accepted' | 'revoked' | null;
+  plantName: string;
+}
+
+export async function findInvite(db: Knex, codeHash: string): Promise<InviteRow | undefined> {
+  const [invite] = await sql<InviteRow>(
+    db,
+    `select *, (select name from plants where id = plant_id) as plant_name
+     from invites where code_hash = :codeHash for no key update`,
+    { codeHash },
+  );
+  return invite;
+}
+
+export interface ResetRow {
+  id: string;
+  userId: string;
+  email: string;
+  expiresAt: Instant;
+  used: boolean;
+}
+
+export async function findReset(db: Knex, codeHash: string): Promise<ResetRow | undefined> {
+  const [reset] = await sql<ResetRow>(
+    db,
+    `select r.*, u.email from password_resets r join users u on u.id = r.user_id
+     where r.code_hash = :codeHash and u.active`,
+    { codeHash },
+  );
+  return reset;
+}
+
+export interface WaitingMail<Content> {
+  id: number;
+  /** Null when the person was deactivated, or the invite settled, while it waited. */
+  to: string | null;
+  content: Content;
+  inviteId: string | null;
+  resetId: string | null;
+  refusals: number;
+}
+
+/** Someone is watching their inbox for a reset code, so those go first. */
+export async function nextWaitingMail<Content>(
+  db: Knex,
+  now: Instant,
+): Promise<WaitingMail<Content> | undefined> {
+  const [mail] = await sql<WaitingMail<Content>>(
+    db,
+    `select *, coalesce(
+       (select email from users where id = user_id and active),
+       (select email from password_resets r join users u on u.id = r.user_id where r.id = reset_id and active),
+       (select email from invites where id = invite_id)) as "to"
+     from mails where retry_at is null or retry_at <= :now order by reset_id is null, id limit 1`,
+    { now },
+  );
+  return mail;
 }

@@ -1,7 +1,10 @@
 import { Readable } from 'node:stream';
 import { allPlants } from '../db/acrossPlants';
 import { inPlant, type PlantRow, type PlantScope } from '../db/plantTransaction';
+import { pruneCodes } from '../features/accounts/pruneCodes';
+import { sendWaitingMail } from '../features/mail/sendWaitingMail';
 import { catchUp } from '../features/planning/replan';
+import { announceDeletions } from '../features/users/deletionNotices';
 import type { Services } from '../services';
 import { pruneSessions } from './pruneSessions';
 
@@ -13,16 +16,19 @@ type Step = (services: Services) => Promise<unknown>;
 // prettier-ignore
 const STEPS_ACROSS_PLANTS: Step[] = [
   pruneSessions,
+  pruneCodes,
 ];
 
 /** These run in each plant's transaction, once its audits are up to date. */
 // prettier-ignore
 const PLANT_STEPS: PlantStep[] = [
+  announceDeletions,
 ];
 
 /** These end each tick, and also run on `sendMailSoon`. What they cannot send waits for the next tick. */
 // prettier-ignore
 const MAIL_STEPS: Step[] = [
+  sendWaitingMail,
 ];
 
 /** Leaves most of the pool's connections to requests. */

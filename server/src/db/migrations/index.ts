@@ -1,6 +1,8 @@
 import { answers } from './answers';
 import { audits } from './audits';
 import { findings } from './findings';
+import { invites } from './invites';
+import { mails } from './mails';
 import { notices } from './notices';
 import { photos } from './photos';
 import { plants } from './plants';
@@ -15,4 +17,6 @@ export const MIGRATIONS: Record<string, string> = {
   '005_findings': findings,
   '006_notices': notices,
   '007_photos': photos,
+  '008_invites': invites,
+  '009_mails': mails,
 };

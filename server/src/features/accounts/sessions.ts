@@ -1,17 +1,12 @@
 import { randomBytes } from 'node:crypto';
-import type { Instant, Me, Session, User } from '@tierwalk/domain';
+import { type Instant, type Me, Refusal, type Session, type User } from '@tierwalk/domain';
 import type { Knex } from 'knex';
-import { findPlant } from '../../db/acrossPlants';
+import { findSession } from '../../db/acrossPlants';
 import { inPlant, type PlantRow } from '../../db/plantTransaction';
 import { hashSecret } from '../../http/authenticate';
 import { describePlant } from '../plants/queries';
 
-export async function describeMe(
-  db: Knex,
-  user: User,
-  plant: PlantRow | null | undefined,
-  now: Instant,
-): Promise<Me> {
+export async function describeMe(db: Knex, user: User, plant: PlantRow | null, now: Instant): Promise<Me> {
   return { user, plant: plant ? await inPlant(db, plant, now, describePlant) : null };
 }
 
@@ -21,7 +16,8 @@ export async function issueToken(db: Knex, userId: string, now: Instant): Promis
   return token;
 }
 
-export async function startSession(db: Knex, user: User, now: Instant): Promise<Session> {
-  const plant = user.plantId ? await findPlant(db, user.plantId) : null;
-  return { token: await issueToken(db, user.id, now), ...(await describeMe(db, user, plant, now)) };
+export async function describeSession(db: Knex, token: string, now: Instant): Promise<Session> {
+  const session = await findSession(db, hashSecret(token));
+  if (!session) throw new Refusal('no_session');
+  return { token, ...(await describeMe(db, session.user, session.plant, now)) };
 }

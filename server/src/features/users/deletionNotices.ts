@@ -1,0 +1,46 @@
+import { DELETION_DAYS, deletionDeadline, deletionReminder, type Instant } from '@tierwalk/domain';
+import type { Knex } from 'knex';
+import type { PlantScope } from '../../db/plantTransaction';
+import { type NewNotice, notify } from '../notices/notify';
+import { activeAdminIds } from './queries';
+
+interface DeletionRequest {
+  id: string;
+  deletionRequestedAt: Instant;
+}
+
+function titleAt(daysLeft: number): string {
+  if (daysLeft === DELETION_DAYS) return 'Someone asked for their data to be deleted';
+  return daysLeft < 0 ? 'A data deletion request is overdue' : 'A data deletion request is due soon';
+}
+
+// It names nobody, since it is stored and mailed.
+function noticeOf({ zone, today }: PlantScope, request: DeletionRequest): Omit<NewNotice, 'userId'> {
+  const deadline = deletionDeadline(zone.wallTimeAt(request.deletionRequestedAt).date);
+  const reminder = deletionReminder(deadline, today);
+  return {
+    kind: 'deletion',
+    occasion: `${request.id} ${reminder}`,
+    title: titleAt(reminder),
+    body: `The deadline is ${deadline}. Confirm the deletion in People & teams.`,
+  };
+}
+
+/** Tells admins of each open deletion request, and again as its deadline nears. It can be repeated at will. */
+export async function announceDeletions(scope: PlantScope): Promise<void> {
+  const requests: DeletionRequest[] = await scope
+    .tx('users')
+    .select('id', 'deletionRequestedAt')
+    .whereNotNull('deletionRequestedAt')
+    .whereNull('erasedAt');
+  if (requests.length === 0) return;
+  const adminIds = await activeAdminIds(scope.tx);
+  await notify(
+    scope,
+    requests.flatMap((request) => adminIds.map((userId) => ({ ...noticeOf(scope, request), userId }))),
+  );
+}
+
+export async function withdrawDeletionNotices(tx: Knex, userId: string): Promise<void> {
+  await tx('notices').where({ kind: 'deletion' }).whereLike('occasion', `${userId} %`).delete();
+}
