@@ -1,5 +1,7 @@
 import * as yup from 'yup';
 import { LIMITS } from '../limits';
+import { Refusal } from '../refusals';
+import { isNote } from '../rules/findings';
 import type { PlantDate } from '../time/dates';
 import type { Instant } from '../time/instants';
 import {
@@ -96,8 +98,10 @@ export interface FindingCounts {
   overdue: number;
 }
 
+export const FINDING_STATUS_FILTERS = [...FINDING_STATUSES, 'unclosed', 'all'] as const;
+
 export const findingFilters = yup.object({
-  status: field.choice([...FINDING_STATUSES, 'unclosed', 'all'] as const),
+  status: field.choice(FINDING_STATUS_FILTERS),
   owner: field.id(),
   area: field.id(),
   severity: field.choice(SEVERITIES),
@@ -122,6 +126,8 @@ export type FindingsQuery = yup.InferType<typeof findingsQuery>;
 export const reassignInput = yup.object({ ownerId: field.id(), dueDate: field.date() });
 export type ReassignInput = yup.InferType<typeof reassignInput>;
 
+const recheckCount = yup.number().typeError('Enter a number').integer().min(0).max(LIMITS.rechecks);
+
 /** The note is judged by `moveRefusal`. The last three fields count only when closing. */
 export const moveInput = yup.object({
   to: field.choice(FINDING_STATUSES).required(),
@@ -130,9 +136,16 @@ export const moveInput = yup.object({
   cause: field.choice(CAUSES).nullable(),
   afterPhotoId: field.id().nullable(),
   /** In how many of the area's next audits the question is asked again. */
-  recheckCount: yup.number().typeError('Enter a number').integer().min(0).max(LIMITS.rechecks).nullable(),
+  recheckCount: recheckCount.nullable(),
 });
 export type MoveInput = yup.InferType<typeof moveInput>;
+
+/** The same for the form, which says that a note is missing before anything is sent. */
+export const moveForm = moveInput.shape({
+  note: field.optionalText(LIMITS.note).test('note', new Refusal('note_required').message, isNote),
+  recheckCount: recheckCount.required('Enter a number'),
+});
+export type MoveForm = yup.InferType<typeof moveForm>;
 
 export const eraseOperatorInput = yup.object({
   operatorName: field.text(LIMITS.operatorName).required('Enter the operator’s name'),

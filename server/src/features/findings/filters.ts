@@ -26,6 +26,15 @@ async function matching(tx: Knex, search: string): Promise<Condition> {
     );
 }
 
+/** What the `category` filter can be set to. */
+export async function listCategories(tx: Knex): Promise<string[]> {
+  const rows = await sql<{ category: string }>(
+    tx,
+    `select distinct v.category from ${LATEST_VERSIONS} where v.category is not null order by 1`,
+  );
+  return rows.map(({ category }) => category);
+}
+
 async function inCategory(tx: Knex, category: string): Promise<Condition> {
   const questions = await sql<{ id: string }>(
     tx,

@@ -61,6 +61,7 @@ test('each filter narrows the list', async () => {
   };
   for (const [query, found] of Object.entries(expected))
     expect([query, await numbers(query)]).toEqual([query, found]);
+  expect((await lead.get('/findings/categories')).items).toEqual(['Scrap']);
 });
 
 test('search finds a number, a question, an area or an owner, and takes wildcards as text', async () => {

@@ -1,7 +1,8 @@
-import { findingFilters, findingsQuery, moveInput, reassignInput } from '@tierwalk/domain';
+import { findingFilters, findingsQuery, moveInput, type Page, reassignInput } from '@tierwalk/domain';
 import { route } from '../../http/route';
 import { moveFinding, reassignFinding } from './changes';
 import { loadFindingDetail } from './detail';
+import { listCategories } from './filters';
 import { countFindings, listFindings } from './queries';
 
 export const findingRoutes = [
@@ -12,6 +13,12 @@ export const findingRoutes = [
     access: 'member',
     input: findingFilters,
     handler: (context, filters) => countFindings(context, filters, context.actor.id),
+  }),
+  route({
+    method: 'get',
+    path: '/findings/categories',
+    access: 'member',
+    handler: async ({ tx }): Promise<Page<string>> => ({ items: await listCategories(tx), next: null }),
   }),
   route({
     method: 'get',

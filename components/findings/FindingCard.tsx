@@ -1,0 +1,30 @@
+import { type Finding, findingLabel, findingTitle } from '@tierwalk/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Card } from '@/components/ui/Card';
+import { formatDay } from '@/components/ui/dates';
+import { Text } from '@/components/ui/Text';
+import { usePlantTime } from '@/hooks/usePlantTime';
+import { FindingBadges } from './FindingBadges';
+
+export function openFinding({ id }: Pick<Finding, 'id'>): void {
+  router.push(`/findings/${id}`);
+}
+
+export function FindingCard({ finding }: { finding: Finding }): ReactElement {
+  const { today, wallTimeOf } = usePlantTime();
+  const when = finding.closedAt
+    ? `closed ${formatDay(wallTimeOf(finding.closedAt).date, today)}`
+    : `due ${formatDay(finding.dueDate, today)}`;
+  return (
+    <Card onPress={() => openFinding(finding)}>
+      <FindingBadges finding={finding} />
+      <Text variant="cardTitle" weight="semibold" numberOfLines={3}>
+        {findingTitle(finding)}
+      </Text>
+      <Text variant="meta">
+        {[findingLabel(finding.number), finding.areaName, finding.ownerName, when].join(' · ')}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,20 @@
+import type { AuditRecord, AuditsQuery, ListedAudit, Page } from '@tierwalk/domain';
+import { api } from './base';
+import { type Cursor, paged } from './paging';
+
+export const { useAuditsInfiniteQuery, useAuditRecordQuery, useEraseOperatorMutation } = api.injectEndpoints({
+  endpoints: (build) => ({
+    audits: build.infiniteQuery<Page<ListedAudit>, Partial<AuditsQuery>, Cursor>({
+      ...paged('/audits'),
+      providesTags: ['Audit'],
+    }),
+    auditRecord: build.query<AuditRecord, string>({
+      query: (id) => `/audits/${id}`,
+      providesTags: ['Audit', 'Finding'],
+    }),
+    eraseOperator: build.mutation<{ erased: number }, string>({
+      query: (operatorName) => ({ url: '/operators/erase', method: 'POST', body: { operatorName } }),
+      invalidatesTags: ['Audit', 'Finding'],
+    }),
+  }),
+});

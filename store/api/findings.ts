@@ -1,0 +1,65 @@
+import type {
+  Finding,
+  FindingCounts,
+  FindingDetail,
+  FindingFilters,
+  FindingsQuery,
+  MoveInput,
+  Page,
+  ReassignInput,
+} from '@tierwalk/domain';
+import { api } from './base';
+import { allPages, type Cursor, paged } from './paging';
+
+const reads = api.injectEndpoints({
+  endpoints: (build) => ({
+    findings: build.infiniteQuery<Page<Finding>, Partial<FindingsQuery>, Cursor>({
+      ...paged('/findings'),
+      providesTags: ['Finding'],
+    }),
+    findingCounts: build.query<FindingCounts, FindingFilters>({
+      query: (params) => ({ url: '/findings/counts', params }),
+      providesTags: ['Finding'],
+    }),
+    findingCategories: build.query<string[], void>({
+      ...allPages<string>('/findings/categories'),
+      providesTags: ['Question'],
+    }),
+    finding: build.query<FindingDetail, string>({
+      query: (id) => `/findings/${id}`,
+      providesTags: ['Finding'],
+    }),
+  }),
+});
+
+export const { useFindingsInfiniteQuery, useFindingCountsQuery, useFindingCategoriesQuery, useFindingQuery } =
+  reads;
+
+interface Saving {
+  dispatch: (action: ReturnType<typeof reads.util.upsertQueryEntries>) => unknown;
+  queryFulfilled: Promise<{ data: FindingDetail }>;
+}
+
+/** Shows a change from its own reply: on a poor signal the refetch may be slow, or fail. */
+async function showSaved(_change: unknown, { dispatch, queryFulfilled }: Saving): Promise<void> {
+  const saved = await queryFulfilled.catch(() => undefined);
+  if (saved)
+    dispatch(
+      reads.util.upsertQueryEntries([{ endpointName: 'finding', arg: saved.data.id, value: saved.data }]),
+    );
+}
+
+export const { useMoveFindingMutation, useReassignFindingMutation } = api.injectEndpoints({
+  endpoints: (build) => ({
+    moveFinding: build.mutation<FindingDetail, MoveInput & { id: string }>({
+      query: ({ id, ...body }) => ({ url: `/findings/${id}/transition`, method: 'POST', body }),
+      onQueryStarted: showSaved,
+      invalidatesTags: ['Finding', 'Audit', 'Report'],
+    }),
+    reassignFinding: build.mutation<FindingDetail, ReassignInput & { id: string }>({
+      query: ({ id, ...body }) => ({ url: `/findings/${id}`, method: 'PATCH', body }),
+      onQueryStarted: showSaved,
+      invalidatesTags: ['Finding', 'Report'],
+    }),
+  }),
+});
