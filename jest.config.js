@@ -32,6 +32,7 @@ const phoneProject = (platform) => {
     ...preset,
     displayName: platform,
     testMatch: ['<rootDir>/test/app/**/*.test.ts?(x)'],
+    setupFiles: [...preset.setupFiles, '<rootDir>/test/app/androidPickers.ts'],
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`],
   };

@@ -1,4 +1,3 @@
-import './androidPickers';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { router, Stack } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
