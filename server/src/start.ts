@@ -14,21 +14,11 @@ interface Options {
   app: (services: Services) => Express | Promise<Express>;
 }
 
-/** On a pool of its own: Knex's migrator switches off the mapping of names for the pool that it runs on. */
-async function prepareDatabase(databaseUrl: string): Promise<void> {
-  const db = connect(databaseUrl);
-  try {
-    await migrate(db);
-  } catch (error) {
-    throw new StartError(`The database in DATABASE_URL could not be prepared: ${reasonOf(error)}.`);
-  } finally {
-    await db.destroy();
-  }
-}
-
 /** Migrates the database, then runs the jobs and the API. Stopping finishes the requests and jobs in flight. */
 export async function startServer({ databaseUrl, address, app, ...given }: Options): Promise<Stoppable> {
-  await prepareDatabase(databaseUrl);
+  await migrate(databaseUrl).catch((error: unknown) => {
+    throw new StartError(`The database in DATABASE_URL could not be prepared: ${reasonOf(error)}.`);
+  });
   const db = connect(databaseUrl);
   const services: Services = { ...given.services, db, sendMailSoon: () => worker.sendMailSoon() };
   const worker: Worker = await startWorker(databaseUrl, services);

@@ -1,5 +1,4 @@
 import { createDatabase, siblingDatabaseUrl } from '../../dev/server/databases';
-import { connect } from '../../server/src/db/connection';
 import { migrate } from '../../server/src/db/migrate';
 import { newDatabaseName } from './processes';
 
@@ -8,6 +7,5 @@ export default async function createTemplate() {
   const name = newDatabaseName();
   process.env.TEMPLATE_DATABASE = name;
   await createDatabase(name);
-  const db = connect(siblingDatabaseUrl(name));
-  await migrate(db).finally(() => db.destroy());
+  await migrate(siblingDatabaseUrl(name));
 }

@@ -1,4 +1,5 @@
 import type { Knex } from 'knex';
+import { connect } from './connection';
 import { MIGRATIONS } from './migrations';
 import { PLANT_ROLE } from './plantTransaction';
 
@@ -34,10 +35,16 @@ begin
 end $$`;
 
 /** Brings the schema up to date in one transaction. A second process waits for the first. */
-export function migrate(db: Knex): Promise<void> {
-  return db.transaction(async (tx) => {
-    await tx.raw(`select pg_advisory_xact_lock(hashtext('tierwalk migrations'))`);
-    await tx.migrate.latest({ migrationSource });
-    await tx.raw(PREPARE_ROLE);
-  });
+export async function migrate(databaseUrl: string): Promise<void> {
+  // A pool of its own: Knex's migrator switches off the mapping of names for the pool that it runs on.
+  const db = connect(databaseUrl);
+  try {
+    await db.transaction(async (tx) => {
+      await tx.raw(`select pg_advisory_xact_lock(hashtext('tierwalk migrations'))`);
+      await tx.migrate.latest({ migrationSource });
+      await tx.raw(PREPARE_ROLE);
+    });
+  } finally {
+    await db.destroy();
+  }
 }
