@@ -5,6 +5,7 @@ import { runUntilSignal } from '../../server/src/runtime/lifecycle';
 import { createLog } from '../../server/src/runtime/log';
 import { WEB_APP_PATH } from '../../server/src/runtime/webApp';
 import { startServer } from '../../server/src/start';
+import { seedDemo } from '../demo/seedDemo';
 import { clockRoute, devClock } from './clock';
 import { ensureDatabase } from './databases';
 import { devGate } from './gate';
@@ -31,6 +32,7 @@ runUntilSignal(async () => {
       appUrl: settings.APP_URL ?? settings.apiUrl + WEB_APP_PATH,
     },
     app: async (services) => {
+      if (settings.DEMO) logins.push(...(await seedDemo(services)));
       // prettier-ignore
       const devRoutes = [
         clockRoute(clock, services),
