@@ -19,6 +19,15 @@ export function matchOptions<Value extends string>(
   });
 }
 
+/** The same search, over areas or anything else with a name. */
+export function matchNamed<Item extends { id: string; name: string }>(
+  items: readonly Item[],
+  search: string,
+): Item[] {
+  const found = new Set(matchOptions(namedOptions(items), search).map(({ value }) => value));
+  return items.filter(({ id }) => found.has(id));
+}
+
 /** Options from a table of labels, in the table's order. */
 export function optionsOf<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
   return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
@@ -27,6 +36,10 @@ export function optionsOf<Value extends string>(labels: Record<Value, string>): 
 /** Options from areas, shifts, teams or anything else with an id and a name. */
 export function namedOptions(items: readonly { id: string; name: string }[]): Option[] {
   return items.map(({ id, name }) => ({ value: id, label: name }));
+}
+
+export function personOptions(people: readonly { id: string; displayName: string }[]): Option[] {
+  return people.map(({ id, displayName }) => ({ value: id, label: displayName }));
 }
 
 /** Adds at the end, so the list keeps the order in which its values were chosen. */

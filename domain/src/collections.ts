@@ -16,3 +16,7 @@ export function byId<T extends { id: string }>(items: readonly T[]): Map<string,
 export function unique<T>(items: Iterable<T>): T[] {
   return [...new Set(items)];
 }
+
+export function activeOnly<T extends { active: boolean }>(items: readonly T[]): T[] {
+  return items.filter(({ active }) => active);
+}

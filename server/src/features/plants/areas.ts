@@ -1,4 +1,5 @@
 import {
+  activeOnly,
   type Area,
   type AreaChange,
   fieldRefusal,
@@ -34,7 +35,7 @@ export function addAreas(context: MemberContext, input: NewAreasInput): Promise<
   const { tx, actor } = context;
   const { areas, ownerUserId = actor.id } = input;
   return editPlan(context, async () => {
-    const present = (await listAreas(tx)).filter(({ active }) => active);
+    const present = activeOnly(await listAreas(tx));
     const repeat = repeatedName([...present, ...areas]);
     if (repeat)
       throw fieldRefusal('invalid', 'areas', `The plant already has an area named “${repeat.name}”`);

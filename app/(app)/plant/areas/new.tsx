@@ -1,0 +1,1 @@
+export { NewAreasScreen as default } from '@/components/plant/AreaEditors';

@@ -1,0 +1,1 @@
+export { PlantEditorScreen as default } from '@/components/plant/PlantEditorScreen';

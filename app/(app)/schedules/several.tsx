@@ -1,0 +1,1 @@
+export { BulkScheduleScreen as default } from '@/components/schedules/BulkScheduleScreen';

@@ -1,0 +1,1 @@
+export { PlantSetupScreen as default } from '@/components/plant/setup/PlantSetupScreen';

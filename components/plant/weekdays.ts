@@ -1,0 +1,14 @@
+import { WEEKDAYS } from '@tierwalk/domain';
+
+const NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
+export const weekdayName = (day: number): string => NAMES[day - 1] ?? '';
+
+/** "Every day", "Mon–Fri" or "Mon, Wed". */
+export function describeWeekdays(weekdays: readonly number[]): string {
+  const days = WEEKDAYS.filter((day) => weekdays.includes(day));
+  if (days.length === WEEKDAYS.length) return 'Every day';
+  const [first, last] = [Math.min(...days), Math.max(...days)];
+  const isRun = days.length > 2 && last - first + 1 === days.length;
+  return isRun ? `${weekdayName(first)}–${weekdayName(last)}` : days.map(weekdayName).join(', ');
+}

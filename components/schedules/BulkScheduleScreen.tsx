@@ -1,0 +1,113 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import {
+  activeOnly,
+  bulkScheduleInput,
+  counted,
+  LAYERS,
+  type BulkScheduleInput,
+  type Layer,
+  type Schedule,
+} from '@tierwalk/domain';
+import type { ReactElement } from 'react';
+import { FormProvider, useFieldArray, useForm, useWatch } from 'react-hook-form';
+import { Card } from '@/components/ui/Card';
+import { EditorScreen } from '@/components/ui/EditorScreen';
+import { FormMultiSelect, FormSwitch } from '@/components/ui/Form';
+import { MultiSelectField } from '@/components/ui/MultiSelectField';
+import { namedOptions } from '@/components/ui/options';
+import { Text } from '@/components/ui/Text';
+import { usePeople } from '@/hooks/usePeople';
+import { usePlant } from '@/hooks/useSession';
+import { useToast } from '@/hooks/useToast';
+import { useScheduleInBulkMutation } from '@/store/api/schedules';
+import { PlanFields } from './PlanFields';
+import { newPlan } from './plans';
+import { WithSchedules } from './WithSchedules';
+import { layerTitle } from './wording';
+
+const LAYER_OPTIONS = LAYERS.map((layer) => ({ value: layer, label: layer }));
+
+function describeOutcome(pairs: number, existing: number, replaceExisting: boolean): string {
+  const added = `Adds ${counted(pairs - existing, 'schedule')}`;
+  if (existing === 0) return added;
+  return `${added} and ${replaceExisting ? `replaces ${existing}` : `leaves ${existing} unchanged`}`;
+}
+
+function BulkEditor({ schedules }: { schedules: Schedule[] }): ReactElement {
+  const plant = usePlant();
+  const { people } = usePeople();
+  const toast = useToast();
+  const [scheduleInBulk] = useScheduleInBulkMutation();
+  const areas = activeOnly(plant.areas);
+  const form = useForm({
+    resolver: yupResolver(bulkScheduleInput),
+    defaultValues: {
+      areaIds: areas.map(({ id }) => id),
+      layers: LAYERS.map((layer) => newPlan(layer, people)),
+      replaceExisting: false,
+    },
+  });
+  const { control } = form;
+  const { fields: plans, replace } = useFieldArray({ control, name: 'layers' });
+  const [areaIds, replaceExisting] = useWatch({ control, name: ['areaIds', 'replaceExisting'] });
+  const layers = plans.map(({ layer }) => layer);
+  const existing = schedules.filter(
+    ({ layer, areaId }) => layers.includes(layer) && areaIds.includes(areaId),
+  ).length;
+
+  const chooseLayers = (chosen: Layer[]): void => {
+    const planOf = (layer: Layer) =>
+      form.getValues('layers').find((plan) => plan.layer === layer) ?? newPlan(layer, people);
+    replace([...chosen].sort().map(planOf));
+  };
+  const save = async (input: BulkScheduleInput): Promise<void> => {
+    const { items } = await scheduleInBulk(input).unwrap();
+    toast.success(`${counted(items.length, 'schedule')} saved`);
+  };
+
+  return (
+    <EditorScreen
+      title="Schedule several areas"
+      fallback="/schedules"
+      form={form}
+      onSave={save}
+      footer={
+        <Text variant="strong" aria-live="polite" className="text-center">
+          {describeOutcome(areaIds.length * layers.length, existing, replaceExisting)}
+        </Text>
+      }
+    >
+      <FormProvider {...form}>
+        <Card>
+          <FormMultiSelect control={control} name="areaIds" label="Areas" options={namedOptions(areas)} />
+          <MultiSelectField label="Layers" options={LAYER_OPTIONS} value={layers} onChange={chooseLayers} />
+          {existing > 0 && (
+            <FormSwitch
+              control={control}
+              name="replaceExisting"
+              label="Replace existing schedules"
+              hint={`These areas and layers already have ${existing}.`}
+            />
+          )}
+        </Card>
+        {plans.map(({ id, layer }, index) => (
+          <Card key={id} title={layerTitle(layer)} aria-label={layerTitle(layer)}>
+            <PlanFields
+              {...{ layer, people }}
+              activeShifts={activeOnly(plant.shifts)}
+              path={`layers.${index}.`}
+            />
+          </Card>
+        ))}
+      </FormProvider>
+    </EditorScreen>
+  );
+}
+
+export function BulkScheduleScreen(): ReactElement {
+  return (
+    <WithSchedules title="Schedule several areas">
+      {(schedules) => <BulkEditor schedules={schedules} />}
+    </WithSchedules>
+  );
+}

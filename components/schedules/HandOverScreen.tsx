@@ -1,0 +1,55 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { counted, handoverInput, type HandoverInput } from '@tierwalk/domain';
+import type { ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { DaysFields } from '@/components/plant/DaysFields';
+import { Callout } from '@/components/ui/Callout';
+import { Card } from '@/components/ui/Card';
+import { EditorScreen } from '@/components/ui/EditorScreen';
+import { FormSelect } from '@/components/ui/Form';
+import { Info } from '@/components/ui/icons';
+import { usePeople } from '@/hooks/usePeople';
+import { usePlantTime } from '@/hooks/usePlantTime';
+import { useToast } from '@/hooks/useToast';
+import { useHandOverDatesMutation } from '@/store/api/handovers';
+
+export function HandOverScreen(): ReactElement {
+  const { active, nameOf } = usePeople();
+  const { today } = usePlantTime();
+  const toast = useToast();
+  const [handOverDates] = useHandOverDatesMutation();
+  const form = useForm({ resolver: yupResolver(handoverInput), defaultValues: { from: today, to: today } });
+  const auditors = active
+    .filter(({ layers }) => layers.length > 0)
+    .map(({ id, displayName, layers }) => ({ value: id, label: `${displayName} (${layers.join(', ')})` }));
+
+  /** The form stays open while some audits still need someone, so that they can go to a second person. */
+  const handOver = async (input: HandoverInput): Promise<boolean> => {
+    const { handed, kept } = await handOverDates(input).unwrap();
+    const [giver, receiver] = [nameOf(input.fromUserId), nameOf(input.toUserId)];
+    if (handed > 0) toast.success(`${counted(handed, 'audit')} handed to ${receiver}`);
+    else form.setError('fromUserId', { message: `${giver} has no unstarted audits on these days` });
+    if (kept > 0) {
+      const message = `${giver} still has ${counted(kept, 'audit')} on a layer that ${receiver} does not hold. Choose someone for the rest, or close.`;
+      form.reset(input);
+      form.setError('toUserId', { message });
+    }
+    return handed > 0 && kept === 0;
+  };
+
+  return (
+    <EditorScreen title="Hand over audits" fallback="/schedules" form={form} onSave={handOver}>
+      <FormProvider {...form}>
+        <Card>
+          <FormSelect control={form.control} name="fromUserId" label="Who is away" options={auditors} />
+          <DaysFields />
+          <FormSelect control={form.control} name="toUserId" label="Who takes over" options={auditors} />
+        </Card>
+      </FormProvider>
+      <Callout
+        icon={Info}
+        message="This moves the unstarted audits whose shift, week or month touches these days. Audits are planned 14 days ahead, so hand over later ones nearer the time, or change the schedule."
+      />
+    </EditorScreen>
+  );
+}
