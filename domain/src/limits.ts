@@ -29,6 +29,9 @@ export const LIMITS = {
   importColumns: 100,
   importUnpackedBytes: 40 * MEGABYTE,
   syncItems: 200,
+  reportDays: 1830,
+  planGridDays: 93,
+  reportExamples: 25,
   page: 200,
   jsonBytes: 4 * MEGABYTE,
 } as const;

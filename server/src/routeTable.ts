@@ -9,6 +9,7 @@ import { inviteRoutes } from './features/invites/routes';
 import { photoRoutes } from './features/photos/routes';
 import { plantRoutes } from './features/plants/routes';
 import { questionRoutes } from './features/questions/routes';
+import { reportRoutes } from './features/reports/routes';
 import { scheduleRoutes } from './features/schedules/routes';
 import { syncRoutes } from './features/sync/routes';
 import { teamRoutes } from './features/teams/routes';
@@ -33,5 +34,6 @@ export function routeTable(services: Services): Route[] {
     ...handoverRoutes,
     ...questionRoutes,
     ...scheduleRoutes,
+    ...reportRoutes,
   ];
 }

@@ -27,6 +27,8 @@ ${plantTable(
   foreign key (plant_id, question_id, question_version) references question_versions`,
 )}
 create index answers_by_audit on answers (plant_id, audit_id);
+create index answers_replaced on answers (plant_id, id) where not is_current;
+create index answers_not_applicable on answers (plant_id, audit_id) where is_current and result = 'na';
 create index answers_by_question on answers (plant_id, question_id, layer, answered_on)
   where is_current and result <> 'na';
 `;

@@ -1,0 +1,33 @@
+import { earlier, layersOf, monthOf, type ReportQuery, weekOf } from '@tierwalk/domain';
+
+/** What the SQL below binds. */
+export function bindingsOf(query: ReportQuery): Record<string, unknown> {
+  const { from, to } = query;
+  // The indexes are by start, and no period that reaches `from` starts before its week or its month.
+  const firstStart = earlier(weekOf(from).from, monthOf(from).from);
+  return { from, to, firstStart, layers: layersOf(query) };
+}
+
+/** Over `audits a`: those that a report counts. */
+export const AUDIT_IN_REPORT = `a.cancelled_at is null and a.layer = any(:layers)
+  and a.period_start between :firstStart and :to and a.period_end >= :from`;
+
+/** Over `audits a`: the API's AuditCounts. */
+export const AUDIT_COUNTS = `count(*) filter (where a.status = 'completed') as done,
+  count(*) filter (where a.status = 'missed') as missed,
+  count(*) filter (where a.status = 'excused') as excused,
+  count(*) filter (where a.synced_late) as synced_late`;
+
+/** Over `findings f`: those that opened in the range. */
+export const FINDING_IN_REPORT = 'f.opened_on between :from and :to and f.layer = any(:layers)';
+
+/**
+ * Over `findings f`: its fail is still the audit's answer. Such findings are the current fails, one for one,
+ * and far fewer to read than the answers.
+ */
+export const FAIL_STANDS = 'not exists (select from answers where id = f.answer_id and not is_current)';
+
+/** Over `findings f`: what a report's row calls it. */
+export const FINDING_NAMES = `f.id as finding_id, f.number, (select name from areas where id = f.area_id) as area_name,
+  (select text from question_versions where question_id = f.question_id and version = f.question_version)
+    as question_text`;
