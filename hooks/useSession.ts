@@ -12,3 +12,6 @@ export const useExpired = (): boolean => useAppSelector(selectExpired);
 /** Sign-in is showing because the server ended the session. */
 export const useSessionExpired = (): boolean =>
   useAppSelector(({ session }) => session.ended?.how === 'expired');
+
+export const useAreaName = (areaId: string | undefined): string =>
+  usePlant().areas.find(({ id }) => id === areaId)?.name ?? '';

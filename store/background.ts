@@ -2,7 +2,7 @@ import { setupListeners } from '@reduxjs/toolkit/query/react';
 import type { AppServices, Unsubscribe } from '@/services/appServices';
 import { createRunner } from '@/services/runner';
 import type { AppStore, RootState } from './createStore';
-import { connectionDoubted, readClock } from './deviceSlice';
+import { readClock, sendingAsked } from './deviceSlice';
 import { restoreOutbox } from './outbox/saved';
 import { checkConnection } from './request';
 import { queues } from './savedWork';
@@ -18,16 +18,17 @@ const all =
   () =>
     stops.forEach((stop) => stop());
 
-function whenTurnsTrue(
+/** Listens for a flag turning true, or a count going up. */
+function whenRises(
   store: AppStore,
-  select: (state: RootState) => boolean,
+  select: (state: RootState) => boolean | number,
   listener: () => void,
 ): Unsubscribe {
   let last = select(store.getState());
   return store.subscribe(() => {
     const before = last;
     last = select(store.getState());
-    if (last && !before) listener();
+    if (last > before) listener();
   });
 }
 
@@ -48,12 +49,10 @@ function keepSending(store: AppStore, { network, foreground }: AppServices): Uns
   const wake = (): void => runners.forEach((runner) => runner.wake());
   return all(
     store.subscribe(() => runners.forEach((runner) => runner.run())),
-    whenTurnsTrue(store, selectOnline, wake),
-    whenTurnsTrue(store, selectSignedIn, wake),
-    network.onChange(() => {
-      dispatch(connectionDoubted());
-      wake();
-    }),
+    whenRises(store, selectOnline, wake),
+    whenRises(store, selectSignedIn, wake),
+    whenRises(store, ({ device }) => device.nudges, wake),
+    network.onChange(() => dispatch(sendingAsked())),
     foreground.onChange((active) => {
       if (!active) return;
       if (getState().outbox.partlyRead) void dispatch(restoreOutbox());
@@ -67,7 +66,7 @@ function keepQueriesFresh(store: AppStore, { foreground }: AppServices): Unsubsc
   return setupListeners(store.dispatch, (dispatch, { onFocus, onFocusLost, onOnline }) =>
     all(
       foreground.onChange((active) => dispatch(active ? onFocus() : onFocusLost())),
-      whenTurnsTrue(store, selectOnline, () => dispatch(onOnline())),
+      whenRises(store, selectOnline, () => dispatch(onOnline())),
     ),
   );
 }

@@ -7,11 +7,13 @@ interface DeviceState {
   online: boolean;
   /** Something suggests that `online` has changed. */
   inDoubt: boolean;
+  /** Counts the reasons to try again at once: a change of network, or the user's asking. */
+  nudges: number;
   /** The corrected time for screens. It moves once a minute. */
   now: Instant;
 }
 
-const initialState: DeviceState = { online: true, inDoubt: false, now: toInstant(0) };
+const initialState: DeviceState = { online: true, inDoubt: false, nudges: 0, now: toInstant(0) };
 
 export const deviceSlice = createSlice({
   name: 'device',
@@ -19,6 +21,10 @@ export const deviceSlice = createSlice({
   reducers: {
     connectionDoubted(state) {
       state.inDoubt = true;
+    },
+    sendingAsked(state) {
+      state.inDoubt = true;
+      state.nudges += 1;
     },
     connectionFound(state, { payload: online }: PayloadAction<boolean>) {
       state.online = online;
@@ -30,7 +36,7 @@ export const deviceSlice = createSlice({
   },
 });
 
-export const { connectionDoubted, connectionFound } = deviceSlice.actions;
+export const { connectionDoubted, connectionFound, sendingAsked } = deviceSlice.actions;
 
 const minuteOf = (instant: Instant): string => instant.slice(0, 16);
 

@@ -1,21 +1,22 @@
 import { counted } from '@tierwalk/domain';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
-import { CircleAlert, WifiOff } from '@/components/ui/icons';
+import { CircleAlert, CloudUpload, WifiOff } from '@/components/ui/icons';
 import { useOnline } from '@/hooks/useOnline';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUnsent } from '@/hooks/useUnsent';
 
-const openOutbox = (): void => router.navigate('/outbox');
-
+/** It stays away while sending goes well, or it would shift the walk's tiles after every answer. */
 export function OutboxBanner(): ReactElement {
   const online = useOnline();
   const {
     waiting: [waiting],
     refused,
   } = useUnsent();
+  const stalled = useAppSelector(({ outbox }) => outbox.stalled);
   const partlyRead = useAppSelector(({ outbox }) => outbox.partlyRead);
+  const onPress = usePathname() === '/outbox' ? undefined : (): void => router.navigate('/outbox');
   const trouble =
     refused > 0 ? `${counted(refused, 'item')} could not be sent` : 'Some saved work could not be read';
   return (
@@ -24,11 +25,14 @@ export function OutboxBanner(): ReactElement {
         <Banner
           icon={WifiOff}
           message={waiting ? `Offline — ${waiting} waiting` : 'Offline'}
-          onPress={openOutbox}
+          onPress={onPress}
         />
       )}
+      {online && stalled && waiting && (
+        <Banner icon={CloudUpload} message={`Retrying — ${waiting} waiting`} onPress={onPress} />
+      )}
       {(refused > 0 || partlyRead) && (
-        <Banner tone="danger" icon={CircleAlert} message={trouble} onPress={openOutbox} />
+        <Banner tone="danger" icon={CircleAlert} message={trouble} onPress={onPress} />
       )}
     </>
   );

@@ -82,10 +82,12 @@ export function overlay(
 ): HeldAudit | undefined {
   const known = listed && pinned ? withPinned(listed, pinned) : (listed ?? pinned);
   if (!known) return undefined;
-  const audit = {
-    ...known,
-    answers: currentAnswers([...known.answers, ...entries.filter(isAnswerEntry).map(unsentAnswer)]),
-  };
+  // Another device may have answered from another draw.
+  const answers = currentAnswers([
+    ...known.answers,
+    ...entries.filter(isAnswerEntry).map(unsentAnswer),
+  ]).filter(({ questionId }) => known.questions.some(({ id }) => id === questionId));
+  const audit = { ...known, answers };
   const unsent = entries.some(({ refusal }) => refusal) ? 'refused' : 'waiting';
   return { ...audit, ...progressOf(audit, entries), sync: entries.length > 0 ? unsent : 'synced' };
 }

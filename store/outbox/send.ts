@@ -6,6 +6,7 @@ import { request } from '../request';
 import { currentAnswers } from './overlay';
 import { changeOutbox } from './saved';
 import { sendable } from './selectors';
+import { sendingEnded } from './slice';
 import { isAnswerEntry, type OutboxEntry, type PinnedAudit } from './types';
 
 interface Confirmation {
@@ -75,7 +76,7 @@ const refreshAfter =
   };
 
 /** Sends one request's worth. It rejects if the server settled none of it. */
-export const sendBatch = (): AppThunk => async (dispatch, getState) => {
+const settleBatch = (): AppThunk => async (dispatch, getState) => {
   const { outbox, session } = getState();
   const batch = Object.values(outbox.entries).flatMap(sendable).slice(0, LIMITS.syncItems);
   const results = await dispatch(post(batch));
@@ -90,4 +91,12 @@ export const sendBatch = (): AppThunk => async (dispatch, getState) => {
   );
   dispatch(refreshAfter(confirmed));
   if (change.put.length + change.remove.length === 0) throw UNREACHABLE;
+};
+
+export const sendBatch = (): AppThunk => async (dispatch, getState) => {
+  const { token } = getState().session;
+  const [outcome] = await Promise.allSettled([dispatch(settleBatch())]);
+  if (getState().session.token !== token) return;
+  dispatch(sendingEnded({ stalled: outcome.status === 'rejected' }));
+  if (outcome.status === 'rejected') throw outcome.reason;
 };

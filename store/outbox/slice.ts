@@ -7,6 +7,8 @@ interface OutboxState {
   pinned: Record<string, PinnedAudit>;
   /** Some of what is on disk could not be read, so more may wait than shows. */
   partlyRead: boolean;
+  /** The last try to send settled nothing. */
+  stalled: boolean;
 }
 
 export interface OutboxChange {
@@ -16,7 +18,7 @@ export interface OutboxChange {
   unpin?: string[];
 }
 
-const initialState: OutboxState = { entries: {}, pinned: {}, partlyRead: false };
+const initialState: OutboxState = { entries: {}, pinned: {}, partlyRead: false, stalled: false };
 
 function others({ entries }: OutboxState, { id, item }: OutboxEntry): OutboxEntry[] {
   return entries[item.auditId]?.filter((entry) => entry.id !== id) ?? [];
@@ -41,10 +43,13 @@ export const outboxSlice = createSlice({
         Reflect.deleteProperty(state.entries, auditId);
       }
     },
+    sendingEnded(state, { payload: { stalled } }: PayloadAction<{ stalled: boolean }>) {
+      state.stalled = stalled;
+    },
     outboxRead(state, { payload: { whole } }: PayloadAction<{ whole: boolean }>) {
       state.partlyRead = !whole;
     },
   },
 });
 
-export const { outboxChanged, outboxRead } = outboxSlice.actions;
+export const { outboxChanged, outboxRead, sendingEnded } = outboxSlice.actions;

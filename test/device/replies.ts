@@ -9,6 +9,8 @@ export interface Call {
   query: Record<string, string>;
   body: any;
   token?: string;
+  /** The server's time. */
+  now: string;
 }
 
 /** By pattern, such as "GET /findings/:id": a body, or a function that gives one or throws a Refusal. */
@@ -47,12 +49,13 @@ export function fetchFrom(replies: Replies, now: () => string, calls: Call[] = [
     const call: Call = {
       route: `${method} ${url.pathname}`,
       id: '',
+      now: now(),
       query: Object.fromEntries(url.searchParams),
       body: typeof body === 'string' ? JSON.parse(body) : body,
       token: new Headers(headers).get('Authorization')?.replace('Bearer ', ''),
     };
     calls.push(call);
-    const ours = { [SERVER_TIME_HEADER]: now() };
+    const ours = { [SERVER_TIME_HEADER]: call.now };
     try {
       const reply = await replyTo(replies, call);
       if (reply instanceof Uint8Array) return response(200, reply, ours);

@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import { useConfirm } from '@/hooks/useConfirm';
+import { usePeople } from '@/hooks/usePeople';
+import { useUser } from '@/hooks/useSession';
+
+const ADMINS_NAMED = 3;
+const WHY =
+  'This plant’s trial or subscription has ended, so no new audit can start. Findings stay readable.';
+
+/** What Start does in an expired plant. */
+export function useSubscribePrompt(): () => Promise<void> {
+  const confirm = useConfirm();
+  const isAdmin = useUser().role === 'admin';
+  const admins = usePeople().active.filter(({ role }) => role === 'admin');
+  const whom =
+    admins
+      .slice(0, ADMINS_NAMED)
+      .map(({ displayName }) => displayName)
+      .join(' or ') || 'your admin';
+  const { href, ...prompt } = isAdmin
+    ? { message: WHY, confirmLabel: 'Subscribe', href: '/subscription' }
+    : { message: `${WHY} Ask ${whom} to subscribe.`, confirmLabel: 'View findings', href: '/findings' };
+  return async () => {
+    if (await confirm({ title: 'Subscribe to start audits', cancelLabel: 'Not now', ...prompt }))
+      router.navigate(href);
+  };
+}
