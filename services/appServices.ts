@@ -27,6 +27,26 @@ export interface Foreground {
   onChange: (listener: (active: boolean) => void) => Unsubscribe;
 }
 
+/** Where photos wait, by id, until the server has them. Null stands for a file that is gone. */
+export interface PhotoFiles {
+  keep: (id: string, temporaryUri: string) => Promise<void>;
+  uriOf: (id: string) => Promise<string | null>;
+  /** The file as this platform's FormData takes it. */
+  formPartOf: (id: string) => Promise<Blob | null>;
+  remove: (id: string) => Promise<void>;
+}
+
+/** The camera and the library. Photos are temporary uris, and there are none when the user cancels. */
+export interface PhotoPicker {
+  mayUseCamera: () => Promise<boolean>;
+  take: () => Promise<string[]>;
+  choose: (most: number) => Promise<string[]>;
+  /** What was picked while Android had ended the app. */
+  recover: () => Promise<string[]>;
+  /** Makes an upright JPEG, no larger than the limit. */
+  shrink: (uri: string) => Promise<string>;
+}
+
 /** The outside world, as an entry hands it to the app. */
 export interface AppServices {
   serverUrl: string;
@@ -36,5 +56,7 @@ export interface AppServices {
   storage: KeyValueStorage;
   network: Network;
   foreground: Foreground;
+  photoFiles: PhotoFiles;
+  photoPicker: PhotoPicker;
   newId: () => string;
 }

@@ -5,6 +5,8 @@ import type { AppServices, Foreground } from './appServices';
 import { createClock } from './clock';
 import { createHttp } from './http';
 import { watchNetwork } from './network';
+import { openPhotoFiles } from './photoFiles';
+import { photoPicker } from './photoPicker';
 import { tokenStore } from './tokenStore';
 
 const foreground: Foreground = {
@@ -29,6 +31,8 @@ export function deviceServices(serverUrl: string): AppServices {
     storage: AsyncStorage,
     network: watchNetwork(serverUrl),
     foreground,
+    photoFiles: openPhotoFiles(),
+    photoPicker,
     newId: randomUUID,
   };
 }

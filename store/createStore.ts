@@ -10,6 +10,7 @@ import type { AppServices } from '@/services/appServices';
 import { api } from './api/base';
 import { deviceSlice } from './deviceSlice';
 import { outboxSlice } from './outbox/slice';
+import { photosSlice } from './photos/slice';
 import { sessionEnded, sessionOpening, sessionSlice } from './session/slice';
 
 const slices = combineReducers({
@@ -17,6 +18,7 @@ const slices = combineReducers({
   device: deviceSlice.reducer,
   session: sessionSlice.reducer,
   outbox: outboxSlice.reducer,
+  photos: photosSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof slices>;

@@ -57,6 +57,7 @@ export function anAudit(audit: Partial<WalkableAudit> = {}): WalkableAudit {
     handedFrom: null,
     questions: audit.questions ?? someQuestions(3),
     answers: [],
+    unclosedFindings: [],
     ...audit,
   };
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { AppServices, Credentials } from '@/services/appServices';
 import { createClock } from '@/services/clock';
 import { createHttp, type Fetch } from '@/services/http';
+import { memoryPhotos } from './memoryPhotos';
 
 /** A Tuesday, 08:30 in Detroit: the day shift is open. */
 export const NOW = '2026-11-03T13:30:00.000Z';
@@ -27,6 +28,7 @@ export function testDevice() {
 
   const device = {
     disk,
+    photos: memoryPhotos(),
     keychain: null as Credentials | null,
     online: true,
     active: true,
@@ -65,6 +67,7 @@ export function testDevice() {
         tokens: device.tokens,
         network: { onChange: network.listen },
         foreground: { isActive: () => device.active, onChange: foreground.listen },
+        ...device.photos,
         newId: randomUUID,
       };
     },

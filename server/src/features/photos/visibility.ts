@@ -15,7 +15,7 @@ const findPhoto = prepared<{ blobKey: string; visible: boolean }>(
        where link.photo_id = p.id
          and exists (select from answers where audit_id = a.audit_id and answered_by = p.uploaded_by)
          and (a.finding_id is not null or :isAdmin
-              or :actorId in (a.answered_by, audits.assignee_id, audits.started_by)))
+              or :actorId in (a.answered_by, audits.assignee_id, audits.started_by, audits.completed_by)))
      or exists (
        select from findings f join finding_events e on e.finding_id = f.id
        where f.after_photo_id = p.id and e.by_user_id = p.uploaded_by) as visible
