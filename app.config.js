@@ -36,6 +36,8 @@ module.exports = ({ assets = './assets' }) => ({
     blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: `${assets}/favicon.png`, themeColor: backgroundColor, lang: 'en' },
+  // The web build's config leaves out the ios and android parts.
+  extra: { build },
   experiments: { baseUrl: '/app' },
   plugins: [
     ['expo-router', { sitemap: false }],
