@@ -3,7 +3,12 @@ import { groupBy } from '../collections';
 
 const BETWEEN_ENTRIES = /[\r\n;]+/;
 const BETWEEN_WORDS = /[\s,<>()[\]"]+|mailto:/i;
-const HEADING = /^[^@]*\be-?mail[^@.]*$/i;
+
+const isHeading = (entry: string): boolean => /\be-?mail/i.test(entry) && !/[@.]/.test(entry);
+
+/** A domain with no dot is valid, but in a list it is a slip such as "ana@plant,com". */
+const isAddress = (word: string): boolean =>
+  emailField.isValidSync(word) && word.includes('.', word.indexOf('@'));
 
 /** The words of an entry that were meant as addresses. The rest is taken for a name. */
 function candidatesIn(entry: string): string[] {
@@ -21,9 +26,9 @@ export function readAddressList(text: string): { addresses: string[]; unreadable
   const candidates = text
     .split(BETWEEN_ENTRIES)
     .map((entry) => entry.trim())
-    .filter((entry) => /[^\s,]/.test(entry) && !HEADING.test(entry))
+    .filter((entry) => /[^\s,]/.test(entry) && !isHeading(entry))
     .flatMap(candidatesIn);
-  const byValidity = groupBy(candidates, (candidate) => emailField.isValidSync(candidate));
+  const byValidity = groupBy(candidates, isAddress);
   const spellings = groupBy(byValidity.get(true) ?? [], (address) => address.toLowerCase());
   return {
     addresses: [...spellings.values()].map(([first]) => first),
