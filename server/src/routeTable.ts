@@ -6,6 +6,7 @@ import { auditRoutes } from './features/audits/routes';
 import { findingRoutes } from './features/findings/routes';
 import { healthRoutes } from './features/health/routes';
 import { inviteRoutes } from './features/invites/routes';
+import { importRoutes } from './features/imports/routes';
 import { photoRoutes } from './features/photos/routes';
 import { plantRoutes } from './features/plants/routes';
 import { questionRoutes } from './features/questions/routes';
@@ -33,6 +34,7 @@ export function routeTable(services: Services): Route[] {
     ...closureRoutes,
     ...handoverRoutes,
     ...questionRoutes,
+    ...importRoutes,
     ...scheduleRoutes,
     ...reportRoutes,
   ];

@@ -44,8 +44,17 @@ const importOptions = yup.object({
 });
 export type ImportOptions = yup.InferType<typeof importOptions>;
 
+/** Unlike yup's own `json()`, drops keys such as `constructor`, which yup would take for fields of its schema. */
+function fromJson(text: unknown): unknown {
+  try {
+    return JSON.parse(String(text), (key, value: unknown) => (key in Object.prototype ? undefined : value));
+  } catch {
+    return text;
+  }
+}
+
 /** The form beside the file: `options` is JSON. */
-export const importInput = yup.object({ options: importOptions.json() });
+export const importInput = yup.object({ options: importOptions.transform(fromJson) });
 
 export interface ImportRow {
   /** The row's number, as a spreadsheet shows it. */

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import type { SheetFormat } from '@tierwalk/domain';
-import type { Row as WorkbookRow } from 'write-excel-file/node';
+import type { Row as WorkbookRow } from 'write-excel-file/universal';
 import { Download } from '../http/download';
 
 export type SheetValue = string | number | null;
@@ -43,15 +43,16 @@ async function* csvChunks<Row>({ columns, rows }: SheetContent<Row>): AsyncGener
 }
 
 async function workbook<Row>({ title, columns, rows }: SheetContent<Row>): Promise<Buffer> {
-  const { default: writeWorkbook } = await import('write-excel-file/node');
+  const { default: writeWorkbook } = await import('write-excel-file/universal');
   const lines: WorkbookRow[] = [columns.map((column) => ({ value: column.title, fontWeight: 'bold' }))];
   // A string is stored as a text cell, which a spreadsheet never evaluates.
   for await (const row of rows) lines.push(columns.map(({ value }) => value(row)));
-  return writeWorkbook(lines, {
+  const file = writeWorkbook(lines, {
     sheet: title,
     stickyRowsCount: 1,
     columns: columns.map(({ width = USUAL_WIDTH }) => ({ width })),
-  }).toBuffer();
+  });
+  return Buffer.from(await file.toArrayBuffer());
 }
 
 /** Rows as a file in which users' text stays text. CSV streams; a workbook is built in memory. */
