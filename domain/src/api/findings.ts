@@ -106,6 +106,8 @@ export const findingFilters = yup.object({
   area: field.id(),
   severity: field.choice(SEVERITIES),
   overdue: yup.boolean(),
+  /** Only those whose fail has not been corrected to a pass. */
+  standing: yup.boolean(),
   question: field.id(),
   layer: field.choice(LAYERS),
   /** The category that the question has today. */

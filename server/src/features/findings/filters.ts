@@ -3,6 +3,7 @@ import type { Knex } from 'knex';
 import type { PlantScope } from '../../db/plantTransaction';
 import { found, sql } from '../../db/sql';
 import { LATEST_VERSIONS } from '../questions/queries';
+import { FAIL_STANDS } from '../reports/conditions';
 
 /** SQL over `findings f`. `OVERDUE` binds today's date. */
 export const UNCLOSED = `f.status <> 'closed'`;
@@ -65,6 +66,7 @@ export async function findingConditions(
     if (status === 'unclosed') query.whereRaw(UNCLOSED);
     else if (status && status !== 'all') query.where('f.status', status);
     if (overdue !== undefined) query.whereRaw(overdue ? OVERDUE : `not ${OVERDUE}`, [today]);
+    if (filters.standing) query.whereRaw(FAIL_STANDS);
     if (from) query.where('f.openedOn', '>=', from);
     if (to) query.where('f.openedOn', '<=', to);
     searched?.(query);

@@ -92,3 +92,12 @@ test('pages follow on from each other, and counts follow the filters', async () 
     body: { fields: { severity: expect.any(String) } },
   });
 });
+
+test('a fail that was corrected to a pass can be left out, as recurring issues leave it out', async () => {
+  const { admin, bin, numbers } = await threeFindings();
+  const audit = await nextAudit(admin, 'L2');
+  const place = audit.questions.findIndex(({ id }) => id === bin.id);
+  await admin.post('/answers', answerTo(audit, place, 'yes', server.now, { note: 'Wrong bin.' }));
+
+  expect(await numbers('standing=true')).toEqual([2, 1]);
+});

@@ -1,0 +1,1 @@
+export { AuditRecordScreen as default } from '@/components/audits/AuditRecordScreen';

@@ -1,0 +1,80 @@
+import { describePeriod, type ListedAudit } from '@tierwalk/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Card } from '@/components/ui/Card';
+import { DataList } from '@/components/ui/DataList';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ClipboardCheck, SearchX } from '@/components/ui/icons';
+import { PageHeader } from '@/components/ui/PageHeader';
+import { LayerChip } from '@/components/ui/StatusBadges';
+import type { Column } from '@/components/ui/Table';
+import { Text } from '@/components/ui/Text';
+import { usePagedList } from '@/hooks/usePagedList';
+import { usePlantTime } from '@/hooks/usePlantTime';
+import { useAuditsInfiniteQuery } from '@/store/api/auditRecords';
+import { AuditBadges } from './AuditBadges';
+import { AuditFilterBar } from './AuditFilterBar';
+import { type AuditFiltering, useAuditFilters } from './useAuditFilters';
+
+const open = ({ id }: ListedAudit): void => router.push(`/audits/${id}`);
+const personOf = ({ personName }: ListedAudit): string => personName ?? 'Unassigned';
+
+const columns: Column<ListedAudit>[] = [
+  { title: 'Area', flex: 2, render: ({ areaName }) => areaName },
+  { title: 'Layer', width: 48, render: ({ layer }) => <LayerChip layer={layer} /> },
+  { title: 'Period', flex: 2.4, render: describePeriod },
+  { title: 'Auditor', flex: 2, render: personOf },
+  { title: 'Status', flex: 3.6, render: (audit) => <AuditBadges audit={audit} /> },
+];
+
+function renderCard(audit: ListedAudit): ReactElement {
+  return (
+    <Card onPress={() => open(audit)}>
+      <AuditBadges withLayer audit={audit} />
+      <Text variant="cardTitle" weight="semibold">
+        {audit.areaName}
+      </Text>
+      <Text variant="meta">
+        {describePeriod(audit)} · {personOf(audit)}
+      </Text>
+    </Card>
+  );
+}
+
+function NoAudits({ values, change, clear }: AuditFiltering): ReactElement {
+  return Object.keys(values).length > 0 ? (
+    <EmptyState icon={SearchX} title="No audits match" action={{ label: 'Clear filters', onPress: clear }} />
+  ) : (
+    <EmptyState
+      icon={ClipboardCheck}
+      title="No audits in the last 30 days"
+      message="Audits come from the plant’s schedules, and their records stay here."
+      action={{ label: 'Show coming audits', onPress: () => change({ status: 'scheduled' }) }}
+    />
+  );
+}
+
+export function AuditsScreen(): ReactElement {
+  const { today } = usePlantTime();
+  const filtering = useAuditFilters();
+  const { filters } = filtering;
+  const list = usePagedList(
+    useAuditsInfiniteQuery({ ...filters, sort: filters.from < today ? 'newest' : 'oldest' }),
+  );
+  return (
+    <DataList
+      {...list}
+      keyOf={({ id }) => id}
+      columns={columns}
+      onPressRow={open}
+      renderCard={renderCard}
+      header={
+        <>
+          <PageHeader icon={ClipboardCheck} title="Audits" />
+          <AuditFilterBar {...filtering} />
+        </>
+      }
+      empty={<NoAudits {...filtering} />}
+    />
+  );
+}

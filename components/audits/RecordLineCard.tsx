@@ -1,0 +1,78 @@
+import {
+  type Answer,
+  type AuditRecord,
+  findingLabel,
+  isAnswerTo,
+  type RecordLine,
+  type Result,
+} from '@tierwalk/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { openFinding } from '@/components/findings/FindingCard';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { FindingStatusBadge } from '@/components/ui/StatusBadges';
+import { Text } from '@/components/ui/Text';
+import { AnswerGiven, resultTones } from './AnswerGiven';
+import { useSignature } from './useSignature';
+
+const resultLabels: Record<Result, string> = { pass: 'Pass', fail: 'Fail', na: 'N/A' };
+
+function RecordedAnswer({ record, answer }: { record: AuditRecord; answer: Answer }): ReactElement {
+  const sign = useSignature(record);
+  const question = [...record.questions, ...record.otherQuestions].find((asked) => isAnswerTo(answer, asked));
+  return (
+    <View className="gap-1">
+      {question && <AnswerGiven question={question} answer={answer} />}
+      {answer.note ? (
+        <Text selectable tone="heading">
+          {answer.note}
+        </Text>
+      ) : null}
+      <Text variant="meta">{sign(answer.answeredAt, answer.answeredBy)}</Text>
+    </View>
+  );
+}
+
+interface RecordLineCardProps {
+  record: AuditRecord;
+  line: RecordLine;
+  number: number;
+}
+
+export function RecordLineCard({ record, line, number }: RecordLineCardProps): ReactElement {
+  const { question, answer, revisions, findings } = line;
+  const tone = answer && resultTones[answer.result];
+  return (
+    <Card stripe={tone}>
+      <View className="flex-row items-start gap-3">
+        <Text variant="cardTitle" weight="semibold" heading={2} className="flex-1">
+          {number}. {question.text}
+        </Text>
+        <Badge label={answer ? resultLabels[answer.result] : 'Not answered'} tone={tone} />
+      </View>
+      {answer && <RecordedAnswer record={record} answer={answer} />}
+      {revisions.map((revision) => (
+        <View key={revision.id} className="gap-1 border-l-2 border-line pl-3">
+          <Text variant="overline">
+            {answer && revision.answeredAt <= answer.answeredAt
+              ? 'Before it was corrected'
+              : 'Sent after Submit'}
+          </Text>
+          <RecordedAnswer record={record} answer={revision} />
+        </View>
+      ))}
+      {findings.map((finding) => (
+        <View key={finding.id} className="-mb-2.5">
+          <ListRow
+            title={`Finding ${findingLabel(finding.number)}`}
+            meta={finding.ownerName}
+            trailing={<FindingStatusBadge status={finding.status} />}
+            onPress={() => openFinding(finding)}
+          />
+        </View>
+      ))}
+    </Card>
+  );
+}

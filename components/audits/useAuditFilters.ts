@@ -1,0 +1,57 @@
+import {
+  addDays,
+  AUDIT_STATUSES,
+  type AuditFilters,
+  type DateRange,
+  earlier,
+  isId,
+  isPlantDate,
+  later,
+  LAYERS,
+  type PlantDate,
+} from '@tierwalk/domain';
+import type { FilterValues } from '@/components/filters/filters';
+import { usePlantTime } from '@/hooks/usePlantTime';
+import { type FiltersOf, useRouteFilters } from '@/hooks/useRouteFilters';
+
+const RULES = {
+  from: isPlantDate,
+  to: isPlantDate,
+  layer: LAYERS,
+  area: isId,
+  person: isId,
+  status: AUDIT_STATUSES,
+  unassigned: ['true'],
+} as const;
+
+export interface AuditFiltering {
+  /** As the route holds them. */
+  values: FiltersOf<typeof RULES>;
+  /** As the API takes them, with the range that is in force. */
+  filters: AuditFilters & DateRange;
+  change: (change: FilterValues) => void;
+  clear: () => void;
+}
+
+export const last30Days = (to: PlantDate): DateRange => ({ from: addDays(to, -29), to });
+export const next14Days = (from: PlantDate): DateRange => ({ from, to: addDays(from, 14) });
+
+/** Until dates are chosen the list looks back, or ahead where its filters ask for audits that are still to do. */
+export function useAuditFilters(): AuditFiltering {
+  const { today } = usePlantTime();
+  const { filters: values, setFilters, clearFilters } = useRouteFilters(RULES);
+  const usual =
+    values.status === 'scheduled' || values.unassigned ? next14Days(today) : last30Days(values.to ?? today);
+  const to = values.to ?? later(usual.to, values.from ?? today);
+  return {
+    values,
+    filters: {
+      ...values,
+      unassigned: values.unassigned && true,
+      from: values.from ?? earlier(usual.from, to),
+      to,
+    },
+    change: setFilters,
+    clear: clearFilters,
+  };
+}

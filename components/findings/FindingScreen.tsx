@@ -1,0 +1,90 @@
+import { type FindingDetail, findingLabel, type ReassignInput } from '@tierwalk/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { AnswerGiven } from '@/components/audits/AnswerGiven';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Card } from '@/components/ui/Card';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { ClipboardCheck } from '@/components/ui/icons';
+import { type Query, QueryView, StaleNotice } from '@/components/ui/QueryView';
+import { Text } from '@/components/ui/Text';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
+import { useUnsavedChanges } from '@/hooks/useUnsavedChanges';
+import { useFindingQuery } from '@/store/api/findings';
+import { Assignment } from './Assignment';
+import { ClosingOptions } from './ClosingOptions';
+import { FindingBadges } from './FindingBadges';
+import { FindingFix } from './FindingFix';
+import { FindingHistory } from './FindingHistory';
+import { MoveBar } from './MoveBar';
+import { useMoves } from './useMoves';
+
+const page = { narrow: true, fallback: '/findings' } as const;
+
+function LoadedFinding({ finding, query }: { finding: FindingDetail; query: Query<unknown> }): ReactElement {
+  const { question, ownerId, dueDate } = finding;
+  const closed = finding.status === 'closed';
+  const assignment = useForm<ReassignInput>({ values: { ownerId, dueDate } });
+  const moves = useMoves(finding);
+  const movable = moves.allowed.length > 0;
+  const { note, afterPhotoId } = moves.form.formState.dirtyFields;
+  useUnsavedChanges(
+    assignment.formState.isDirty || (movable && Boolean(note || afterPhotoId)),
+    page.fallback,
+  );
+  return (
+    <DetailScreen
+      {...page}
+      title={`Finding ${findingLabel(finding.number)}`}
+      subtitle={`${finding.areaName} · ${finding.layer}`}
+      onRefresh={query.refetch}
+      footer={(movable || moves.error) && <MoveBar {...moves} />}
+    >
+      <StaleNotice query={query} />
+      <Card stripe={closed ? 'success' : 'danger'}>
+        <FindingBadges finding={finding} />
+        <Text variant="section" heading={2}>
+          {question.text}
+        </Text>
+        <AnswerGiven question={question} answer={finding.answer} />
+        {question.reactionPlan && !closed ? (
+          <Callout title="Reaction plan" message={question.reactionPlan} />
+        ) : null}
+        <Assignment finding={finding} form={assignment} />
+      </Card>
+      <FindingFix finding={finding} />
+      <FindingHistory finding={finding} />
+      {moves.allowed.includes('closed') && (
+        <ClosingOptions control={moves.form.control} areaName={finding.areaName} />
+      )}
+      {finding.auditReadable && (
+        <Button
+          variant="ghost"
+          icon={ClipboardCheck}
+          label="See the whole audit"
+          onPress={() => router.push(`/audits/${finding.auditId}`)}
+        />
+      )}
+    </DetailScreen>
+  );
+}
+
+export function FindingScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useFindingQuery(id);
+  useRefetchOnFocus(query);
+  return (
+    <QueryView
+      query={query}
+      frame={(state) => (
+        <DetailScreen {...page} title="Finding">
+          {state}
+        </DetailScreen>
+      )}
+    >
+      {(finding) => <LoadedFinding key={finding.id} finding={finding} query={query} />}
+    </QueryView>
+  );
+}

@@ -1,0 +1,78 @@
+import { type Finding, findingLabel, findingTitle, type PlantDate } from '@tierwalk/domain';
+import type { ReactElement } from 'react';
+import { DataList } from '@/components/ui/DataList';
+import { formatDay } from '@/components/ui/dates';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SearchX, ShieldCheck, TriangleAlert } from '@/components/ui/icons';
+import { PageHeader } from '@/components/ui/PageHeader';
+import type { Column } from '@/components/ui/Table';
+import { Text } from '@/components/ui/Text';
+import { usePagedList } from '@/hooks/usePagedList';
+import { usePlantTime } from '@/hooks/usePlantTime';
+import { useFindingsInfiniteQuery } from '@/store/api/findings';
+import { FindingBadges } from './FindingBadges';
+import { FindingCard, openFinding } from './FindingCard';
+import { FindingFilterBar } from './FindingFilterBar';
+import { type FindingFiltering, useFindingFilters } from './useFindingFilters';
+
+const columns = (today: PlantDate): Column<Finding>[] => [
+  {
+    title: 'Finding',
+    flex: 3,
+    render: (finding) => (
+      <>
+        <Text variant="strong" numberOfLines={3}>
+          {findingTitle(finding)}
+        </Text>
+        <Text variant="meta">
+          {[findingLabel(finding.number), finding.areaName, finding.layer].join(' · ')}
+        </Text>
+      </>
+    ),
+  },
+  { title: 'Owner', flex: 1.3, render: ({ ownerName }) => ownerName },
+  { title: 'Due', width: 84, render: ({ dueDate }) => formatDay(dueDate, today) },
+  { title: 'Status', flex: 2.8, render: (finding) => <FindingBadges finding={finding} /> },
+];
+
+function NoFindings({ narrowed, values, change, clear }: FindingFiltering): ReactElement {
+  if (!narrowed) {
+    return (
+      <EmptyState
+        icon={ShieldCheck}
+        title="No open findings"
+        message="A failed check shows here, with an owner and a due date, until it is closed."
+        action={{ label: 'Show closed findings', onPress: () => change({ status: 'closed' }) }}
+      />
+    );
+  }
+  const action =
+    values.q && values.status !== 'all'
+      ? { label: 'Search every status', onPress: () => change({ status: 'all', overdue: '' }) }
+      : { label: 'Clear filters', onPress: clear };
+  return <EmptyState icon={SearchX} title="No findings match" action={action} />;
+}
+
+export function FindingsScreen(): ReactElement {
+  const { today } = usePlantTime();
+  const filtering = useFindingFilters();
+  const { filters } = filtering;
+  const holdsClosed = !filters.overdue && (filters.status === 'closed' || filters.status === 'all');
+  const list = usePagedList(useFindingsInfiniteQuery({ ...filters, sort: holdsClosed ? 'newest' : 'due' }));
+  return (
+    <DataList
+      {...list}
+      keyOf={({ id }) => id}
+      columns={columns(today)}
+      onPressRow={openFinding}
+      renderCard={(finding) => <FindingCard finding={finding} />}
+      header={
+        <>
+          <PageHeader icon={TriangleAlert} title="Findings" />
+          <FindingFilterBar {...filtering} findings={list.items} />
+        </>
+      }
+      empty={<NoFindings {...filtering} />}
+    />
+  );
+}
