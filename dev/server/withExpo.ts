@@ -52,7 +52,7 @@ function startExpo({ LAN_HOST, EXPO_PORT, apiUrl }: DevSettings): ChildProcess {
         EXPO_UNSTABLE_HEADLESS: '1',
         REACT_NATIVE_PACKAGER_HOSTNAME: LAN_HOST,
         ...process.env,
-        EXPO_PUBLIC_API_URL: apiUrl,
+        EXPO_PUBLIC_SERVER_URL: apiUrl,
       },
     },
   );
