@@ -12,6 +12,7 @@ import { deviceSlice } from './deviceSlice';
 import { outboxSlice } from './outbox/slice';
 import { photosSlice } from './photos/slice';
 import { sessionEnded, sessionOpening, sessionSlice } from './session/slice';
+import { walksSlice } from './walk/slice';
 
 const slices = combineReducers({
   api: api.reducer,
@@ -19,6 +20,7 @@ const slices = combineReducers({
   session: sessionSlice.reducer,
   outbox: outboxSlice.reducer,
   photos: photosSlice.reducer,
+  walks: walksSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof slices>;

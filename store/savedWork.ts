@@ -4,11 +4,13 @@ import { selectHasSendable, selectOutboxCounts } from './outbox/selectors';
 import { sendBatch } from './outbox/send';
 import { restorePhotos, sendPhoto } from './photos/queue';
 import { countPhotos, selectNextPhoto } from './photos/slice';
+import { selectEndedWalk, settleEndedWalk } from './walk/endedWalks';
+import { restoreWalks } from './walk/saved';
 
 // Every kind of work that the device keeps is listed here.
 
 /** Each reads one kind from disk into its slice, before the first screen shows. */
-const restorers: (() => AppThunk)[] = [restoreOutbox, restorePhotos];
+const restorers: (() => AppThunk)[] = [restoreOutbox, restorePhotos, restoreWalks];
 
 export interface Queue {
   /** Asked after every action, so it must be quick. */
@@ -20,6 +22,7 @@ export interface Queue {
 export const queues: Queue[] = [
   { hasWork: selectHasSendable, send: sendBatch },
   { hasWork: (state) => selectNextPhoto(state) !== undefined, send: sendPhoto },
+  { hasWork: (state) => selectEndedWalk(state) !== undefined, send: settleEndedWalk },
 ];
 
 /** How many of each thing wait to be sent, by its name in the singular. */

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { UnsentPhotos } from '@/components/photos/UnsentPhotos';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { DataList } from '@/components/ui/DataList';
@@ -64,6 +65,7 @@ export function OutboxScreen(): ReactElement {
             )}
           </>
         }
+        footer={<UnsentPhotos />}
         empty={
           allSent ? (
             <EmptyState

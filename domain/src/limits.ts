@@ -9,6 +9,7 @@ export const LIMITS = {
   invites: 200,
   addressList: 50_000,
   questionText: 500,
+  answerValue: 40,
   partNumber: 40,
   operatorName: 80,
   noteMin: 5,

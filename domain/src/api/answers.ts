@@ -28,7 +28,7 @@ export const answerInput = yup.object({
   auditId: field.id().required(),
   questionId: field.id().required(),
   questionVersion: yup.number().integer().min(1).max(1_000_000).required(),
-  value: field.text(40).required('Give an answer'),
+  value: field.text(LIMITS.answerValue).required('Give an answer'),
   answeredAt: field.instant().required(),
   drawId: field.id().nullable(),
   partNumber: field.text(LIMITS.partNumber).nullable(),

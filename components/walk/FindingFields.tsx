@@ -1,0 +1,58 @@
+import { findingLabel } from '@tierwalk/domain';
+import type { ReactElement } from 'react';
+import { Callout } from '@/components/ui/Callout';
+import { DateField } from '@/components/ui/DateField';
+import { formatWeekday } from '@/components/ui/dates';
+import { Flag } from '@/components/ui/icons';
+import { SelectField } from '@/components/ui/SelectField';
+import { usePeople } from '@/hooks/usePeople';
+import { usePlantTime } from '@/hooks/usePlantTime';
+import { usePlant } from '@/hooks/useSession';
+import { findingTerms } from '@/store/walk/draft';
+import { FieldPair, half } from './answerFields';
+import type { StepProps } from './stepProps';
+
+export function FindingFields({ step, edit }: StepProps): ReactElement {
+  const { active } = usePeople();
+  const { today } = usePlantTime();
+  const terms = findingTerms(step, usePlant());
+  return (
+    <FieldPair>
+      <SelectField
+        label="Finding owner"
+        placeholder="Area owner"
+        className={half}
+        options={active.map(({ id, displayName }) => ({ value: id, label: displayName }))}
+        value={terms.ownerId}
+        onChange={(ownerId) => edit({ ownerId })}
+      />
+      <DateField
+        label="Due date"
+        className={half}
+        min={today}
+        value={terms.dueDate}
+        onChange={(dueDate) => edit({ dueDate })}
+      />
+    </FieldPair>
+  );
+}
+
+/** The server takes owner and due date only from the answer that opens a finding. */
+export function RaisedFinding({ step: { audit, answer } }: Pick<StepProps, 'step'>): ReactElement {
+  const { nameOf } = usePeople();
+  const finding = audit.unclosedFindings.find(({ id }) => id === answer?.findingId);
+  const { ownerId, dueDate } = finding ?? answer ?? {};
+  const facts = [
+    finding ? findingLabel(finding.number) : 'Finding raised',
+    nameOf(ownerId),
+    dueDate && `due ${formatWeekday(dueDate)}`,
+  ];
+  return (
+    <Callout
+      tone="neutral"
+      icon={Flag}
+      title={facts.filter(Boolean).join(' · ')}
+      message="Its owner or an admin can reassign it under Findings."
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import type { Result } from '@tierwalk/domain';
+import { CircleCheck, CircleMinus, CircleX, type Icon } from '@/components/ui/icons';
+import type { Tone } from '@/config/theme';
+
+export const resultLooks: Record<Result, { word: string; tone: Tone; icon: Icon }> = {
+  pass: { word: 'passed', tone: 'success', icon: CircleCheck },
+  fail: { word: 'failed', tone: 'danger', icon: CircleX },
+  na: { word: 'not applicable', tone: 'neutral', icon: CircleMinus },
+};
