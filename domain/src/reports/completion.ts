@@ -21,8 +21,8 @@ export function formatDone({ done, missed }: Pick<AuditCounts, 'done' | 'missed'
 }
 
 /** What always stands beside Done%: "4 excused · 2 synced late". */
-export function describeExceptions({ excused, syncedLate }: AuditCounts): string {
-  return `${excused} excused · ${syncedLate} synced late`;
+export function describeExceptions({ excused, syncedLate }: AuditCounts, separator = ' · '): string {
+  return `${excused} excused${separator}${syncedLate} synced late`;
 }
 
 export function describeCounts(counts: AuditCounts): string {

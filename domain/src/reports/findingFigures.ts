@@ -1,5 +1,5 @@
 import type { Recheck } from '../api/findings';
-import type { AgeBand, ParetoBar } from '../api/reports';
+import type { AgeBand, Latest, ParetoBar } from '../api/reports';
 import { groupBy } from '../collections';
 import { addDays, daysBetween, type PlantDate } from '../time/dates';
 import { counted } from '../words';
@@ -50,4 +50,12 @@ export type RecheckOutcome = 'held' | 'failed' | 'waiting';
 export function recheckOutcome({ held, wanted, failedFindingId }: Recheck): RecheckOutcome {
   if (failedFindingId) return 'failed';
   return held < wanted ? 'waiting' : 'held';
+}
+
+/** "Of 8 fixes rechecked: 5 held, 1 failed again, 2 still being checked." */
+export function describeRechecks({ count, latest }: Latest<Recheck>): string {
+  const tally = (outcome: RecheckOutcome): number =>
+    latest.filter((fix) => recheckOutcome(fix) === outcome).length;
+  const fixes = `${count > latest.length ? 'the latest ' : ''}${counted(latest.length, 'fix', 'fixes')}`;
+  return `Of ${fixes} rechecked: ${tally('held')} held, ${tally('failed')} failed again, ${tally('waiting')} still being checked.`;
 }

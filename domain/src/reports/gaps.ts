@@ -7,14 +7,20 @@ import type { PlantDate } from '../time/dates';
 import type { Layer } from '../vocabulary';
 import { counted } from '../words';
 
+/** The gravest first. */
 export const GAP_REASON_LABELS: Record<GapReason, string> = {
   missed: 'Missed',
-  still_open: 'Still open',
-  not_running: 'Not running',
-  no_schedule: 'No schedule',
   no_questions: 'No questions',
+  no_schedule: 'No schedule',
   not_planned: 'No audit was planned',
+  not_running: 'Not running',
+  still_open: 'Still open',
 };
+
+export function gravestFirst(a: AreaGap, b: AreaGap): number {
+  const reasons = Object.keys(GAP_REASON_LABELS);
+  return reasons.indexOf(a.reason) - reasons.indexOf(b.reason);
+}
 
 export function describeGap({ reason, missed }: AreaGap): string {
   return reason === 'missed' ? `${counted(missed, 'audit')} missed` : GAP_REASON_LABELS[reason];

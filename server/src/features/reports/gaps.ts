@@ -3,6 +3,7 @@ import {
   type AreaGap,
   datesIn,
   gapReason,
+  gravestFirst,
   type QuestionGap,
   type Report,
   type ReportQuery,
@@ -33,10 +34,11 @@ async function loadAreaGaps(scope: PlantScope, query: ReportQuery): Promise<Area
   if (pairs.length === 0) return [];
   const setup = await loadSetup(scope);
   const dates = datesIn(query);
-  return pairs.map((pair) => {
+  const gaps = pairs.map((pair) => {
     const { areaId, areaName, layer, missed } = pair;
     return { areaId, areaName, layer, missed, reason: gapReason(setup, pair, dates) };
   });
+  return gaps.sort(gravestFirst);
 }
 
 function loadQuestionGaps({ tx, zone }: PlantScope, query: ReportQuery): Promise<QuestionGap[]> {

@@ -89,10 +89,10 @@ test('each gap says why', async () => {
   const { gaps } = await plant.admin.get(`/reports?from=${tomorrow}&layer=L1`);
   expect(gaps.areas.map(({ areaName, reason }) => [areaName, reason])).toEqual([
     ['Missed', 'missed'],
-    ['Open', 'still_open'],
-    ['Unscheduled', 'no_schedule'],
     ['Unasked', 'no_questions'],
+    ['Unscheduled', 'no_schedule'],
     ['Closed', 'not_running'],
+    ['Open', 'still_open'],
   ]);
 });
 

@@ -1,0 +1,1 @@
+export { FindingsReportScreen as default } from '@/components/reports/FindingsReportScreen';

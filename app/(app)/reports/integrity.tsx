@@ -1,0 +1,1 @@
+export { IntegrityScreen as default } from '@/components/reports/IntegrityScreen';

@@ -1,0 +1,1 @@
+export { PeopleReportScreen as default } from '@/components/reports/PeopleReportScreen';

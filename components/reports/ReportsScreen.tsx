@@ -1,0 +1,68 @@
+import { type Report, unique } from '@tierwalk/domain';
+import type { ReactElement } from 'react';
+import { Card } from '@/components/ui/Card';
+import { PageHeader } from '@/components/ui/PageHeader';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useWidth } from '@/hooks/useWidth';
+import { useReportQuery } from '@/store/api/reports';
+import { CompletionCard } from './CompletionCard';
+import { GapsCard } from './GapsCard';
+import { MoreReports } from './MoreReports';
+import { PlanCard } from './PlanCard';
+import { RecurringCard } from './RecurringCard';
+import { LayerPills, ReportRange } from './ReportFilterBar';
+import { ReportStats } from './ReportStats';
+import { CardRow, IN_CARD_ROW, ReportView } from './ReportView';
+import { useReportFilters } from './useReportFilters';
+
+function ReportCards({ report }: { report: Report }): ReactElement {
+  const layers = unique(report.completion.map(({ layer }) => layer));
+  return (
+    <CardRow>
+      {layers.map((layer) => (
+        <CompletionCard key={layer} report={report} layer={layer} />
+      ))}
+      {layers.length === 0 && (
+        <Card title="Done and missed" className={IN_CARD_ROW}>
+          <Text tone="secondary">
+            No audit was done or missed on these dates. Walk one, or choose other dates.
+          </Text>
+        </Card>
+      )}
+      <RecurringCard report={report} />
+      <GapsCard report={report} />
+    </CardRow>
+  );
+}
+
+export function ReportsScreen(): ReactElement {
+  const { isPhone, isDesk } = useWidth();
+  const filtering = useReportFilters();
+  const { query } = filtering;
+  const result = useReportQuery(query);
+  return (
+    <Screen onRefresh={result.refetch}>
+      <PageHeader
+        title="Reports"
+        actions={
+          <>
+            {!isPhone && <LayerPills {...filtering} />}
+            <ReportRange {...filtering} />
+          </>
+        }
+      />
+      {isPhone && <LayerPills {...filtering} />}
+      <ReportView result={result}>
+        {(report) => (
+          <>
+            <ReportStats report={report} />
+            <ReportCards report={report} />
+            {isDesk && <PlanCard query={query} />}
+            <MoreReports query={query} />
+          </>
+        )}
+      </ReportView>
+    </Screen>
+  );
+}
