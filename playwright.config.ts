@@ -2,7 +2,10 @@ import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './test/e2e/harness/chromium';
 
 export default defineConfig({
-  testDir: 'test/e2e',
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'production', testDir: 'test/production' },
+  ],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   // Each worker runs a browser, a server and a database.

@@ -1,6 +1,6 @@
 import { test as base, expect, type Page } from '@playwright/test';
+import { type DevServer, startDevServer } from '@/test/server/devServer';
 import { type Person, START, type TestPlant } from '@/test/server/stories';
-import { type DevServer, startDevServer } from './devServer';
 import { openSignedIn } from './session';
 
 export { expect, openSignedIn };
@@ -16,7 +16,7 @@ interface Fixtures {
   openAs: (person: Person, screen?: string) => Promise<void>;
   /** Opens a screen on another device, which shares no storage with the test's page. */
   secondDevice: (person: Person, screen?: string) => Promise<Page>;
-  /** Uncaught errors on any device. The test fails if any are left in it. */
+  /** Uncaught errors, and breaches of the content security policy. The test fails if any are left in it. */
   pageErrors: Error[];
 }
 
@@ -47,6 +47,10 @@ export const test = base.extend<Fixtures, { workerServer: DevServer }>({
     async ({ context }, provide) => {
       const errors: Error[] = [];
       context.on('weberror', (thrown) => errors.push(thrown.error()));
+      context.on(
+        'console',
+        (line) => line.text().includes('Content Security Policy') && errors.push(new Error(line.text())),
+      );
       await provide(errors);
       expect(errors, 'uncaught errors in the page').toEqual([]);
     },

@@ -4,10 +4,10 @@ import path from 'node:path';
 import { SERVER_TIME_HEADER } from '@tierwalk/domain';
 import { dropDatabase, siblingDatabaseUrl } from '@/dev/server/databases';
 import { connect } from '@/server/src/db/connection';
-import { apiClient } from '@/test/server/client';
-import { insertPerson } from '@/test/server/insertPerson';
-import { DEV_ENTRY, newDatabaseName, startProcess } from '@/test/server/processes';
-import { newPlant, type TestPlant } from '@/test/server/stories';
+import { apiClient } from './client';
+import { insertPerson } from './insertPerson';
+import { DEV_ENTRY, newDatabaseName, startProcess } from './processes';
+import { newPlant, type TestPlant } from './stories';
 
 /** Runs the real server through its dev entry, on a database and a data folder that end with it. */
 export async function startDevServer(settings: Record<string, string> = {}) {
