@@ -87,7 +87,7 @@ test('requests and jobs carry on after the database goes away in the middle of a
       await site.db.raw('select pg_terminate_backend(pid) from pg_stat_activity where usename = ?', [
         site.name,
       ]);
-      await eventually(() => expect(server.output()).toContain('Failed to release job'));
+      await eventually(() => expect(server.output()).toContain('the jobs wait for the database'));
       expect((await admin.send('GET', '/health')).status).toBe(500);
     },
   );
@@ -97,7 +97,6 @@ test('requests and jobs carry on after the database goes away in the middle of a
   await admin.post('/invites', after);
   await mailReaches(after.email);
   await mailReaches(before.email);
-  require('fs').writeFileSync('/tmp/ops/out.log', server.output());
 });
 
 test('with a certificate the server speaks HTTPS alone', async () => {
