@@ -6,7 +6,7 @@ import {
   CHOICES,
   DAY,
   DAYS_TO_CLOSE,
-  HOUR,
+  type Finding,
   type Instant,
   type Layer,
   MINUTE,

@@ -28,5 +28,7 @@ export function connect(databaseUrl: string): Knex {
     postProcessResponse: camelRows,
     // Errors are logged, and bindings hold users' text.
     compileSqlOnError: false,
+    // Knex would print lost connections outside our log. Each is also thrown, or recovered from.
+    log: { warn: () => undefined },
   });
 }
