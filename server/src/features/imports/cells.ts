@@ -1,6 +1,7 @@
 import {
   type DecimalMark,
   isPlantDate,
+  LIMITS,
   type QuestionField,
   type QuestionInput,
   readDecimal,
@@ -60,16 +61,21 @@ function readDate(cell: Cell): string | Unread {
 /** Reads a list of names as their ids. A name may itself hold a comma, so the finer cuts are tried last. */
 function namesReader(known: Named[], kind: string): (cell: Cell) => string[] | Unread {
   const ids = new Map(known.map(({ id, name }) => [textKey(name), id]));
-  const read = (text: string, [cut, ...finer]: RegExp[]): (string | Unread)[] => {
-    const id = ids.get(textKey(text));
+  const read = (text: string, [cut, ...finer]: RegExp[]): string[] | Unread => {
+    const id = text.length <= 2 * LIMITS.name && ids.get(textKey(text));
     if (id) return [id];
-    if (!cut) return [new Unread(text.trim(), `is not ${kind} of this plant`)];
-    return text.split(cut).flatMap((part) => (part.trim() ? read(part, finer) : []));
+    if (!cut) return new Unread(text.trim(), `is not ${kind} of this plant`);
+    const found: string[] = [];
+    for (const part of unique(text.split(cut)).filter((name) => name.trim())) {
+      const named = read(part, finer);
+      if (named instanceof Unread) return named;
+      found.push(...named);
+    }
+    return found.length > 0 ? unique(found) : read(text, []);
   };
   return (cell) => {
-    if (meansAll(cell) && !ids.has(textKey(String(cell)))) return known.map(({ id }) => id);
-    const found = read(String(cell), [/[;\n|]/, /,/, /\//]);
-    return found.find((id) => id instanceof Unread) ?? unique(found.map(String));
+    const named = read(String(cell), [/[;\n|]/, /,/, /\//]);
+    return named instanceof Unread && meansAll(cell) ? known.map(({ id }) => id) : named;
   };
 }
 

@@ -43,6 +43,9 @@ const KNOWN_TITLES = new Map(
 /** Outweighs any number of other titles. */
 const NAMES_THE_QUESTION = 100;
 
+/** Further down, a word that stands alone heads a section of the list, and the rows above it are questions too. */
+const LONE_TITLE_DEPTH = 3;
+
 function headerScore({ cells }: SheetRow): number {
   const fields = unique(cells.flatMap((cell) => KNOWN_TITLES.get(titleKey(cell))?.field ?? []));
   if (fields.includes('text'))
@@ -54,6 +57,7 @@ function headerScore({ cells }: SheetRow): number {
 export function findHeader(rows: SheetRow[]): { row: SheetRow; score: number } | undefined {
   return rows
     .slice(0, HEADER_DEPTH)
+    .filter(({ cells }, place) => place < LONE_TITLE_DEPTH || cells.filter(Boolean).length > 1)
     .map((row) => ({ row, score: headerScore(row) }))
     .filter(({ score }) => score > 0)
     .sort((a, b) => b.score - a.score)[0];

@@ -131,6 +131,8 @@ test('the admin corrects the columns and sets the defaults', async () => {
 test.each([
   ['Question,Areas\nGuards are on,Press 1; Paint', '"Paint" is not an area of this plant'],
   ['Question,Category\nIs it clean, dry?,Method', 'more cells than the header'],
+  ['Question,Areas\nGuards are on,/', '"/" is not an area'],
+  ['Question,Min\nFreezer,(25)', '"(25)" is not a number'],
   ['Question,Severity\n,high', 'text is missing'],
   ['Question,Type,Min\nGuards are on,yes/no,3', 'go only with the answer type Number'],
   ['Question,Always ask until\nGuards are on,01/02/2027', 'YYYY-MM-DD'],

@@ -8,6 +8,8 @@ const SEPARATORS = [TAB, ';', ',', '|'];
 // Characters that nobody types, for text that has no separators or no quoting.
 const ONE_COLUMN = '\u001F';
 const NO_QUOTES = '\u001E';
+/** Empty lines are no rows, but each still takes time to read. */
+const MOST_LINES = 100_000;
 
 interface Reading {
   separator: string;
@@ -41,6 +43,7 @@ async function split(
     newline: '\n',
     step: ({ data, errors }) => {
       const row = sheetRow(++line, data);
+      if (line > MOST_LINES) throw tooManyRows();
       if (errors.length > 0) reading.misquoted ??= line;
       if (row && reading.rows.push(row) > LIMITS.importRows + HEADER_DEPTH) throw tooManyRows();
     },
