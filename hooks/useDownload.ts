@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { download, type DownloadProgress, type DownloadRequest } from '@/services/downloads';
+import { useServices } from './useServices';
+import { useAppSelector } from './useStore';
+import { useToast } from './useToast';
+
+interface Downloader {
+  /** Resolves to whether the file arrived. A failure is shown as a toast. */
+  start: (request: DownloadRequest) => Promise<boolean>;
+  /** The download under way, with a status such as "Downloading… 40%". */
+  active: { url: string; status: string } | null;
+}
+
+function describe({ bytes, totalBytes }: DownloadProgress): string {
+  if (totalBytes) return `${Math.min(100, Math.round((bytes / totalBytes) * 100))}%`;
+  return bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} kB` : `${(bytes / 1e6).toFixed(1)} MB`;
+}
+
+export function useDownload(): Downloader {
+  const services = useServices();
+  const token = useAppSelector((state) => state.session.token);
+  const toast = useToast();
+  const [active, setActive] = useState<Downloader['active']>(null);
+
+  const start = async (request: DownloadRequest): Promise<boolean> => {
+    const report = (status: string): void => setActive({ url: request.url, status });
+    report('Preparing the file…');
+    try {
+      await download(services, token, request, (progress) => report(`Downloading… ${describe(progress)}`));
+      return true;
+    } catch (error) {
+      toast.error(error);
+      return false;
+    } finally {
+      setActive(null);
+    }
+  };
+  return { start, active };
+}
