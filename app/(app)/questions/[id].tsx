@@ -1,0 +1,1 @@
+export { EditQuestionScreen as default } from '@/components/questions/editor/EditQuestionScreen';

@@ -1,0 +1,1 @@
+export { QuestionBankScreen as default } from '@/components/questions/bank/QuestionBankScreen';

@@ -1,0 +1,1 @@
+export { StarterSetScreen as default } from '@/components/questions/StarterSetScreen';
