@@ -1,24 +1,14 @@
-import {
-  type Answer,
-  counted,
-  describeExpected,
-  describeValue,
-  type Question,
-  type Result,
-} from '@tierwalk/domain';
+import { type Answer, counted, describeExpected, describeValue, type Question } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
-import { IconButton } from '@/components/ui/IconButton';
-import { UserX } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
-import type { Tone } from '@/config/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import { resultLooks } from '@/components/walk/resultLooks';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useUser } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import { useEraseOperatorMutation } from '@/store/api/auditRecords';
-
-export const resultTones: Record<Result, Tone> = { pass: 'success', fail: 'danger', na: 'neutral' };
 
 function EraseOperator({ name }: { name: string }): ReactElement {
   const confirm = useConfirm();
@@ -37,30 +27,43 @@ function EraseOperator({ name }: { name: string }): ReactElement {
     if (data) toast.success(`Name erased from ${counted(data.erased, 'answer')}`);
     else toast.error(error);
   };
-  return <IconButton icon={UserX} label="Erase operator’s name" disabled={isLoading} onPress={ask} />;
+  return (
+    <Touchable
+      aria-label="Erase operator’s name"
+      disabled={isLoading}
+      onPress={ask}
+      className="min-h-12 justify-center rounded-xl px-3"
+    >
+      <Text variant="meta" weight="semibold" tone="brand">
+        Erase
+      </Text>
+    </Touchable>
+  );
 }
 
 /** An answer beside what was expected, with its part, operator and photos. */
 export function AnswerGiven({ question, answer }: { question: Question; answer: Answer }): ReactElement {
   const { partNumber, operatorName } = answer;
   const isAdmin = useUser().role === 'admin';
-  const details = [partNumber && `Part ${partNumber}`, operatorName && `Operator ${operatorName}`].filter(
-    Boolean,
-  );
   return (
     <View className="flex-row flex-wrap items-center gap-3">
-      <View className="grow basis-52 flex-row items-center">
-        <View className="shrink">
-          <Text tone="heading">
-            Answered{' '}
-            <Text weight="bold" tone={resultTones[answer.result]}>
-              {describeValue(question, answer.value)}
-            </Text>
-            , expected <Text weight="bold">{describeExpected(question)}</Text>
+      <View className="grow basis-48">
+        <Text tone="heading">
+          Answered{' '}
+          <Text weight="bold" tone={resultLooks[answer.result].tone}>
+            {describeValue(question, answer.value)}
           </Text>
-          {details.length > 0 && <Text variant="meta">{details.join(' · ')}</Text>}
-        </View>
-        {isAdmin && operatorName ? <EraseOperator name={operatorName} /> : null}
+          , expected <Text weight="bold">{describeExpected(question)}</Text>
+        </Text>
+        {partNumber ? <Text variant="meta">Part {partNumber}</Text> : null}
+        {operatorName ? (
+          <View className={`flex-row items-center ${isAdmin ? '-my-3.5' : ''}`}>
+            <Text variant="meta" className="shrink">
+              Operator {operatorName}
+            </Text>
+            {isAdmin && <EraseOperator name={operatorName} />}
+          </View>
+        ) : null}
       </View>
       {answer.photoIds.length > 0 && (
         <View className="max-w-full">

@@ -8,7 +8,7 @@ export function Facts({ facts }: { facts: Record<string, string | null | undefin
     <View className="flex-row flex-wrap gap-y-3">
       {Object.entries(facts).map(([label, value]) =>
         value ? (
-          <View key={label} className="w-1/2 pr-2 md:w-1/3">
+          <View key={label} className="w-1/2 pr-2 md:w-1/4">
             <Text variant="meta">{label}</Text>
             <Text weight="medium" tone="heading">
               {value}

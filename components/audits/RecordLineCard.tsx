@@ -1,10 +1,10 @@
 import {
   type Answer,
   type AuditRecord,
+  CHOICE_LABELS,
   findingLabel,
   isAnswerTo,
   type RecordLine,
-  type Result,
 } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -14,10 +14,9 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { FindingStatusBadge } from '@/components/ui/StatusBadges';
 import { Text } from '@/components/ui/Text';
-import { AnswerGiven, resultTones } from './AnswerGiven';
+import { resultLooks } from '@/components/walk/resultLooks';
+import { AnswerGiven } from './AnswerGiven';
 import { useSignature } from './useSignature';
-
-const resultLabels: Record<Result, string> = { pass: 'Pass', fail: 'Fail', na: 'N/A' };
 
 function RecordedAnswer({ record, answer }: { record: AuditRecord; answer: Answer }): ReactElement {
   const sign = useSignature(record);
@@ -43,14 +42,14 @@ interface RecordLineCardProps {
 
 export function RecordLineCard({ record, line, number }: RecordLineCardProps): ReactElement {
   const { question, answer, revisions, findings } = line;
-  const tone = answer && resultTones[answer.result];
+  const tone = answer && resultLooks[answer.result].tone;
   return (
     <Card stripe={tone}>
       <View className="flex-row items-start gap-3">
         <Text variant="cardTitle" weight="semibold" heading={2} className="flex-1">
           {number}. {question.text}
         </Text>
-        <Badge label={answer ? resultLabels[answer.result] : 'Not answered'} tone={tone} />
+        <Badge label={answer ? CHOICE_LABELS[answer.result] : 'Not answered'} tone={tone} />
       </View>
       {answer && <RecordedAnswer record={record} answer={answer} />}
       {revisions.map((revision) => (

@@ -49,7 +49,7 @@ export function Assignment({ finding, form }: AssignmentProps): ReactElement {
     <>
       <View className="flex-row gap-2">
         <FormSelect control={form.control} name="ownerId" label="Owner" className="flex-1" options={owners} />
-        <FormDate control={form.control} name="dueDate" label="Due date" className="flex-1" />
+        <FormDate control={form.control} name="dueDate" label="Due date" className="w-[136px] md:w-1/2" />
       </View>
       {form.formState.isDirty && (
         <>

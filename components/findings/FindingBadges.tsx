@@ -1,4 +1,4 @@
-import { daysBetween, type Finding, isOverdue } from '@tierwalk/domain';
+import { daysOverdue, type Finding } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FindingStatusBadge, OverdueBadge, SeverityBadge } from '@/components/ui/StatusBadges';
@@ -9,7 +9,7 @@ export function FindingBadges({ finding }: { finding: Finding }): ReactElement {
   const { today } = usePlantTime();
   return (
     <View className="flex-row flex-wrap gap-2">
-      {isOverdue(finding, today) && <OverdueBadge days={daysBetween(finding.dueDate, today)} />}
+      <OverdueBadge days={daysOverdue(finding, today)} />
       <FindingStatusBadge status={finding.status} />
       <SeverityBadge severity={finding.severity} />
     </View>

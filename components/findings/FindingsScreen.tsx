@@ -1,16 +1,23 @@
-import { type Finding, findingLabel, findingTitle, type PlantDate } from '@tierwalk/domain';
+import {
+  daysOverdue,
+  type Finding,
+  findingLabel,
+  findingTitle,
+  isOverdue,
+  type PlantDate,
+} from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { DataList } from '@/components/ui/DataList';
 import { formatDay } from '@/components/ui/dates';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchX, ShieldCheck, TriangleAlert } from '@/components/ui/icons';
 import { PageHeader } from '@/components/ui/PageHeader';
+import { FindingStatusBadge, OverdueBadge, SeverityBadge } from '@/components/ui/StatusBadges';
 import type { Column } from '@/components/ui/Table';
 import { Text } from '@/components/ui/Text';
 import { usePagedList } from '@/hooks/usePagedList';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import { useFindingsInfiniteQuery } from '@/store/api/findings';
-import { FindingBadges } from './FindingBadges';
 import { FindingCard, openFinding } from './FindingCard';
 import { FindingFilterBar } from './FindingFilterBar';
 import { type FindingFiltering, useFindingFilters } from './useFindingFilters';
@@ -30,9 +37,19 @@ const columns = (today: PlantDate): Column<Finding>[] => [
       </>
     ),
   },
-  { title: 'Owner', flex: 1.3, render: ({ ownerName }) => ownerName },
-  { title: 'Due', width: 84, render: ({ dueDate }) => formatDay(dueDate, today) },
-  { title: 'Status', flex: 2.8, render: (finding) => <FindingBadges finding={finding} /> },
+  { title: 'Owner', flex: 1.5, render: ({ ownerName }) => ownerName },
+  { title: 'Severity', width: 76, render: ({ severity }) => <SeverityBadge severity={severity} /> },
+  { title: 'Status', width: 88, render: ({ status }) => <FindingStatusBadge status={status} /> },
+  {
+    title: 'Due',
+    width: 144,
+    render: (finding) =>
+      isOverdue(finding, today) ? (
+        <OverdueBadge days={daysOverdue(finding, today)} />
+      ) : (
+        formatDay(finding.dueDate, today)
+      ),
+  },
 ];
 
 function NoFindings({ narrowed, values, change, clear }: FindingFiltering): ReactElement {

@@ -47,7 +47,9 @@ export function useFindingFilters(): FindingFiltering {
     values: { ...inRoute, status },
     filters: { ...inRoute, status, overdue: inRoute.overdue && true, standing: inRoute.standing && true },
     narrowed,
-    change: (change) => setFilters({ ...change, status: (change.status ?? status) || 'all' }),
+    // Only a closed finding has a cause, so choosing one among the unclosed would show nothing.
+    change: (change) =>
+      setFilters({ ...change, status: change.cause ? 'closed' : (change.status ?? status) || 'all' }),
     search: (q) => setFilters({ q }),
     clear: clearFilters,
   };

@@ -35,7 +35,8 @@ export function useMoves(finding: Finding): Moves {
   const { submit, busy, error } = useSubmit(form, async (values) => {
     await move({ ...values, id: finding.id, from: finding.status }).unwrap();
     toast.success(`${findingLabel(finding.number)} ${values.to === 'open' ? 'reopened' : values.to}`);
-    form.reset();
+    // What was filled in for closing is still wanted after containing.
+    form.reset(values.to === 'contained' ? { ...values, note: '' } : undefined, { keepDefaultValues: true });
   });
   return {
     allowed: expired ? [] : allowedMoves(user, finding),

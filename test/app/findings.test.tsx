@@ -5,7 +5,7 @@ import { anAudit, aQuestion } from '../device/samples';
 import { pass, renderApp } from './harness';
 
 const question = aQuestion({ text: 'Is the red bin locked and tagged?' });
-const at = '2026-10-30T11:42:00.000Z';
+const at = '2026-11-02T12:42:00.000Z';
 const answer = {
   id: fixedId(40),
   questionId: question.id,
@@ -64,7 +64,7 @@ test('an owner opens a finding from the list and contains it, with a note', asyn
   const moves = () => app.callsTo(`POST /findings/${finding.id}/transition`);
   expect(await screen.findByRole('radio', { name: 'Overdue 1' })).toBeOnTheScreen();
   fireEvent.press(await screen.findByRole('button', { name: /F-142/ }));
-  expect(await screen.findByText('Day supervisor · 30 Oct 07:42')).toBeOnTheScreen();
+  expect(await screen.findByText('Day supervisor · 2 Nov 07:42')).toBeOnTheScreen();
 
   fireEvent.press(screen.getByRole('button', { name: 'Contain' }));
   expect(await screen.findByText('Note required')).toBeOnTheScreen();
@@ -86,7 +86,7 @@ test('an audit in the list opens its record', async () => {
       status: 'completed',
       questions: [question],
       startedAt: at,
-      completedAt: '2026-10-30T11:48:00.000Z',
+      completedAt: '2026-11-02T12:48:00.000Z',
     }),
     areaName: 'Press 1',
     personName: 'Day supervisor',

@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import {
   addQuestion,
   addSchedule,
@@ -157,4 +158,53 @@ test('a fix is checked in the next audits, and a new fail is one tap away', asyn
   await walkAt('2026-11-04T04:00:00Z', 'no');
   await page.getByRole('button', { name: /Failed again/ }).click();
   await expect(page.getByRole('heading', { name: 'Finding F-3' })).toBeVisible();
+});
+
+test('an after photo outlasts containing, shows to everyone once closed, and the list follows', async ({
+  page,
+  server,
+  plant,
+  openAs,
+  secondDevice,
+}) => {
+  const { path } = await twoFindings(plant);
+  const buffer = await sharp({ create: { width: 320, height: 240, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer();
+  await openAs(plant.admin, '/findings');
+  await page.getByRole('button', { name: /F-1/ }).click();
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Take photo' }).click();
+  await (await chooser).setFiles({ name: 'after.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(page.getByText('Uploaded', { exact: true })).toBeVisible();
+
+  for (const name of ['Contain', 'Close finding']) {
+    await page.getByLabel('Note (required)').fill('New lock fitted.');
+    await page.getByRole('button', { name, exact: true }).click();
+    await expect(page.getByLabel('Note (required)')).toHaveValue('');
+  }
+  await page.getByRole('button', { name: 'Go back' }).click();
+  await expect(page.getByRole('button', { name: /F-\d ·/ })).toHaveText([/F-2/]);
+  await expect(page.getByRole('radio', { name: 'Not closed 1' })).toBeVisible();
+
+  const colleague = await secondDevice(await server.addPerson(plant), path);
+  await expect(colleague.getByText('After photo').locator('..').locator('img')).toBeVisible();
+});
+
+test('a link from Home takes the place of the filters left on the tab', async ({
+  page,
+  server,
+  plant,
+  openAs,
+}) => {
+  await twoFindings(plant);
+  await server.advanceTo('2026-11-05T13:30:00Z');
+  await openAs(plant.admin, '/findings?severity=low');
+  await page.getByRole('radio', { name: 'Closed', exact: true }).click();
+  await expect(page.getByText('No findings match')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await page.getByRole('button', { name: /^1 Overdue/ }).click();
+  await expect(page.getByRole('radio', { name: 'Overdue 1' })).toBeChecked();
+  await expect(page.getByRole('button', { name: /^Remove/ })).toHaveText(['Owner: Quality manager']);
 });

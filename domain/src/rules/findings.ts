@@ -1,6 +1,6 @@
 import type { Finding } from '../api/findings';
 import { LIMITS } from '../limits';
-import { addDays, type PlantDate } from '../time/dates';
+import { addDays, daysBetween, type PlantDate } from '../time/dates';
 import type { Severity } from '../vocabulary';
 
 export const DAYS_TO_CLOSE: Record<Severity, number> = { critical: 1, high: 3, medium: 7, low: 14 };
@@ -14,6 +14,10 @@ export function isOverdue(
   today: PlantDate,
 ): boolean {
   return status !== 'closed' && today > dueDate;
+}
+
+export function daysOverdue(finding: Pick<Finding, 'status' | 'dueDate'>, today: PlantDate): number {
+  return isOverdue(finding, today) ? daysBetween(finding.dueDate, today) : 0;
 }
 
 export function isNote(note: string | null | undefined): note is string {
