@@ -3,6 +3,8 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { UnsentCritical } from '@/components/outbox/UnsentCritical';
+import { SetupSteps } from '@/components/plant/SetupSteps';
+import { UnassignedAudits } from '@/components/schedules/UnassignedAudits';
 import { formatWeekday } from '@/components/ui/dates';
 import { AlarmClock, ClipboardCheck, House } from '@/components/ui/icons';
 import { PageHeader } from '@/components/ui/PageHeader';
@@ -75,11 +77,16 @@ export function HomeScreen(): ReactElement {
           onPress={() => router.navigate(`/findings?owner=${user.id}&overdue=true`)}
         />
       </StatRow>
+      {user.role === 'admin' && <UnassignedAudits />}
       {online && auditsQuery.data && !auditsQuery.isFetching && <StaleNotice query={auditsQuery} />}
       <View className="gap-4 md:flex-row md:items-start">
         <Section title="My audits">
           <MyAudits auditIds={audits.map(({ id }) => id)} />
-          {auditsQuery.data ? audits.length === 0 && <NoAudits /> : <QueryPending query={auditsQuery} />}
+          {auditsQuery.data ? (
+            audits.length === 0 && <SetupSteps otherwise={<NoAudits />} />
+          ) : (
+            <QueryPending query={auditsQuery} />
+          )}
         </Section>
         <Section title="My open findings">
           <MyFindings query={findingsQuery} />

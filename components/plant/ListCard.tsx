@@ -26,7 +26,7 @@ export function ListCard({ title, addLabel, addHref, children }: ListCardProps):
   );
   return (
     <Card title={title} aria-label={title} trailing={add}>
-      <View>{children}</View>
+      <View className="-mb-2">{children}</View>
     </Card>
   );
 }

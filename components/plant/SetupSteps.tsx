@@ -6,8 +6,11 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CalendarRange, Check, ListChecks, UserPlus, type Icon } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { useUser } from '@/hooks/useSession';
+import { useReadinessQuery } from '@/store/api/plant';
 
 interface Step {
   title: string;
@@ -72,8 +75,8 @@ function StepRow({ step, isNext }: { step: Step; isNext: boolean }): ReactElemen
   );
 }
 
-/** For an admin's Home, until the first audit exists. Creating the plant counts as the first step. */
-export function SetupSteps({ readiness }: { readiness: PlantReadiness }): ReactElement {
+/** Creating the plant counts as the first step. */
+function StepsCard({ readiness }: { readiness: PlantReadiness }): ReactElement {
   const steps = stepsOf(readiness);
   const left = steps.filter(({ done }) => !done);
   const total = steps.length + 1;
@@ -91,4 +94,11 @@ export function SetupSteps({ readiness }: { readiness: PlantReadiness }): ReactE
       </View>
     </Card>
   );
+}
+
+/** What an admin's Home shows in place of audits, until the plant's first one exists. */
+export function SetupSteps({ otherwise }: { otherwise: ReactElement }): ReactElement {
+  const { data, isLoading } = useReadinessQuery(undefined, { skip: useUser().role !== 'admin' });
+  if (isLoading) return <LoadingState />;
+  return data && !data.hasAudits ? <StepsCard readiness={data} /> : otherwise;
 }

@@ -1,17 +1,22 @@
-import { byId, counted, type PlantReadiness } from '@tierwalk/domain';
+import { byId, counted } from '@tierwalk/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { LayerChip } from '@/components/ui/StatusBadges';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { usePlant } from '@/hooks/useSession';
+import { useReadinessQuery } from '@/store/api/plant';
 import { scheduleHref } from './plans';
 
 const MOST_SHOWN = 3;
 
 /** For an admin's Home. It takes no room while every audit has someone. */
-export function UnassignedAudits({ unassigned }: Pick<PlantReadiness, 'unassigned'>): ReactElement | null {
+export function UnassignedAudits(): ReactElement | null {
+  const query = useReadinessQuery();
+  useRefetchOnFocus(query);
+  const unassigned = query.data?.unassigned ?? [];
   const areas = byId(usePlant().areas);
   const total = unassigned.reduce((sum, { count }) => sum + count, 0);
   if (total === 0) return null;

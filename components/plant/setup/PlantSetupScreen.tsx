@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { useSubmit } from '@/components/ui/useSubmit';
+import { useSignOut } from '@/hooks/useSignOut';
 import { useCreatePlantMutation } from '@/store/api/plant';
 import { AreaListField } from '../AreaListField';
 import { deviceTimeZone, TimeZoneField } from '../TimeZoneField';
@@ -28,6 +29,7 @@ export function PlantSetupScreen(): ReactElement {
   const [place, setPlace] = useState(0);
   const step = STEPS[place] ?? STEPS[0];
   const isLast = place === STEPS.length - 1;
+  const signOut = useSignOut();
   const [createPlant] = useCreatePlantMutation();
   const fieldsSoFar = STEPS.slice(0, place + 1).flatMap(({ fields }) => fields);
   const form = useForm({
@@ -43,8 +45,10 @@ export function PlantSetupScreen(): ReactElement {
       error={error}
       buttons={
         <>
-          {place > 0 && (
+          {place > 0 ? (
             <Button variant="secondary" icon={ArrowLeft} label="Back" onPress={() => setPlace(place - 1)} />
+          ) : (
+            <Button variant="secondary" label="Sign out" onPress={signOut} />
           )}
           <Button
             {...(isLast

@@ -1,0 +1,110 @@
+import { fieldRefusal } from '@tierwalk/domain';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { FIXED_PLANT, FIXED_USER, fixedId } from '@/dev/device/fixedSignIn';
+import { page } from '../device/replies';
+import { pass, renderApp } from './harness';
+
+async function press(role: string, name: string | RegExp) {
+  fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
+  await pass(50);
+}
+
+test('Plant setup sends the chosen zone, the preset shifts and the pasted areas', async () => {
+  const app = await renderApp('/setup', {
+    plant: null,
+    replies: {
+      'GET /time-zones': page([{ id: 'Europe/Kyiv', name: 'Eastern European Time' }]),
+      'POST /plants': FIXED_PLANT,
+    },
+  });
+
+  fireEvent.changeText(screen.getByLabelText('Plant name'), 'Dnipro works');
+  await press('button', /^Time zone/);
+  await press('button', /^Kyiv/);
+  await press('button', 'Next');
+  await press('radio', 'Mon–Fri');
+  await press('radio', '1 shift');
+  await press('button', 'Next');
+  fireEvent.changeText(screen.getByLabelText('Areas'), 'Press 1\nPaint');
+  app.replies['GET /me'] = { user: FIXED_USER, plant: FIXED_PLANT };
+  await press('button', 'Create plant');
+
+  expect(app.callsTo('POST /plants')[0]!.body).toEqual({
+    name: 'Dnipro works',
+    timeZone: 'Europe/Kyiv',
+    shifts: [{ name: 'Day', start: '07:00', end: '15:30', weekdays: [1, 2, 3, 4, 5] }],
+    areas: [{ name: 'Press 1' }, { name: 'Paint' }],
+  });
+  expect(app.path()).toBe('/');
+});
+
+test('a shift’s refused name shows under its field, and stays as typed', async () => {
+  const closure = {
+    id: fixedId(90),
+    from: '2026-11-26',
+    to: '2026-11-27',
+    reason: 'Thanksgiving',
+    areaIds: [],
+  };
+  await renderApp('/plant', {
+    replies: {
+      'GET /closures': page([closure]),
+      'PATCH /shifts/:id': () => {
+        throw fieldRefusal('invalid', 'name', 'Another shift has this name');
+      },
+    },
+  });
+  expect(await screen.findByText('26–27 Nov · Whole plant')).toBeOnTheScreen();
+
+  await press('button', /^Swing/);
+  fireEvent.changeText(screen.getByLabelText('Shift name'), 'Day');
+  await press('button', 'Save');
+
+  expect(screen.getByText('Another shift has this name')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Shift name')).toHaveDisplayValue('Day');
+});
+
+test('editing a schedule drops an assignee who has gone, and keeps its shifts', async () => {
+  const [day, swing] = FIXED_PLANT.shifts.map(({ id }) => id);
+  const outlook = { bankCount: 30, alwaysAskCount: 0, warnings: ['nobody_eligible'] };
+  const plan = {
+    layer: 'L1',
+    areaId: FIXED_PLANT.areas[0]!.id,
+    questionCount: 12,
+    active: true,
+    shiftIds: [day, swing],
+    shiftAssignees: [],
+  };
+  const audit = { periodStart: '2026-11-03', periodEnd: '2026-11-03', shiftId: day, assigneeId: null };
+  const app = await renderApp('/schedules', {
+    replies: {
+      'GET /schedules': page([{ ...plan, ...outlook, id: fixedId(91), assigneeIds: [fixedId(99)] }]),
+      'POST /schedules/preview': { ...outlook, audits: [audit] },
+      'PUT /schedules/:id': plan,
+    },
+  });
+
+  await press('button', 'Press 1, L1: Needs an assignee');
+  expect(await screen.findByText('Tue 3 Nov · Day')).toBeOnTheScreen();
+  await press('checkbox', FIXED_USER.displayName);
+  await press('button', 'Save');
+
+  expect(app.callsTo(`PUT /schedules/${fixedId(91)}`)[0]!.body).toEqual({
+    ...plan,
+    assigneeIds: [FIXED_USER.id],
+  });
+  expect(app.path()).toBe('/schedules');
+});
+
+test('a lone admin schedules every area and layer with one Save', async () => {
+  const app = await renderApp('/schedules/several', {
+    replies: { 'GET /schedules': page([]), 'POST /schedules/bulk': page([]) },
+  });
+  expect(await screen.findByText('Adds 6 schedules')).toBeOnTheScreen();
+  await press('button', 'Save');
+
+  expect(app.callsTo('POST /schedules/bulk')[0]!.body).toMatchObject({
+    areaIds: FIXED_PLANT.areas.map(({ id }) => id),
+    layers: ['L1', 'L2', 'L3'].map((layer) => ({ layer, assigneeIds: [FIXED_USER.id] })),
+  });
+});
