@@ -2,7 +2,9 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import {
   activeOnly,
   bulkScheduleInput,
+  byId,
   counted,
+  isStaffed,
   LAYERS,
   type BulkScheduleInput,
   type Layer,
@@ -39,6 +41,7 @@ function BulkEditor({ schedules }: { schedules: Schedule[] }): ReactElement {
   const toast = useToast();
   const [scheduleInBulk] = useScheduleInBulkMutation();
   const areas = activeOnly(plant.areas);
+  const activeShifts = activeOnly(plant.shifts);
   const form = useForm({
     resolver: yupResolver(bulkScheduleInput),
     defaultValues: {
@@ -49,7 +52,11 @@ function BulkEditor({ schedules }: { schedules: Schedule[] }): ReactElement {
   });
   const { control } = form;
   const { fields: plans, replace } = useFieldArray({ control, name: 'layers' });
-  const [areaIds, replaceExisting] = useWatch({ control, name: ['areaIds', 'replaceExisting'] });
+  const [areaIds, drafts, replaceExisting] = useWatch({
+    control,
+    name: ['areaIds', 'layers', 'replaceExisting'],
+  });
+  const unstaffed = drafts.filter((plan) => !isStaffed({ shifts: activeShifts, people: byId(people) }, plan));
   const layers = plans.map(({ layer }) => layer);
   const existing = schedules.filter(
     ({ layer, areaId }) => layers.includes(layer) && areaIds.includes(areaId),
@@ -72,9 +79,18 @@ function BulkEditor({ schedules }: { schedules: Schedule[] }): ReactElement {
       form={form}
       onSave={save}
       footer={
-        <Text variant="strong" aria-live="polite" className="text-center">
-          {describeOutcome(areaIds.length * layers.length, existing, replaceExisting)}
-        </Text>
+        <View aria-live="polite">
+          <Text variant="strong" className="text-center">
+            {describeOutcome(areaIds.length * layers.length, existing, replaceExisting)}
+          </Text>
+          {unstaffed.length > 0 && (
+            <Text
+              variant="label"
+              tone="warning"
+              className="text-center"
+            >{`Still without an assignee: ${unstaffed.map(({ layer }) => layer).join(', ')}`}</Text>
+          )}
+        </View>
       }
     >
       <FormProvider {...form}>
@@ -93,8 +109,8 @@ function BulkEditor({ schedules }: { schedules: Schedule[] }): ReactElement {
         {plans.map(({ id, layer }, index) => (
           <Card key={id} title={layerTitle(layer)} aria-label={layerTitle(layer)}>
             <PlanFields
-              {...{ layer, people }}
-              activeShifts={activeOnly(plant.shifts)}
+              {...{ layer, people, activeShifts }}
+
               path={`layers.${index}.`}
             />
           </Card>

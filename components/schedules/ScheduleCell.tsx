@@ -62,7 +62,11 @@ export function ScheduleCell({ asRow, ...cell }: ScheduleCellProps & { asRow?: b
       className={`min-h-14 flex-row items-center gap-3 py-2 ${asRow ? 'border-t border-divider' : '-mx-2 -my-2.5 px-2 hover:bg-inset'}`}
       onPress={() => router.push(scheduleHref({ layer, areaId: area.id }))}
     >
-      {asRow && <LayerChip layer={layer} />}
+      {asRow && (
+        <View className="min-w-9 items-start">
+          <LayerChip layer={layer} />
+        </View>
+      )}
       <View className="flex-1">{summary}</View>
       {asRow && <ChevronRight size={18} color={colors.secondary} />}
     </Touchable>

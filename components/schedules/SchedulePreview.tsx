@@ -6,6 +6,7 @@ import {
   type ScheduleInput,
   type SchedulePreview as Preview,
 } from '@tierwalk/domain';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -81,7 +82,16 @@ export function SchedulePreview(): ReactElement | null {
           tone="warning"
           icon={TriangleAlert}
           {...describeWarning(warning, draft.layer, preview)}
-        />
+        >
+          {(warning === 'no_questions' || warning === 'crowded_out') && (
+            <Button
+              variant="secondary"
+              label="Open the question bank"
+              className="self-start"
+              onPress={() => router.push('/questions')}
+            />
+          )}
+        </Callout>
       ))}
       <Card
         title="Who gets what"

@@ -16,6 +16,13 @@ function rotationsOf({ shifts }: Staffing, schedule: LayerPlan): string[][] {
     });
 }
 
+/** Whether each of its audits would have an assignee. */
+export function isStaffed(staffing: Staffing, schedule: LayerPlan): boolean {
+  return rotationsOf(staffing, schedule).every((ids) =>
+    ids.some((id) => isEligible(staffing, id, schedule.layer)),
+  );
+}
+
 /** `bank` holds the questions that qualify for the schedule. */
 export function scheduleOutlook(
   staffing: Staffing,
@@ -23,14 +30,12 @@ export function scheduleOutlook(
   bank: readonly DrawableQuestion[],
   today: PlantDate,
 ): ScheduleOutlook {
-  const rotations = rotationsOf(staffing, schedule);
-  const isStaffed = (ids: string[]): boolean => ids.some((id) => isEligible(staffing, id, schedule.layer));
   const alwaysAskCount = bank.filter((question) => isAlwaysAsked(question, today)).length;
 
   const warnings: ScheduleWarning[] = [];
   if (bank.length === 0) warnings.push('no_questions');
-  if (rotations.length === 0) warnings.push('no_shifts');
-  if (!rotations.every(isStaffed)) warnings.push('nobody_eligible');
+  if (rotationsOf(staffing, schedule).length === 0) warnings.push('no_shifts');
+  if (!isStaffed(staffing, schedule)) warnings.push('nobody_eligible');
   if (alwaysAskCount >= schedule.questionCount && bank.length > alwaysAskCount) warnings.push('crowded_out');
   return { bankCount: bank.length, alwaysAskCount, warnings: schedule.active ? warnings : [] };
 }

@@ -3,6 +3,7 @@ import {
   type Area,
   type BulkScheduleInput,
   fieldRefusal,
+  type LayerPlan,
   type Page,
   type Schedule,
   type ScheduleChange,
@@ -53,6 +54,19 @@ export function changeSchedule(context: MemberContext, change: ScheduleChange): 
   });
 }
 
+/** Each area starts its rotations one person further on. Otherwise one person would have every area at once. */
+function staggered(plan: LayerPlan, place: number): LayerPlan {
+  const turned = (ids: string[]): string[] => [
+    ...ids.slice(place % ids.length),
+    ...ids.slice(0, place % ids.length),
+  ];
+  return {
+    ...plan,
+    assigneeIds: turned(plan.assigneeIds),
+    shiftAssignees: plan.shiftAssignees.map((list) => ({ ...list, assigneeIds: turned(list.assigneeIds) })),
+  };
+}
+
 /** Gives the schedules that it wrote. */
 export function scheduleInBulk(scope: PlantScope, input: BulkScheduleInput): Promise<Page<Schedule>> {
   const { tx, plant } = scope;
@@ -61,12 +75,12 @@ export function scheduleInBulk(scope: PlantScope, input: BulkScheduleInput): Pro
     for (const [index, plan] of input.layers.entries()) await requireStaffing(tx, plan, `layers[${index}].`);
 
     const existing = new Map((await listSchedules(tx)).map(({ id, layer, areaId }) => [layer + areaId, id]));
-    const items = input.areaIds.flatMap((areaId) =>
+    const items = input.areaIds.flatMap((areaId, place) =>
       input.layers.flatMap((plan) => {
         const id = existing.get(plan.layer + areaId);
         return id && !input.replaceExisting
           ? []
-          : { ...plan, areaId, id: id ?? randomUUID(), plantId: plant.id };
+          : { ...staggered(plan, place), areaId, id: id ?? randomUUID(), plantId: plant.id };
       }),
     );
     await saveSchedules(scope, items);

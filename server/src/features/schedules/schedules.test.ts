@@ -95,6 +95,19 @@ test('scheduling in bulk fills the empty pairs, and replaces the others only whe
   expect(await first()).toMatchObject({ questionCount: 5 });
 });
 
+test('a rotation scheduled in bulk shares each week’s areas among its people', async () => {
+  const { plant, admin } = await staffedPlant();
+  const manager = await server.addPerson(plant);
+  const areaIds = plant.areas.map(({ id }) => id);
+  await admin.post('/schedules/bulk', {
+    areaIds,
+    layers: [{ layer: 'L2', assigneeIds: [admin.id, manager.id], questionCount: 5 }],
+  });
+
+  expect((await admin.get('/me/audits?to=2026-11-03')).items).toMatchObject([{ areaId: areaIds[0] }]);
+  expect((await manager.get('/me/audits?to=2026-11-03')).items).toMatchObject([{ areaId: areaIds[1] }]);
+});
+
 test('one wrong layer, or an inactive area, stops the whole bulk save', async () => {
   const { plant, admin, supervisor, listed } = await staffedPlant();
   const layers = ['L1', 'L2'].map((layer) => ({ layer, assigneeIds: [supervisor.id], questionCount: 5 }));
