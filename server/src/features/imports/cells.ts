@@ -27,16 +27,18 @@ const LIST_MARKER =
 
 const narrow = (cell: Cell): string => String(cell).replace(/[！-～]/g, (wide) => wide.normalize('NFKC'));
 
+const numeral = (cell: Cell): string => narrow(cell).replace(/ ?%$/, '');
+
 /** "1,234" is over a thousand in Detroit, and a little over one in Stuttgart. */
 export const isAmbiguous = (cell: Cell | undefined): boolean =>
-  typeof cell === 'string' && /^[+\-−]?[1-9]\d{0,2}[.,]\d{3}$/.test(narrow(cell));
+  typeof cell === 'string' && /^[+\-−]?[1-9]\d{0,2}[.,]\d{3}$/.test(numeral(cell));
 
 /** Thousands set apart by one mark, with perhaps a fraction after another. */
 const GROUPED = /^[+\-−]?[1-9]\d{0,2}([., '’])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/;
 
 function readNumber(cell: Cell, decimalMark: DecimalMark | undefined): number | Unread {
   if (typeof cell === 'number') return cell;
-  const [, typed = '', exponent = ''] = /^(.*?)(e[+-]?\d{1,2})?$/is.exec(narrow(cell)) ?? [];
+  const [, typed = '', exponent = ''] = /^(.*?)(e[+-]?\d{1,2})?$/is.exec(numeral(cell)) ?? [];
   const groupMark = exponent ? undefined : GROUPED.exec(typed)?.[1];
   const asGrouped = groupMark ? readDecimal(typed.replaceAll(groupMark, '')) : null;
   const asFraction = readDecimal(typed);

@@ -1,4 +1,5 @@
 import { IMPORT_FIELDS, IMPORT_LABELS, type ImportField, LIMITS, unique } from '@tierwalk/domain';
+import { isLayerTitle } from './layerTicks';
 import { type Cell, HEADER_DEPTH, type SheetRow, wordKey } from './sheet';
 
 /** Other titles for each field's column, the surest first. */
@@ -61,6 +62,18 @@ export function findHeader(rows: SheetRow[]): { row: SheetRow; score: number } |
     .map((row) => ({ row, score: headerScore(row) }))
     .filter(({ score }) => score > 0)
     .sort((a, b) => b.score - a.score)[0];
+}
+
+/** A header may take two rows, as where "Limits" spans "Min" and "Max". The lower titles then count. */
+export function withSubtitles(header: SheetRow, rows: SheetRow[]): SheetRow {
+  const next = rows.find(({ line }) => line === header.line + 1);
+  const holdsQuestion = header.cells.some(
+    (title, column) => KNOWN_TITLES.get(titleKey(title))?.field === 'text' && next?.cells[column],
+  );
+  const subtitles =
+    next?.cells.filter((cell) => KNOWN_TITLES.has(titleKey(cell)) || isLayerTitle(cell)) ?? [];
+  if (!next || holdsQuestion || subtitles.length < 2) return header;
+  return { line: next.line, cells: header.cells.map((title, column) => next.cells[column] || title) };
 }
 
 const lettersIn = (rows: SheetRow[], column: number): number =>

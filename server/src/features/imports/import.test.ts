@@ -28,7 +28,7 @@ test('an import fills the bank in the file’s order, and a waiting schedule get
 
 test('one faulty row stops the whole import until it is left out', async () => {
   const { send, bank } = await newBank();
-  expect((await send(sample('with-mistakes.csv'))).message).toContain('Line 3: Min is above Max');
+  expect((await send(sample('with-mistakes.csv'))).message).toContain('Row 3: Min is above Max');
   expect(await bank()).toEqual([]);
   expect(await send(sample('with-mistakes.csv'), { skip: [3, 4] })).toMatchObject({ created: 1 });
 });

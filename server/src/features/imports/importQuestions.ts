@@ -97,7 +97,7 @@ export async function importQuestions(context: MemberContext, options: ImportOpt
     const faulty = rows.filter(({ problems }) => problems.length > 0);
     if (faulty[0])
       throw unreadableFile(
-        `Line ${faulty[0].line}: ${faulty[0].problems[0]}. Nothing was imported. Correct or leave out ${counted(faulty.length, 'row')}.`,
+        `Row ${faulty[0].line}: ${faulty[0].problems[0]}. Nothing was imported. Correct or leave out ${counted(faulty.length, 'row')}.`,
       );
 
     const versions = rows

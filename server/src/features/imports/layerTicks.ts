@@ -1,7 +1,7 @@
 import { type Cell, type SheetRow, wordKey } from './sheet';
 import { flagOf } from './words';
 
-const LAYER_TITLE = /^(?:l|layer|level|tier)([123])$/;
+export const isLayerTitle = (title: Cell): boolean => /^(l|layer|level|tier)[123]$/.test(wordKey(title));
 
 interface Grid {
   titles: Cell[];
@@ -10,7 +10,7 @@ interface Grid {
 
 /** Many forms tick a column for each layer. The first of those columns becomes one list of the ticked layers. */
 export function withLayersJoined(titles: Cell[], rows: SheetRow[]): Grid {
-  const ticked = [...titles.keys()].filter((column) => LAYER_TITLE.test(wordKey(titles[column] ?? '')));
+  const ticked = [...titles.keys()].filter((column) => isLayerTitle(titles[column] ?? ''));
   if (ticked.length < 2) return { titles, rows };
 
   const joined = (cells: Cell[], list: string): Cell[] =>

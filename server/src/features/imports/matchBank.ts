@@ -25,13 +25,13 @@ export function flagRepeats(statements: Statement[]): void {
   for (const [first, ...copies] of sameSource.values())
     for (const copy of copies)
       copy.problems.push(
-        `Line ${first.line} has the same Tierwalk ID. Empty that cell to add this as a new question`,
+        `Row ${first.line} has the same Tierwalk ID. Empty that cell to add this as a new question`,
       );
 
   for (const twins of byText(statements).values())
     for (const statement of twins) {
       const first = twins.find(({ given }) => isRepeat(given, statement.given));
-      if (first && first !== statement) statement.problems.push(`Duplicate of line ${first.line}`);
+      if (first && first !== statement) statement.problems.push(`Duplicate of row ${first.line}`);
     }
 }
 

@@ -121,6 +121,17 @@ test('a workbook’s questions are found behind its cover sheet, and its numbers
   expect((await preview(file, { sheet: 'Cover' })).body.sheet).toBe('Cover');
 });
 
+test('limits under a two-row header are read, and percentages as they are shown', async () => {
+  const file = await writeWorkbook([
+    ['Question', 'Limits', null],
+    [null, 'Min', 'Max'],
+    ['Coolant strength', { value: 0.07, format: '0%' }, { value: 8.5, format: '0.0\\%' }],
+  ]).toArrayBuffer();
+  const coolant = [{ text: 'Coolant strength', min: 7, max: 8.5 }];
+  expect(await read(Buffer.from(file))).toMatchObject(coolant);
+  expect(await read('Question,Limits,\n,Min,Max\nCoolant strength,7%,8.5 %')).toMatchObject(coolant);
+});
+
 test('the admin corrects the columns and sets the defaults', async () => {
   const defaults = { answerType: 'pass_fail', layers: ['L2'], areaIds: [plant.areaId] };
   expect(
@@ -138,7 +149,7 @@ test.each([
   ['Question,Always ask until\nGuards are on,01/02/2027', 'YYYY-MM-DD'],
   ['Question\n¿EstÃ¡ limpio?', 'garbled'],
   [`Question\n${'long '.repeat(101)}`, 'Question: Use at most 500 characters'],
-  ['Question\nGuards are on\nguards  are ON', 'Duplicate of line 2'],
+  ['Question\nGuards are on\nguards  are ON', 'Duplicate of row 2'],
 ])('a row’s problem names its cause (%#)', async (content, problem) => {
   expect((await read(content)).at(-1).problem).toContain(problem);
 });

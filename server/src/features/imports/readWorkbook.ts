@@ -1,5 +1,6 @@
 import { fieldRefusal, LIMITS, Refusal } from '@tierwalk/domain';
 import { type Cell, type Sheet, sheetRow, unreadableFile } from './sheet';
+import { asShown, percentStyles, withShownValues } from './shownValues';
 
 /** Deflate packs at most about 1,000 to 1, so a slice overshoots the limit by a few megabytes at worst. */
 const SLICE = 4096;
@@ -55,17 +56,14 @@ function cellsSpanned(xml: string): number {
   return rows * ROW_COST + filledRows * columns;
 }
 
-/** The reader gives #REF! and its kind as blanks, which would silently leave a bound open. */
-const withErrorsAsText = (xml: string): string => xml.replace(/(<c [^<>]{0,80})t="e"/g, '$1t="str"');
-
 function cellOf(value: unknown): Cell {
   if (value instanceof Date) return value.toISOString().slice(0, 10);
-  // A spreadsheet shows 15 digits, which hides the noise in a sum such as 0.1 + 0.2.
-  return typeof value === 'number' ? Number(value.toPrecision(15)) : String(value ?? '');
+  return typeof value === 'number' ? asShown(value) : String(value ?? '');
 }
 
 async function readSheets(bytes: Buffer): Promise<Sheet[]> {
-  const parts = [...(await unpack(bytes))];
+  const files = await unpack(bytes);
+  const parts = [...files];
   const cells = parts.reduce((sum, [, xml]) => sum + (xml.includes('sheetData') ? cellsSpanned(xml) : 0), 0);
   if (!(cells <= MOST_CELLS)) throw tooLarge();
 
@@ -73,9 +71,10 @@ async function readSheets(bytes: Buffer): Promise<Sheet[]> {
     import('fflate'),
     import('read-excel-file/node'),
   ]);
+  const isPercent = percentStyles(files.get('xl/styles.xml'));
   // Packed again, so that the reader sees only what was measured.
   const measured = zipSync(
-    Object.fromEntries(parts.map(([name, xml]) => [name, Buffer.from(withErrorsAsText(xml))])),
+    Object.fromEntries(parts.map(([name, xml]) => [name, Buffer.from(withShownValues(xml, isPercent))])),
     { level: 0 },
   );
   return (await read(Buffer.from(measured))).map(({ sheet, data }) => ({

@@ -5,7 +5,7 @@ import {
   type ImportOptions,
   LIMITS,
 } from '@tierwalk/domain';
-import { findHeader, matchColumns } from './columns';
+import { findHeader, matchColumns, withSubtitles } from './columns';
 import { withLayersJoined } from './layerTicks';
 import {
   type Cell,
@@ -98,10 +98,11 @@ export function findTable(sheets: Sheet[], options: ImportOptions): Table {
   if (options.sheet && options.sheet !== sheet.name)
     throw unreadableFile(`This file has no sheet named “${options.sheet}”.`);
 
-  const header = findHeader(sheet.rows)?.row;
+  const top = findHeader(sheet.rows)?.row;
+  const header = top && withSubtitles(top, sheet.rows);
   // A printed form repeats its header on each page.
   const below = sheet.rows.filter(
-    ({ line, cells }) => !header || (line > header.line && cells.join() !== header.cells.join()),
+    ({ line, cells }) => !header || (line > header.line && cells.join() !== top.cells.join()),
   );
   if (below.length === 0) throw noQuestions();
   if (below.length > LIMITS.importRows) throw tooManyRows();
