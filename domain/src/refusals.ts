@@ -43,7 +43,10 @@ const CATALOGUE = {
   nothing_to_hand_over: [409, 'This audit has been excused, so there is nothing to hand over.'],
 
   // Questions
-  stale_question: [409, 'Someone else has changed this question. Open it again to see their version.'],
+  stale_question: [
+    409,
+    'Someone else has changed this question. Merge your edit with theirs, then save again.',
+  ],
 
   // Audits and answers
   not_your_audit: [403, 'This audit is assigned to someone else.'],

@@ -19,8 +19,8 @@ test('a paper form is imported with a default, a flipped answer and a row left o
   await page.getByRole('button', { name: 'Defaults' }).click();
   await page.getByRole('radio', { name: 'High' }).click();
   await page.getByRole('button', { name: 'Done' }).click();
-  await page.getByRole('button', { name: 'flip line 6' }).click();
-  await page.getByRole('checkbox', { name: 'Import line 7' }).click();
+  await page.getByRole('button', { name: 'flip row 6' }).click();
+  await page.getByRole('checkbox', { name: 'Import row 7' }).click();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Import 3 questions' }).click();
 

@@ -21,6 +21,7 @@ export function BankActions({ filters: { layer, area } }: { filters: QuestionFil
   const { today } = usePlantTime();
   const download = useDownload();
   const [open, setOpen] = useState(false);
+  const New = isPhone ? IconButton : Button;
 
   const goTo = (screen: Href) => (): void => {
     setOpen(false);
@@ -52,10 +53,10 @@ export function BankActions({ filters: { layer, area } }: { filters: QuestionFil
       {!isPhone && (
         <Button variant="secondary" icon={Upload} label="Import" onPress={goTo('/questions/import')} />
       )}
-      <Button
+      <New
+        variant="primary"
         icon={Plus}
-        label={isPhone ? 'New' : 'New question'}
-        aria-label="New question"
+        label="New question"
         onPress={goTo({ pathname: '/questions/new', params: { layer, area } })}
       />
       <Sheet open={open} title="More actions" onClose={() => setOpen(false)}>

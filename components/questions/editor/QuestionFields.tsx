@@ -8,7 +8,7 @@ import {
   QUESTION_LABELS,
   SEVERITY_LABELS,
 } from '@tierwalk/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -21,7 +21,11 @@ import { MoreOptions } from './MoreOptions';
 import { fieldOf, type QuestionForm } from './useQuestionForm';
 
 function AnswerFields({ form }: { form: QuestionForm }): ReactElement {
-  const answerType = useWatch({ control: form.control, name: 'answerType' });
+  const [answerType, max] = useWatch({ control: form.control, name: ['answerType', 'max'] });
+  // The limits' shared errors stand under Min, but typing in Max can mend them.
+  useEffect(() => {
+    if (form.getFieldState('min').invalid) void form.trigger('min');
+  }, [form, max]);
   return (
     <>
       <Segmented

@@ -31,7 +31,7 @@ export function RowTick({ row, plan }: RowProps): ReactElement {
   return (
     <Checkbox
       hideLabel
-      label={`Import line ${row.line}`}
+      label={`Import row ${row.line}`}
       value={row.included}
       disabled={!row.importable}
       onChange={() => plan.toggleSkip(row.line)}
@@ -53,7 +53,7 @@ function Reading({ row: { line, question, problems, changes, fate } }: Pick<RowP
         {question.text || 'No text'}
       </Text>
       <Text variant="meta">
-        {[`Line ${line}`, ...(fate === 'problem' ? [] : facts)].filter(Boolean).join(' · ')}
+        {[`Row ${line}`, ...(fate === 'problem' ? [] : facts)].filter(Boolean).join(' · ')}
       </Text>
       {fate === 'changed' && changes && (
         <Text variant="label" tone="warning">
@@ -77,7 +77,7 @@ function Expected({ row: { line, question, fate }, plan }: RowProps): ReactEleme
     <View className="flex-row">
       <Pill
         label={label}
-        aria-label={`${label}: flip line ${line}`}
+        aria-label={`${label}: flip row ${line}`}
         iconAfter={ArrowLeftRight}
         onPress={() => plan.toggleFlip(line)}
       />
