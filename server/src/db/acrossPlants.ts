@@ -114,7 +114,7 @@ export interface WaitingMail<Content> {
   refusals: number;
 }
 
-/** Someone is watching their inbox for a reset code, so those go first. */
+/** New mail goes before retries, and reset codes first of all: someone is watching their inbox. */
 export async function nextWaitingMail<Content>(
   db: Knex,
   now: Instant,
@@ -125,7 +125,8 @@ export async function nextWaitingMail<Content>(
        (select email from users where id = user_id and active),
        (select email from password_resets r join users u on u.id = r.user_id where r.id = reset_id and active),
        (select email from invites where id = invite_id)) as "to"
-     from mails where retry_at is null or retry_at <= :now order by reset_id is null, id limit 1`,
+     from mails where retry_at is null or retry_at <= :now
+     order by retry_at nulls first, reset_id is null, id limit 1`,
     { now },
   );
   return mail;

@@ -16,6 +16,6 @@ create table mails (
   ${refers('user_id', 'users')},
   ${refers('invite_id', 'invites')} on delete cascade
 );
-create index mails_in_turn on mails ((reset_id is null), id);
+create index mails_in_turn on mails (retry_at nulls first, (reset_id is null), id);
 ${guard('mails')}
 `;

@@ -1,8 +1,16 @@
 import { addTime, DAY, MINUTE } from '@tierwalk/domain';
 import { pino } from 'pino';
 import { serverForTests, START } from '@/test/server/harness';
-import { newLogin, type TestPlant } from '@/test/server/stories';
+import {
+  addQuestion,
+  addSchedule,
+  answerTo,
+  newLogin,
+  nextAudit,
+  type TestPlant,
+} from '@/test/server/stories';
 import { connectionOptions } from '../../adapters/smtpMailer';
+import type { Mailer } from './mailer';
 import { sendWaitingMail } from './sendWaitingMail';
 
 const server = serverForTests();
@@ -13,10 +21,14 @@ const invite = ({ admin }: TestPlant) =>
 const arrivals = ({ email }: { email: string }) =>
   server.smtp.received.filter(({ to }) => to === email).length;
 
-test('mail waits while SMTP is down, however long, and arrives with the first tick after it is back', async () => {
+test('with SMTP down an answer still succeeds, and waiting mail arrives with the first tick after it is back', async () => {
   const plant = await server.newPlant();
   await server.mailTo((await invite(plant)).email);
+  await addQuestion(plant);
+  await addSchedule(plant);
   await server.smtp.goDown();
+  const fail = answerTo(await nextAudit(plant.admin), 0, 'no', START);
+  expect((await plant.admin.post('/answers', fail)).findingId).toEqual(expect.any(String));
   const invited = await invite(plant);
   for (let minutes = 1; minutes <= 13; minutes++) await server.advanceTo(addTime(START, minutes * MINUTE));
   expect(arrivals(invited)).toBe(0);
@@ -44,6 +56,18 @@ test('a refused address holds up no other, is tried again after a wait, and stay
   expect(arrivals(bad)).toBe(0);
   await server.advanceTo(addTime(START, MINUTE));
   expect(arrivals(bad)).toBe(1);
+});
+
+test('a mail on which the server times out holds up the others for one run only', async () => {
+  const plant = await server.newPlant();
+  const [stuck, other] = [await invite(plant), await invite(plant)];
+  const mailer: Mailer = {
+    send: (mail) =>
+      mail.to === stuck.email ? Promise.reject(new Error('Timeout')) : server.smtp.mailer.send(mail),
+  };
+  await sendWaitingMail({ ...server.services, mailer });
+  await sendWaitingMail({ ...server.services, mailer });
+  expect([arrivals(stuck), arrivals(other)]).toEqual([0, 1]);
 });
 
 test('a mail that is refused twelve times is given up', async () => {

@@ -1,4 +1,4 @@
-import { addTime, MINUTE } from '@tierwalk/domain';
+import { addTime, type Instant, MINUTE } from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import { nextWaitingMail, type WaitingMail } from '../../db/acrossPlants';
 import type { Services } from '../../services';
@@ -11,10 +11,15 @@ type Waiting = WaitingMail<MailContent>;
 /** The waits double from a minute, so the last try comes after about a day and a half. */
 const MAX_TRIES = 12;
 
-async function backOff(tx: Knex, { clock }: Services, { id, refusals }: Waiting): Promise<void> {
+async function backOff(tx: Knex, { id, refusals }: Waiting, now: Instant): Promise<void> {
   const mail = tx('mails').where({ id });
   if (refusals + 1 >= MAX_TRIES) await mail.delete();
-  else await mail.update({ refusals: refusals + 1, retryAt: addTime(clock.now(), 2 ** refusals * MINUTE) });
+  else await mail.update({ refusals: refusals + 1, retryAt: addTime(now, 2 ** refusals * MINUTE) });
+}
+
+/** A server that hangs on one address looks as if it were down, so the next run starts with another mail. */
+async function moveToBack(tx: Knex, { id }: Waiting, now: Instant): Promise<void> {
+  await tx('mails').where({ id }).update({ retryAt: now });
 }
 
 async function storeCode(tx: Knex, { inviteId, resetId }: Waiting, code: string): Promise<void> {
@@ -36,9 +41,9 @@ async function sendNext(tx: Knex, services: Services): Promise<boolean> {
     if (mail.to) await mailer.send({ to: mail.to, ...layOut(mail.content, appUrl, code) });
   } catch (error) {
     log.warn({ err: error, mailId: mail.id }, 'mail not sent');
-    if (!(error instanceof MailRefused)) return false;
-    await backOff(tx, services, mail);
-    return true;
+    const refused = error instanceof MailRefused;
+    await (refused ? backOff : moveToBack)(tx, mail, clock.now());
+    return refused;
   }
   if (code) await storeCode(tx, mail, code);
   await tx('mails').where({ id: mail.id }).delete();
@@ -47,7 +52,7 @@ async function sendNext(tx: Knex, services: Services): Promise<boolean> {
 
 /**
  * Sends what waits, with processes taking turns. A refused mail steps aside for a while.
- * When the mail server is down everything stays as it is, for the next tick.
+ * When the mail server is down everything waits for the next tick.
  */
 export async function sendWaitingMail(services: Services): Promise<void> {
   let more = true;

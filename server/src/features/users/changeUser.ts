@@ -32,7 +32,8 @@ export async function deactivate(
 export function changeUser(context: MemberContext, change: UserChangeInput): Promise<User> {
   const { tx, id, plant, now } = context;
   const { role, layers, active } = change;
-  if (now >= accessEndsAt(plant) && active !== false) throw new Refusal('plant_expired');
+  const onlyDeactivates = active === false && !role && !layers;
+  if (now >= accessEndsAt(plant) && !onlyDeactivates) throw new Refusal('plant_expired');
 
   return editPlan(context, async () => {
     const user = await getUser(tx, id);

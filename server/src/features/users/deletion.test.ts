@@ -1,6 +1,7 @@
 import { addTime, DAY } from '@tierwalk/domain';
 import { serverForTests, START } from '@/test/server/harness';
-import type { Person } from '@/test/server/stories';
+import { tablesHolding } from '@/test/server/searchDatabase';
+import { type Person, signUp } from '@/test/server/stories';
 
 const server = serverForTests();
 
@@ -74,4 +75,10 @@ test('the last admin can be erased only once nobody else remains', async () => {
 
   await admin.post(`/users/${other.id}/erase`);
   expect((await admin.post(`/users/${admin.id}/erase`)).displayName).toBe('Removed user');
+});
+
+test('an account with no plant has no admin to confirm, so it is erased at once', async () => {
+  const person = await signUp(server.url);
+  await person.post('/me/deletion-request');
+  expect(await tablesHolding(server.db, person.email)).toEqual([]);
 });

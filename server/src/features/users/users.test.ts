@@ -93,6 +93,15 @@ test('with no successor, areas and their findings go to the admin and audits to 
   expect([await assignees('L1'), await assignees('L2')]).toEqual([[colleague.id], [null]]);
 });
 
+test('an audit that was handed to the leaver goes to the successor, not back to its rotation', async () => {
+  const { plant, admin, leaver, assignees } = await plantWithLeaver();
+  const successor = await server.addPerson(plant);
+  await addSchedule(plant, { layer: 'L3' });
+  await admin.post(`/audits/${(await nextAudit(admin, 'L3')).id}/handover`, { toUserId: leaver.id });
+  await admin.patch(`/users/${leaver.id}`, { active: false, successorId: successor.id });
+  expect(await assignees('L3')).toEqual([successor.id]);
+});
+
 test('a finding in someone else’s area goes to that area’s owner', async () => {
   const { plant, admin, leaver, finding } = await plantWithLeaver();
   const owner = await server.addPerson(plant);
