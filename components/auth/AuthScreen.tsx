@@ -38,7 +38,7 @@ function Brand({ compact }: { compact: boolean }): ReactElement {
 
 function Promises(): ReactElement {
   return (
-    <View className="max-w-full gap-4 self-center pt-12">
+    <View className="max-w-full gap-4 self-center px-3 pt-12">
       {PROMISES.map(({ icon: Glyph, text }) => (
         <View key={text} className="flex-row items-center gap-3">
           <View className="h-10 w-10 items-center justify-center rounded-xl bg-white/15">
@@ -72,7 +72,7 @@ export function AuthScreen({ title, subtitle, footer, children }: AuthScreenProp
   return (
     <View className="flex-1 bg-brand md:flex-row">
       <View
-        className="justify-center px-8 md:flex-1"
+        className="justify-center px-5 md:flex-1"
         style={{
           paddingTop: top,
           ...(isPhone && { minHeight: top + heroHeight + CORNER, paddingBottom: CORNER }),
@@ -82,7 +82,7 @@ export function AuthScreen({ title, subtitle, footer, children }: AuthScreenProp
         <Brand compact={compact} />
         {!isPhone && height > FORM_HEIGHT && <Promises />}
       </View>
-      <View className="-mt-6 flex-1 overflow-hidden rounded-t-3xl bg-white md:mt-0 md:rounded-t-none md:px-8">
+      <View className="-mt-6 flex-1 overflow-hidden rounded-t-3xl bg-white md:mt-0 md:rounded-t-none md:px-5">
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom, paddingRight: right }}

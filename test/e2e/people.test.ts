@@ -85,7 +85,7 @@ test('after an erasure no column of the database, queued jobs included, holds th
     '/answers',
     answerTo(await nextAudit(zofia), 0, 'no', START, { ownerId: zofia.id }),
   );
-  // Days of missed audits and an overdue finding raise every kind of notice about her work.
+  // Days of missed audits and an overdue finding give the jobs something to write about her work.
   await server.advanceTo('2026-11-09T17:30:00.000Z');
   await server.post('/auth/forgot-password', { email: zofia.email });
   await server.send('POST', '/auth/sign-in', { ...newLogin(), email: zofia.email });
