@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { acceptInviteInput, inviteCodeInput, type InvitePreview } from '@tierwalk/domain';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/Callout';
@@ -29,10 +29,11 @@ function CodeStep({
   const { submit, busy, error } = useSubmit(form, async ({ code }) =>
     onChecked({ ...(await preview({ code }).unwrap()), code }),
   );
-  const checkLink = useEffectEvent(submit);
+  const linkUnchecked = useRef(linkCode !== '');
   useEffect(() => {
-    if (linkCode) checkLink();
-  }, [linkCode]);
+    if (linkUnchecked.current) submit();
+    linkUnchecked.current = false;
+  }, [submit]);
 
   return (
     <AuthScreen
