@@ -1,6 +1,7 @@
 import { setupListeners } from '@reduxjs/toolkit/query/react';
 import type { AppServices, Unsubscribe } from '@/services/appServices';
 import { createRunner } from '@/services/runner';
+import { api } from './api/base';
 import type { AppStore, RootState } from './createStore';
 import { readClock, sendingAsked } from './deviceSlice';
 import { restoreOutbox } from './outbox/saved';
@@ -79,5 +80,14 @@ export function startBackground(store: AppStore, services: AppServices): Unsubsc
   const tick = (): Promise<void> => clockRestored.then(() => dispatch(readClock()));
   void tick().then(() => dispatch(resumeSession()));
   const ticker = setInterval(tick, CLOCK_READ_MS);
-  return all(keepSending(store, services), keepQueriesFresh(store, services), () => clearInterval(ticker));
+  return all(
+    keepSending(store, services),
+    keepQueriesFresh(store, services),
+    whenRises(
+      store,
+      ({ session }) => !session.token,
+      () => dispatch(api.util.resetApiState()),
+    ),
+    () => clearInterval(ticker),
+  );
 }

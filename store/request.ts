@@ -1,4 +1,5 @@
 import { endsSession, isApiError, UNREACHABLE } from '@/services/apiError';
+import type { TokenStore } from '@/services/appServices';
 import type { HttpRequest } from '@/services/http';
 import type { AppThunk } from './createStore';
 import { connectionDoubted, connectionFound, readClock } from './deviceSlice';
@@ -13,6 +14,11 @@ const heardFromServer = (): AppThunk<void> => (dispatch, getState) => {
   dispatch(readClock());
 };
 
+/** Another tab of the browser may have signed someone else in since. */
+async function forget(tokens: TokenStore, token: string): Promise<void> {
+  if ((await tokens.read())?.token === token) await tokens.clear();
+}
+
 /** Calls the server as the signed-in user. Whatever comes back after that user has left is dropped as unreachable. */
 export const request =
   <Reply>(call: HttpRequest): AppThunk<Promise<Reply>> =>
@@ -26,7 +32,7 @@ export const request =
     if (outcome.status === 'fulfilled') return outcome.value;
     if (token && endsSession(outcome.reason)) {
       // A dead token that stays behind only meets another 401.
-      tokens.clear().catch(() => undefined);
+      forget(tokens, token).catch(() => undefined);
       dispatch(sessionEnded('expired'));
     }
     throw outcome.reason;

@@ -75,19 +75,22 @@ export const restoreOutbox = (): AppThunk => (dispatch, getState, services) => {
   });
 };
 
-/** Lets go of audits that ended over a day ago and have nothing unsent. */
-export const unpinOldAudits = (): AppThunk => async (dispatch) => {
-  const drafts = dispatch(draftShelf);
-  const draftIds = await drafts.ids();
-  if (!drafts.isCurrent()) return;
-  await dispatch(
-    changeOutbox(({ outbox, device }) => {
-      const inUse = (id: string): boolean =>
-        Boolean(outbox.entries[id]?.length) || draftIds.some((draftId) => draftId.startsWith(id));
-      const old = Object.values(outbox.pinned).filter(
-        ({ id, windowEnd }) => addTime(windowEnd, DAY) < device.now && !inUse(id),
-      );
-      return old.length > 0 && !outbox.partlyRead ? { unpin: old.map(({ id }) => id) } : null;
-    }),
-  );
-};
+/** Lets go of those among `which` that have nothing unsent. The server holds all that is known of them. */
+export const unpinSent =
+  (which: (audit: PinnedAudit) => boolean = () => true): AppThunk =>
+  async (dispatch) => {
+    const drafts = dispatch(draftShelf);
+    const draftIds = await drafts.ids();
+    if (!drafts.isCurrent()) return;
+    await dispatch(
+      changeOutbox(({ outbox }) => {
+        const inUse = (id: string): boolean =>
+          Boolean(outbox.entries[id]?.length) || draftIds.some((draftId) => draftId.startsWith(id));
+        const sent = Object.values(outbox.pinned).filter((audit) => which(audit) && !inUse(audit.id));
+        return sent.length > 0 && !outbox.partlyRead ? { unpin: sent.map(({ id }) => id) } : null;
+      }),
+    );
+  };
+
+export const unpinOldAudits = (): AppThunk => (dispatch, getState) =>
+  dispatch(unpinSent(({ windowEnd }) => addTime(windowEnd, DAY) < getState().device.now));

@@ -5,6 +5,7 @@ import { api } from '../api/base';
 import { restoreCache } from '../api/offline';
 import { cacheShelf } from '../cache';
 import type { AppThunk } from '../createStore';
+import { unpinSent } from '../outbox/saved';
 import { restoreSavedWork } from '../savedWork';
 import { PROFILE, profileShelf, updateMe } from './profile';
 import { noSessionFound, sessionEnded, sessionOpened, sessionOpening } from './slice';
@@ -38,6 +39,7 @@ export const signOut =
     const { token } = getState().session;
     if (!token) return;
     const shelves = [dispatch(profileShelf), dispatch(cacheShelf)];
+    await Promise.allSettled([dispatch(unpinSent())]);
     await tokens.clear();
     dispatch(sessionEnded('signedOut'));
     // Offline, the server's session lapses by itself.
@@ -58,7 +60,7 @@ function inForeground(foreground: Foreground): Promise<void> {
 
 /** The keychain can be locked while the system starts the app in the background. */
 function readCredentials({ tokens, foreground }: AppServices): Promise<Credentials | null> {
-  return tokens.read().catch(() => inForeground(foreground).then(tokens.read));
+  return tokens.read().catch(() => inForeground(foreground).then(() => tokens.read()));
 }
 
 async function savedSession(services: AppServices): Promise<Session | null> {
