@@ -25,6 +25,8 @@ function BlockedStart(): ReactElement {
 function AuditAction({ audit, isNext }: { audit: HeldAudit; isNext: boolean }): ReactElement | null {
   const { now } = usePlantTime();
   const expired = useExpired();
+  const openWalk = (): void => router.navigate(`/walk/${audit.id}`);
+  if (audit.status === 'excused') return <Button variant="secondary" label="Open" onPress={openWalk} />;
   if (!isUnfinished(audit.status)) {
     const hasRecord = audit.sync === 'synced' && audit.answers.length > 0;
     return hasRecord ? (
@@ -37,7 +39,7 @@ function AuditAction({ audit, isNext }: { audit: HeldAudit; isNext: boolean }): 
     <Button
       variant={isNext || audit.startedAt ? 'primary' : 'secondary'}
       label={audit.startedAt ? 'Continue' : 'Start'}
-      onPress={() => router.navigate(`/walk/${audit.id}`)}
+      onPress={openWalk}
     />
   );
 }
@@ -90,8 +92,11 @@ export const AuditCard = memo(function AuditCard({
           className="-mx-4 -mb-4 min-h-12 flex-row items-center gap-2 rounded-b-2xl border-t border-divider px-4"
         >
           <CircleMinus size={16} color={colors.secondary} />
-          <Text variant="label" tone="secondary">
-            Line not running
+          <Text variant="label" tone="secondary" className="flex-1">
+            Line not running?
+          </Text>
+          <Text variant="strong" tone="brand">
+            Excuse
           </Text>
         </Touchable>
       )}

@@ -7,8 +7,10 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { CheckCheck, CircleAlert, RefreshCw, ShieldCheck } from '@/components/ui/icons';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useToast } from '@/hooks/useToast';
 import { useUnsent } from '@/hooks/useUnsent';
 import { sendingAsked } from '@/store/deviceSlice';
+import { retryRefused } from '@/store/outbox/queue';
 import { restoreOutbox } from '@/store/outbox/saved';
 import { selectEntries } from '@/store/outbox/selectors';
 import { EntryCard } from './EntryCard';
@@ -35,10 +37,14 @@ function PartlyRead(): ReactElement {
 
 export function OutboxScreen(): ReactElement {
   const dispatch = useAppDispatch();
+  const toast = useToast();
   const entries = useAppSelector(selectEntries);
   const partlyRead = useAppSelector(({ outbox }) => outbox.partlyRead);
   const { waiting, refused } = useUnsent();
   const sendNow = { label: 'Send now', icon: RefreshCw, onPress: () => dispatch(sendingAsked()) };
+  const refusedEntries = entries.filter(({ refusal }) => refusal);
+  const retryAll = (): Promise<void> =>
+    dispatch(retryRefused(...refusedEntries.map(({ id }) => id))).catch(toast.error);
   const allSent = waiting.length + refused === 0 && !partlyRead;
   return (
     <DetailScreen
@@ -49,7 +55,7 @@ export function OutboxScreen(): ReactElement {
     >
       <DataList
         narrow
-        items={[...entries.filter(({ refusal }) => refusal), ...entries.filter(({ refusal }) => !refusal)]}
+        items={[...refusedEntries, ...entries.filter(({ refusal }) => !refusal)]}
         keyOf={({ id }) => id}
         renderCard={(entry) => <EntryCard entry={entry} />}
         header={
@@ -62,6 +68,9 @@ export function OutboxScreen(): ReactElement {
                 title={`Saved on this device: ${waiting.join(', ')}`}
                 message="Your work is sent as soon as the server can be reached, with its original times."
               />
+            )}
+            {refusedEntries.length > 1 && (
+              <Button variant="secondary" icon={RefreshCw} label="Retry all" onPress={retryAll} />
             )}
           </>
         }
