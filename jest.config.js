@@ -32,7 +32,11 @@ const phoneProject = (platform) => {
     ...preset,
     displayName: platform,
     testMatch: ['<rootDir>/test/app/**/*.test.ts?(x)'],
-    setupFiles: [...preset.setupFiles, '<rootDir>/test/app/androidPickers.ts'],
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/app/androidPickers.ts',
+    ],
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`],
   };

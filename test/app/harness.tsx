@@ -1,9 +1,10 @@
 import { type Plant, toInstant, type User } from '@tierwalk/domain';
 import { act, renderRouter } from 'expo-router/testing-library';
-import type { ComponentType, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StoreProvider } from '@/components/context/StoreProvider';
 import { fixedSignIn } from '@/dev/device/fixedSignIn';
 import type { AppServices } from '@/services/appServices';
+import type { Fetch } from '@/services/http';
 import { createStore } from '@/store/createStore';
 import { type Call, fetchFrom, page, type Replies } from '../device/replies';
 import { type TestDevice, testDevice } from '../device/testDevice';
@@ -18,9 +19,9 @@ interface Setting {
   signedOut?: boolean;
   /** An earlier app's device, to start again on its disk. */
   device?: TestDevice;
+  /** Stands between the app and its replies, to lose or garble them. */
+  network?: (fetch: Fetch) => Fetch;
   services?: Partial<AppServices>;
-  /** Stands in for route files, by their path under app/. */
-  routes?: Record<string, ComponentType>;
 }
 
 /** Lets time pass. Timers are fake in these tests. */
@@ -43,7 +44,7 @@ export async function renderApp(path: string, { device = testDevice(), ...settin
   };
   const calls: Call[] = [];
   const fetch = fetchFrom(replies, () => toInstant(device.time.wall()), calls);
-  const services = { ...device.services(SERVER_URL, fetch), ...setting.services };
+  const services = { ...device.services(SERVER_URL, setting.network?.(fetch) ?? fetch), ...setting.services };
   jest.useFakeTimers();
   const store = createStore(services);
   const wrapper = ({ children }: { children: ReactNode }) => (
@@ -51,10 +52,7 @@ export async function renderApp(path: string, { device = testDevice(), ...settin
       {children}
     </StoreProvider>
   );
-  const overrides: any = Object.fromEntries(
-    Object.entries(setting.routes ?? {}).map(([file, route]) => [`./${file}.tsx`, route]),
-  );
-  const view = renderRouter({ appDir: 'app', overrides }, { initialUrl: path, wrapper });
+  const view = renderRouter('app', { initialUrl: path, wrapper });
   // First the saved session is read, then the screen's own requests are answered.
   await pass();
   await pass(50);

@@ -1,49 +1,71 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Refusal } from '@tierwalk/domain';
-import { Text } from 'react-native';
-import { FIXED_PLANT, fixedSignIn } from '@/dev/device/fixedSignIn';
+import { FIXED_PLANT, fixedId, fixedSignIn } from '@/dev/device/fixedSignIn';
+import { request } from '@/store/request';
 import { updateMe } from '@/store/session/profile';
-import { signIn, signOut } from '@/store/session/thunks';
+import { signOut } from '@/store/session/thunks';
 import { pass, renderApp } from './harness';
+import { openHome } from './offlineStories';
 
-const labelled = (label: string) =>
-  function Labelled() {
-    return <Text>{label}</Text>;
-  };
-const routes = {
-  'auth/sign-in': labelled('Sign-in'),
-  setup: labelled('Plant setup'),
-  '(app)/(tabs)/index': labelled('At home'),
-  '(app)/findings/[id]': labelled('A finding'),
-};
+async function signIn() {
+  fireEvent.changeText(await screen.findByLabelText('E-mail'), 'dana@riverside.test');
+  fireEvent.changeText(screen.getByLabelText('Password'), 'any password');
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await pass(50);
+  await pass(50);
+}
 
 test('a link from a mail survives Sign-in, and signing out forgets the screen', async () => {
-  const app = await renderApp('/findings/42?from=mail', { routes, signedOut: true });
+  const app = await renderApp('/findings/42?from=mail', { signedOut: true });
   expect(app.path()).toBe('/auth/sign-in');
-
-  await act(() => app.store.dispatch(signIn(fixedSignIn())));
-  expect(await screen.findByText('A finding')).toBeVisible();
+  await signIn();
   expect(app.path()).toBe('/findings/42?from=mail');
 
   await act(() => app.store.dispatch(signOut()));
-  expect(await screen.findByText('Sign-in')).toBeVisible();
-  await act(() => app.store.dispatch(signIn(fixedSignIn())));
-  expect(await screen.findByText('At home')).toBeVisible();
+  await signIn();
+  expect(app.path()).toBe('/');
 });
 
 test('a user without a plant sets one up, and then reaches Home', async () => {
-  const app = await renderApp('/', { routes, plant: null });
-  expect(await screen.findByText('Plant setup')).toBeVisible();
+  const app = await renderApp('/', { plant: null });
+  expect(app.path()).toBe('/setup');
 
+  app.replies['GET /me'] = fixedSignIn();
   await act(() => app.store.dispatch(updateMe({ plant: FIXED_PLANT })));
-  expect(await screen.findByText('At home')).toBeVisible();
+  expect(await screen.findByText('My audits')).toBeVisible();
 });
 
-test('a session that the server has ended leads to Sign-in', async () => {
-  const app = await renderApp('/', { routes });
+test.each([
+  ['the same user goes on where they were', {}, '/outbox'],
+  ['another user starts at Home', { id: fixedId(3) }, '/'],
+])('after the server has ended a session, %s', async (_story, user, path) => {
+  const app = await renderApp('/outbox');
   app.replies['GET /me'] = () => Promise.reject(new Refusal('no_session'));
   act(() => app.device.setActive(true));
-  await pass(50);
-  expect(await screen.findByText('Sign-in')).toBeVisible();
+  expect(await screen.findByText(/Your session has ended/)).toBeVisible();
   expect(app.device.keychain).toBeNull();
+
+  app.replies['GET /me'] = app.replies['POST /auth/sign-in'] = fixedSignIn(user);
+  await signIn();
+  expect(app.path()).toBe(path);
+});
+
+test('a wrong password is not an ended session', async () => {
+  const app = await renderApp('/', {
+    replies: { 'POST /auth/sign-in': () => Promise.reject(new Refusal('wrong_password')) },
+  });
+  await expect(app.store.dispatch(request({ url: '/auth/sign-in', method: 'POST' }))).rejects.toMatchObject({
+    status: 401,
+  });
+  await pass(50);
+  expect(app.path()).toBe('/');
+});
+
+test('once all is sent, signing out leaves none of the plant’s records on the device', async () => {
+  const { app, answer, submit } = await openHome();
+  await answer(['yes', 'no', 'yes']);
+  await submit();
+  await act(() => app.store.dispatch(signOut()));
+  expect([...app.device.disk.keys()]).toEqual(['https://tierwalk.test|clock']);
+  expect(app.callsTo('POST /auth/sign-out')).toHaveLength(1);
 });

@@ -3,7 +3,10 @@ import { randomUUID } from 'node:crypto';
 import {
   type AuditLedger,
   byId,
+  fieldRefusal,
   type Finding,
+  groupBy,
+  isNote,
   isOverdue,
   type Me,
   noChanges,
@@ -17,6 +20,7 @@ import {
   versionKey,
   type WalkableAudit,
   wallTime,
+  weekKey,
 } from '@tierwalk/domain';
 import { FIXED_PLANT, FIXED_USER, fixedSignIn } from '@/dev/device/fixedSignIn';
 import { type Call, page, type Replies } from './replies';
@@ -73,7 +77,10 @@ export function fakeServer({ audits, people = [FIXED_USER], ...world }: World) {
 
   const auditsAt = (now: string) =>
     audits.map((issued) => {
-      const { audit, answers } = ledgers.get(issued.id)!;
+      const {
+        audit: { questionCount, earlierIssues, ...audit },
+        answers,
+      } = ledgers.get(issued.id)!;
       return {
         ...issued,
         ...audit,
@@ -105,6 +112,25 @@ export function fakeServer({ audits, people = [FIXED_USER], ...world }: World) {
       };
     });
 
+  function moveFinding({ id, body: { to, note }, now }: Call) {
+    const stored = storedFindings().find(({ finding }) => finding.id === id);
+    if (!stored) throw new Refusal('not_found');
+    if (!isNote(note)) throw fieldRefusal('note_required', 'note');
+    stored.finding.status = to;
+    return findings(dateAt(now)).find((finding) => finding.id === id);
+  }
+
+  function report({ now }: Call) {
+    const bars = groupBy(auditsAt(now), ({ layer, periodEnd }) => layer + weekKey(periodEnd));
+    const completion = [...bars.values()].map((bar) => ({
+      layer: bar[0].layer,
+      week: weekKey(bar[0].periodEnd),
+      done: bar.filter(({ status }) => status === 'completed').length,
+      missed: bar.filter(({ status }) => status === 'missed').length,
+    }));
+    return { completion };
+  }
+
   const replies: Replies = {
     'GET /health': { ok: true },
     'GET /me': (call: Call) => ({ user: actorOf(call), plant }),
@@ -113,10 +139,16 @@ export function fakeServer({ audits, people = [FIXED_USER], ...world }: World) {
       const { id } = actorOf(call);
       return page(auditsAt(call.now).filter(({ assigneeId }) => assigneeId === id));
     },
+    'GET /questions': ({ query }: Call) =>
+      page(
+        [...bank.values()].filter(({ layers }) => layers.some((layer) => layer === (query.layer ?? layer))),
+      ),
     'POST /sync': (call: Call) => ({ results: recordItems(batchFor(call), parseSyncItems(call.body.items)) }),
     'POST /answers': recordOne('answer'),
     'POST /audits/:id/complete': recordOne('completion'),
     'POST /audits/:id/excuse': recordOne('excuse'),
+    'POST /findings/:id/transition': moveFinding,
+    'GET /reports': report,
     'GET /findings': ({ query, now }: Call) =>
       page(findings(dateAt(now)).filter(({ ownerId }) => ownerId === (query.owner ?? ownerId))),
   };
