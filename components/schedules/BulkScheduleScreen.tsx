@@ -12,6 +12,7 @@ import {
 } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { FormProvider, useFieldArray, useForm, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { EditorScreen } from '@/components/ui/EditorScreen';
 import { FormMultiSelect, FormSwitch } from '@/components/ui/Form';
