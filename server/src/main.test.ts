@@ -115,5 +115,5 @@ test('a start that cannot succeed ends with a sentence that names the setting', 
   await expect(site.start({ PORT: port })).rejects.toThrow(/^Exit code 1: Port \d+ is in use.* PORT .*\.\n$/);
   await expect(
     site.start({ DATABASE_URL: site.settings.DATABASE_URL.replace(/\w+$/, '$&_missing') }),
-  ).rejects.toThrow(/The database in DATABASE_URL .* does not exist\.\n$/);
+  ).rejects.toThrow(/^Exit code 1: The database in DATABASE_URL .* does not exist\.\n$/);
 });
