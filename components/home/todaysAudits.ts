@@ -2,12 +2,12 @@ import { type Instant, isInside, isUnfinished, type Plant, statusAt } from '@tie
 import type { PlantTime } from '@/hooks/usePlantTime';
 import type { HeldAudit } from '@/store/outbox/types';
 
-/** What can be walked now, then what opens later, then what is over. */
+/** What can be walked now, then what is unsent, what opens later, and what is over. */
 function urgencyOf(audit: HeldAudit, now: Instant): number {
   const status = statusAt(audit, now);
-  if (!isUnfinished(status)) return 3;
+  if (!isUnfinished(status)) return audit.sync === 'synced' ? 4 : 2;
   if (status === 'in_progress') return 0;
-  return isInside(audit, now) ? 1 : 2;
+  return isInside(audit, now) ? 1 : 3;
 }
 
 /** Today's audits, with last night's shift while it is open and any that has work unsent. */

@@ -81,6 +81,11 @@ export function EntryCard({ entry }: { entry: OutboxEntry }): ReactElement {
         </View>
         <Text variant="cardTitle">{title}</Text>
         {detail ? <Text>{detail}</Text> : null}
+        {entry.item.kind === 'completion' &&
+          !entry.refusal &&
+          audit?.answers.some(({ refusal }) => refusal) && (
+            <Text>It waits for an answer that was not accepted.</Text>
+          )}
       </View>
       {entry.refusal && (
         <>

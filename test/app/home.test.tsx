@@ -16,7 +16,14 @@ test('an empty Home tells an auditor whom to ask', async () => {
 });
 
 test('an empty Home leads an admin to the first question', async () => {
-  await renderApp('/', { replies: { 'GET /questions': page([]) } });
+  const readiness = {
+    hasQuestions: false,
+    hasColleagues: false,
+    hasSchedules: false,
+    hasAudits: false,
+    unassigned: [],
+  };
+  await renderApp('/', { replies: { 'GET /plant/readiness': readiness } });
   expect(await screen.findByRole('button', { name: 'Create your first question' })).toBeVisible();
 });
 
