@@ -18,6 +18,9 @@ export async function startHeadless(services: AppServices) {
       check();
     });
   await until(({ session }) => session.status !== 'starting');
+  // StoreProvider subscribes in the app. RTK Query drops an invalidated reply that has no subscriber.
+  if (store.getState().session.me)
+    store.dispatch(offlineApi.endpoints.myAudits.initiate(undefined, { forceRefetch: false }));
   const refreshAudits = () =>
     store.dispatch(offlineApi.endpoints.myAudits.initiate(undefined, { forceRefetch: true }));
   return { ...store, services, stop, until, refreshAudits };

@@ -43,6 +43,9 @@ const story = fc.record({
   syncsLate: fc.boolean(),
 });
 
+// A long run signs up more plants than one address may in an hour.
+beforeEach(async () => void (await server.db('throttles').delete()));
+
 async function plantWithTwoAuditors() {
   const plant = await server.newPlant();
   for (let place = 0; place < QUESTIONS; place++) await addQuestion(plant, { text: `Check ${place + 1}?` });
