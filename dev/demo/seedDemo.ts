@@ -18,6 +18,7 @@ async function seed(tx: Knex.Transaction, { photos }: Services, now: Instant): P
   // History stops where the present shift began, which leaves that shift's audits to walk.
   const [shift] = periodsToPlan(stage(now).zone, 'L1', await listShifts(tx), now, now);
   await playHistory(stage, photos, firstDay, found(shift).windowStart);
+  await tx('plants').update({ morningRoundAt: addTime(now, -DAY) });
   await tx('notices').update({ mailPending: false });
   await tx('notices')
     .where('at', '<', addTime(now, -2 * DAY))

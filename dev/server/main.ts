@@ -10,6 +10,8 @@ import { clockRoute, devClock } from './clock';
 import { ensureDatabase } from './databases';
 import { devGate } from './gate';
 import { mailRoute } from './mailRoute';
+import { paymentRoute } from './paymentRoute';
+import { DEV_PRICES, startPaymentStandIn } from './paymentStandIn';
 import { readDevSettings } from './settings';
 import { printMail, startSmtpStandIn } from './smtpStandIn';
 import { type TestLogin, welcome } from './welcome';
@@ -19,6 +21,7 @@ runUntilSignal(async () => {
   const databaseUrl = await ensureDatabase();
   const clock = devClock();
   const smtp = await startSmtpStandIn(printMail);
+  const cards = await startPaymentStandIn(() => `http://127.0.0.1:${settings.PORT}`);
   const logins: TestLogin[] = [];
 
   const server = await startServer({
@@ -29,6 +32,8 @@ runUntilSignal(async () => {
       log: createLog('warn'),
       mailer: smtp.mailer,
       photos: photoFolder(path.join(settings.DATA_DIR, 'photos')),
+      payments: cards.gateway,
+      prices: DEV_PRICES,
       appUrl: settings.APP_URL ?? settings.apiUrl + WEB_APP_PATH,
     },
     app: async (services) => {
@@ -37,6 +42,7 @@ runUntilSignal(async () => {
       const devRoutes = [
         clockRoute(clock, services),
         mailRoute(smtp, services),
+        paymentRoute(cards),
       ];
       const gate = devGate(services, devRoutes, settings.LAN_HOST);
       return createApp(services, { gate, webDir: settings.WEB_DIR });

@@ -6,6 +6,8 @@ export const LIMITS = {
   passwordMin: 8,
   password: 200,
   link: 1000,
+  deviceId: 200,
+  paymentRef: 200,
   invites: 200,
   addressList: 50_000,
   questionText: 500,

@@ -78,6 +78,10 @@ const CATALOGUE = {
   not_finding_owner: [403, 'Only this finding’s owner or an admin can close or reassign it.'],
 
   // Subscription
+  cards_not_set_up: [409, 'Card payment is not set up on this server. Ask whoever runs it for an invoice.'],
+  gateway_down: [503, 'The card page could not be opened, and nothing was charged. Try again in a moment.'],
+  bad_signature: [403, 'The signature does not match this body.'],
+  payment_mismatch: [422, 'The amount or currency is not that of this payment.'],
   plant_expired: [
     403,
     'This plant’s subscription has ended, so it is read-only. An admin can subscribe to continue.',

@@ -68,6 +68,7 @@ export const CAUSE_LABELS: Record<Cause, string> = {
 
 export const PLANS = ['monthly', 'yearly'] as const;
 export type Plan = (typeof PLANS)[number];
+export const PLAN_LABELS: Record<Plan, string> = { monthly: 'Monthly', yearly: 'Yearly' };
 export type SubscriptionStatus = 'trial' | 'active' | 'past_due' | 'expired';
 
 /** What records call a person whose data was erased. */

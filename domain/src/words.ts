@@ -2,3 +2,19 @@
 export function counted(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;
 }
+
+/** "Press 1, Press 2 and 38 more". */
+export function firstFew(names: readonly string[], most = 5): string {
+  const named = names.slice(0, most).join(', ');
+  return names.length > most ? `${named} and ${names.length - most} more` : named;
+}
+
+/** "Fri 6 Nov 2026", from a plant date. */
+export function dateInWords(date: string): string {
+  return new Date(date).toUTCString().slice(0, 16).replace(/, 0?/, ' ');
+}
+
+/** "Fri 6 Nov", from a plant date. */
+export function dayInWords(date: string): string {
+  return dateInWords(date).slice(0, -5);
+}

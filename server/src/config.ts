@@ -4,6 +4,7 @@ import path from 'node:path';
 import express from 'express';
 import { type InferType, object, string } from 'yup';
 import { connectionOptions } from './adapters/smtpMailer';
+import { paymentSettings } from './features/billing/settings';
 import { StartError } from './runtime/lifecycle';
 import type { Address } from './runtime/listen';
 import {
@@ -39,6 +40,8 @@ const settings = object({
   MAIL_FROM: setting('must be a sender such as Tierwalk <audits@example.com>', (value) =>
     /\S@\S/.test(value),
   ).required('is missing: set it to the address that mail comes from'),
+
+  ...paymentSettings,
 
   HOST: string(),
   PORT: portSetting.default(3000),

@@ -3,6 +3,7 @@ import { photoFolder } from './adapters/photoFolder';
 import { smtpMailer } from './adapters/smtpMailer';
 import { createApp } from './app';
 import { addressIn, readConfig } from './config';
+import { gatewayIn, pricesIn } from './features/billing/settings';
 import { runUntilSignal } from './runtime/lifecycle';
 import { createLog } from './runtime/log';
 import { WEB_APP_PATH } from './runtime/webApp';
@@ -23,6 +24,8 @@ runUntilSignal(async () => {
       clock: systemClock,
       mailer,
       photos: photoFolder(config.PHOTO_DIR),
+      payments: gatewayIn(config),
+      prices: pricesIn(config),
       appUrl: new URL(WEB_APP_PATH, config.PUBLIC_URL).href,
     },
     app: (services) =>

@@ -1,5 +1,6 @@
 import { accountRoutes } from './features/accounts/routes';
 import { myAuditRoutes } from './features/audits/myAudits';
+import { billingRoutes } from './features/billing/routes';
 import { closureRoutes } from './features/closures/routes';
 import { handoverRoutes } from './features/handovers/routes';
 import { auditRoutes } from './features/audits/routes';
@@ -7,6 +8,7 @@ import { findingRoutes } from './features/findings/routes';
 import { healthRoutes } from './features/health/routes';
 import { inviteRoutes } from './features/invites/routes';
 import { importRoutes } from './features/imports/routes';
+import { noticeRoutes } from './features/notices/routes';
 import { photoRoutes } from './features/photos/routes';
 import { plantRoutes } from './features/plants/routes';
 import { questionRoutes } from './features/questions/routes';
@@ -27,6 +29,8 @@ export function routeTable(services: Services): Route[] {
     ...auditRoutes,
     ...findingRoutes,
     ...accountRoutes(services),
+    ...noticeRoutes,
+    ...billingRoutes(services),
     ...inviteRoutes,
     ...userRoutes,
     ...teamRoutes,

@@ -1,5 +1,7 @@
+import type { Prices } from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import type { Logger } from 'pino';
+import type { PaymentGateway } from './features/billing/paymentGateway';
 import type { Mailer } from './features/mail/mailer';
 import type { PhotoStore } from './features/photos/photoStore';
 import type { Clock } from './time/clock';
@@ -10,6 +12,9 @@ export interface Services {
   clock: Clock;
   mailer: Mailer;
   photos: PhotoStore;
+  /** Without one, plants pay by invoice. */
+  payments?: PaymentGateway;
+  prices?: Prices;
   log: Logger;
   /** Where people open the web app, for links: `https://audits.example.com/app`. */
   appUrl: string;

@@ -1,4 +1,4 @@
-import { addTime, DAY, timeBetween } from './instants';
+import { addTime, DAY, earlier, timeBetween } from './instants';
 
 /** `YYYY-MM-DD` on the plant's calendar. Arithmetic on it involves no zone. */
 export type PlantDate = string;
@@ -19,6 +19,14 @@ export function isPlantDate(text: string): boolean {
 
 export function addDays(date: PlantDate, days: number): PlantDate {
   return addTime(date, days * DAY).slice(0, 10);
+}
+
+/** The same day of a later month, or that month's last day if it is shorter. */
+export function addMonths(date: PlantDate, months: number): PlantDate {
+  const first = new Date(monthOf(date).from);
+  first.setUTCMonth(first.getUTCMonth() + months);
+  const month = monthKey(first.toISOString());
+  return earlier(month + date.slice(7), monthOf(`${month}-01`).to);
 }
 
 export function daysBetween(from: PlantDate, to: PlantDate): number {

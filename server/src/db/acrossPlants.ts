@@ -1,7 +1,7 @@
 // The only look-ups that run outside a plant's transaction, and so outside row-level security.
-import type { Instant, Invite, User } from '@tierwalk/domain';
+import type { Instant, Invite, Payment, User } from '@tierwalk/domain';
 import type { Knex } from 'knex';
-import type { PlantRow } from './plantTransaction';
+import type { PlantRow, TickedPlant } from './plantTransaction';
 import { prepared, sql } from './sql';
 import { USER_COLUMNS } from './userColumns';
 
@@ -49,8 +49,29 @@ export function findPlant(db: Knex, id: string): Promise<PlantRow | undefined> {
   return db<PlantRow>('plants').where({ id }).first();
 }
 
-export function allPlants(db: Knex): Promise<PlantRow[]> {
-  return db<PlantRow>('plants').orderBy('createdAt');
+export function allPlants(db: Knex): Promise<TickedPlant[]> {
+  return db<TickedPlant>('plants').orderBy('createdAt');
+}
+
+export function plantsWithUnmailedNotices(db: Knex): Promise<PlantRow[]> {
+  return sql(db, 'select * from plants where id in (select plant_id from notices where mail_pending)');
+}
+
+export function findCardPayment(db: Knex, id: string): Promise<Payment | undefined> {
+  return db<Payment>('payments').where({ id, method: 'card' }).first();
+}
+
+/** Takes the payments that are due a look-up, and puts each one's next off by half its age, for 30 days. */
+export function claimLookUps(db: Knex, now: Instant, most: number): Promise<Pick<Payment, 'id'>[]> {
+  return sql(
+    db,
+    `with due as (
+       select id from payments where look_up_at <= :now order by at desc limit :most for no key update skip locked)
+     update payments set look_up_at = case when at + interval '30 days' > :now
+       then cast(:now as timestamptz) + (:now - at) / 2 end
+     where id in (select id from due) returning id`,
+    { now, most },
+  );
 }
 
 /** Takes the lock that `lockPlant` takes, on several plants, in an order that cannot deadlock. */

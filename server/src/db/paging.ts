@@ -54,3 +54,19 @@ export async function pageOf<Row>(
     : null;
   return { items: rows.slice(0, limit), next };
 }
+
+export interface Positioned {
+  position: number;
+}
+
+/** For a table that numbers its rows as they are added. */
+export const NEWEST_FIRST = {
+  direction: 'desc',
+  keys: [
+    {
+      column: 'position',
+      key: 'position',
+      schema: yup.number().integer().min(1).max(Number.MAX_SAFE_INTEGER),
+    },
+  ],
+} satisfies Order<Positioned>;

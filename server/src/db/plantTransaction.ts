@@ -27,6 +27,16 @@ export interface PlantScope {
   today: PlantDate;
 }
 
+/** With the marks by which the tick knows, without a query, what it has done already. */
+export interface TickedPlant extends PlantRow {
+  endWarnedAt: Instant | null;
+  morningRoundAt: Instant | null;
+}
+
+export interface TickScope extends PlantScope {
+  plant: TickedPlant;
+}
+
 const becomePlant = prepared(
   'become_plant',
   `select set_config('role', '${PLANT_ROLE}', true), set_config('tierwalk.plant_id', :id, true)`,

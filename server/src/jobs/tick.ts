@@ -1,15 +1,21 @@
 import { Readable } from 'node:stream';
 import { allPlants } from '../db/acrossPlants';
-import { inPlant, type PlantRow, type PlantScope } from '../db/plantTransaction';
+import { inPlant, type TickedPlant, type TickScope } from '../db/plantTransaction';
 import { pruneCodes } from '../features/accounts/pruneCodes';
+import { warnOfEnd } from '../features/billing/notices';
+import { lookUpPayments } from '../features/billing/settle';
 import { sendWaitingMail } from '../features/mail/sendWaitingMail';
+import { announceDueFindings } from '../features/notices/dueFindings';
+import { mailNotices } from '../features/notices/mailNotices';
+import { morningRound } from '../features/notices/morningRound';
+import { remindOfShiftAudits } from '../features/notices/reminders';
 import { catchUp } from '../features/planning/replan';
 import { announceDeletions } from '../features/users/deletionNotices';
 import type { Services } from '../services';
 import { pruneSessions } from './pruneSessions';
 
 // Every step works from what the database holds. It may be repeated, or run by two processes at once.
-type PlantStep = (scope: PlantScope, services: Services) => Promise<unknown>;
+type PlantStep = (scope: TickScope, services: Services) => Promise<unknown>;
 type Step = (services: Services) => Promise<unknown>;
 
 /** These come first, since a payment may change what a plant is due. */
@@ -17,17 +23,24 @@ type Step = (services: Services) => Promise<unknown>;
 const STEPS_ACROSS_PLANTS: Step[] = [
   pruneSessions,
   pruneCodes,
+  lookUpPayments,
 ];
 
 /** These run in each plant's transaction, once its audits are up to date. */
 // prettier-ignore
 const PLANT_STEPS: PlantStep[] = [
   announceDeletions,
+  announceDueFindings,
+  remindOfShiftAudits,
+  // These two lock the plant, so they come last.
+  morningRound,
+  warnOfEnd,
 ];
 
 /** These end each tick, and also run on `sendMailSoon`. What they cannot send waits for the next tick. */
 // prettier-ignore
 const MAIL_STEPS: Step[] = [
+  mailNotices,
   sendWaitingMail,
 ];
 
@@ -39,13 +52,13 @@ async function runSteps(steps: readonly Step[], services: Services): Promise<voi
     await step(services).catch((err: unknown) => services.log.error({ err, step: step.name }, 'job failed'));
 }
 
-async function tickPlant(plant: PlantRow, services: Services): Promise<void> {
+async function tickPlant(plant: TickedPlant, services: Services): Promise<void> {
   const { db, clock, log } = services;
   const now = clock.now();
   try {
     await catchUp(db, plant, now);
     await inPlant(db, plant, now, async (scope) => {
-      for (const step of PLANT_STEPS) await step(scope, services);
+      for (const step of PLANT_STEPS) await step({ ...scope, plant }, services);
     });
   } catch (err) {
     log.error({ err, plantId: plant.id }, 'tick failed for a plant');

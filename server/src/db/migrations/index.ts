@@ -4,6 +4,7 @@ import { findings } from './findings';
 import { invites } from './invites';
 import { mails } from './mails';
 import { notices } from './notices';
+import { payments } from './payments';
 import { photos } from './photos';
 import { plants } from './plants';
 import { questions } from './questions';
@@ -19,4 +20,5 @@ export const MIGRATIONS: Record<string, string> = {
   '007_photos': photos,
   '008_invites': invites,
   '009_mails': mails,
+  '010_payments': payments,
 };

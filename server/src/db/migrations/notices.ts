@@ -12,6 +12,7 @@ ${plantTable(
   body text not null,
   finding_id uuid,
   audit_id uuid,
+  parts jsonb,
   at timestamptz not null,
   read_at timestamptz,
   mail_pending boolean not null default true,
@@ -22,4 +23,22 @@ ${plantTable(
 )}
 create index notices_inbox on notices (plant_id, user_id, position);
 create index notices_mail_pending on notices (plant_id) where mail_pending;
+create index notices_unread on notices (plant_id, user_id, position) where read_at is null;
+create index notices_due on notices (plant_id, at) where kind = 'due';
+
+${plantTable(
+  'reminders',
+  `audit_id uuid not null,
+  user_id uuid not null,
+  primary key (plant_id, audit_id, user_id),
+  ${refers('audit_id', 'audits')},
+  ${refers('user_id', 'users')}`,
+)}
+
+create table devices (
+  id text primary key,
+  token_hash text not null references sessions on delete cascade,
+  registered_at timestamptz not null
+);
+create index on devices (token_hash);
 `;

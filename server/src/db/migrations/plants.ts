@@ -11,6 +11,8 @@ create table plants (
   trial_ends_at timestamptz not null,
   paid_through timestamptz,
   payment_failed_at timestamptz,
+  end_warned_at timestamptz,
+  morning_round_at timestamptz,
   created_at timestamptz not null,
   planned_at timestamptz not null,
   planning_due_at timestamptz not null

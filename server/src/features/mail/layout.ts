@@ -13,7 +13,7 @@ type Block = Pick<Mail, 'text' | 'html'>;
 
 const BRAND = '#00529B';
 
-function escaped(text: string): string {
+export function escaped(text: string): string {
   return text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`).replaceAll('\n', '<br>');
 }
 

@@ -1,0 +1,29 @@
+import { dayInWords, type Finding, findingLabel, SEVERITY_LABELS } from '@tierwalk/domain';
+import { prepared } from '../../db/sql';
+
+/** A finding, as notices tell of it: without its answer, which may name an operator. */
+export interface Subject extends Pick<
+  Finding,
+  'id' | 'number' | 'severity' | 'ownerId' | 'dueDate' | 'areaName' | 'questionText'
+> {
+  /** The active members of the teams that its question alerts today. */
+  teamMemberIds: string[];
+}
+
+export const loadSubjects = prepared<Subject>(
+  'notice_subjects',
+  `select f.id, f.number, f.severity, f.owner_id, f.due_date,
+     (select name from areas where id = f.area_id) as area_name,
+     (select text from question_versions where question_id = f.question_id and version = f.question_version)
+       as question_text,
+     array(
+       select m.user_id from team_members m join users u on u.id = m.user_id
+       where u.active and m.team_id = any((
+         select alert_team_ids from question_versions where question_id = f.question_id
+         order by version desc limit 1)::uuid[])) as team_member_ids
+   from findings f where f.id = any(:findingIds)`,
+);
+
+export function describeSubject({ questionText, number, areaName, severity, dueDate }: Subject): string {
+  return `${questionText}\n${findingLabel(number)} · ${areaName} · ${SEVERITY_LABELS[severity]} · due ${dayInWords(dueDate)}`;
+}

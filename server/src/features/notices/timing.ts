@@ -1,0 +1,11 @@
+import { accessEndsAt, type Instant, MORNING } from '@tierwalk/domain';
+import type { PlantScope } from '../../db/plantTransaction';
+
+/** An expired plant is read-only, so nobody there is chased for work that they cannot do. */
+export function isRunning({ plant, now }: PlantScope): boolean {
+  return now < accessEndsAt(plant);
+}
+
+export function morningOf({ zone, today }: PlantScope): Instant {
+  return zone.instantAt(today, MORNING);
+}
