@@ -1,5 +1,6 @@
 import type { Clock } from './clock';
 import type { Http } from './http';
+import type { PushGateway } from './pushGateway';
 import type { KeyValueStorage } from './shelf';
 
 export type Unsubscribe = () => void;
@@ -58,5 +59,6 @@ export interface AppServices {
   foreground: Foreground;
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;
+  push?: PushGateway;
   newId: () => string;
 }

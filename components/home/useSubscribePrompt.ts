@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
+import { useWhomToAsk } from '@/components/subscription/useWhomToAsk';
 import { useConfirm } from '@/hooks/useConfirm';
-import { usePeople } from '@/hooks/usePeople';
 import { useUser } from '@/hooks/useSession';
 
-const ADMINS_NAMED = 3;
 const WHY =
   'This plant’s trial or subscription has ended, so no new audit can start. Findings stay readable.';
 
@@ -11,12 +10,7 @@ const WHY =
 export function useSubscribePrompt(): () => Promise<void> {
   const confirm = useConfirm();
   const isAdmin = useUser().role === 'admin';
-  const admins = usePeople().active.filter(({ role }) => role === 'admin');
-  const whom =
-    admins
-      .slice(0, ADMINS_NAMED)
-      .map(({ displayName }) => displayName)
-      .join(' or ') || 'your admin';
+  const whom = useWhomToAsk();
   const { href, ...prompt } = isAdmin
     ? { message: WHY, confirmLabel: 'Subscribe', href: '/subscription' }
     : { message: `${WHY} Ask ${whom} to subscribe.`, confirmLabel: 'View findings', href: '/findings' };

@@ -1,12 +1,35 @@
+import { MINUTE } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { AppShell } from '@/components/navigation/AppShell';
+import { PushListener } from '@/components/notices/PushListener';
 import { OutboxBanner } from '@/components/outbox/OutboxBanner';
+import { SubscriptionBanner } from '@/components/subscription/SubscriptionBanner';
 import { useReturnFromCamera } from '@/components/walk/useReturnFromCamera';
+import { useServices } from '@/hooks/useServices';
 import { usePlant, useUser } from '@/hooks/useSession';
+import { useUnreadCountQuery } from '@/store/api/notices';
+
+const BANNERS = (
+  <>
+    <OutboxBanner />
+    <SubscriptionBanner />
+  </>
+);
 
 export function PlantShell(): ReactElement {
   const user = useUser();
   const plant = usePlant();
+  const { push } = useServices();
+  const { unreadCount } = useUnreadCountQuery(undefined, {
+    pollingInterval: MINUTE,
+    skipPollingIfUnfocused: true,
+    selectFromResult: ({ data }) => ({ unreadCount: data }),
+  });
   useReturnFromCamera();
-  return <AppShell user={user} plantName={plant.name} banners={<OutboxBanner />} />;
+  return (
+    <>
+      <AppShell user={user} plantName={plant.name} unreadCount={unreadCount} banners={BANNERS} />
+      {push && user.notifications && <PushListener gateway={push} />}
+    </>
+  );
 }

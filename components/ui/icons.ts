@@ -75,6 +75,7 @@ export { default as Shield } from 'lucide-react-native/icons/shield';
 export { default as ShieldCheck } from 'lucide-react-native/icons/shield-check';
 export { default as SlidersHorizontal } from 'lucide-react-native/icons/sliders-horizontal';
 export { default as Sparkles } from 'lucide-react-native/icons/sparkles';
+export { default as Sunrise } from 'lucide-react-native/icons/sunrise';
 export { default as Ticket } from 'lucide-react-native/icons/ticket';
 export { default as Timer } from 'lucide-react-native/icons/timer';
 export { default as Trash } from 'lucide-react-native/icons/trash';

@@ -1,6 +1,6 @@
 import type { Money } from '../api/billing';
 import { addMonths, daysBetween } from '../time/dates';
-import { addTime, DAY, type Instant, later, timeBetween } from '../time/instants';
+import { addTime, DAY, type Instant, later, MINUTE, timeBetween } from '../time/instants';
 import type { Zone } from '../time/zone';
 import type { Plan, SubscriptionStatus } from '../vocabulary';
 
@@ -34,9 +34,9 @@ export function coveredUntil({ paidThrough, trialEndsAt }: SubscriptionDates): I
   return paidThrough ?? trialEndsAt;
 }
 
-/** A day that has begun counts whole. */
+/** Part of a day counts as a day, but not one odd minute: a screen's clock may be that far behind. */
 export function daysUntil(end: Instant, now: Instant): number {
-  return Math.max(0, Math.ceil(timeBetween(now, end) / DAY));
+  return now < end ? Math.max(1, Math.ceil((timeBetween(now, end) - MINUTE) / DAY)) : 0;
 }
 
 /** What a payment buys. It starts when the days already covered run out, so paying early loses none. */

@@ -1,4 +1,5 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
+import { POLLED_PATH } from '@/dev/device/pollingGateway';
 import { type DevServer, startDevServer } from '@/test/server/devServer';
 import { type Person, START, type TestPlant } from '@/test/server/stories';
 import { openSignedIn } from './session';
@@ -18,7 +19,12 @@ interface Fixtures {
   secondDevice: (person: Person, screen?: string) => Promise<Page>;
   /** Uncaught errors, and breaches of the content security policy. The test fails if any are left in it. */
   pageErrors: Error[];
+  /** Whether the dev push gateway reaches the server. Off, so that no toast covers a screen in mid-story. */
+  pushes: boolean;
 }
+
+const holdPushes = (context: BrowserContext) =>
+  context.route(new RegExp(`${POLLED_PATH.replace('?', '\\?')}$`), (route) => route.abort());
 
 export const test = base.extend<Fixtures, { workerServer: DevServer }>({
   workerServer: [
@@ -57,15 +63,22 @@ export const test = base.extend<Fixtures, { workerServer: DevServer }>({
     { auto: true },
   ],
 
+  pushes: [false, { option: true }],
+  context: async ({ context, pushes }, provide) => {
+    if (!pushes) await holdPushes(context);
+    await provide(context);
+  },
+
   baseURL: ({ workerServer }, provide) => provide(workerServer.url),
   plant: async ({ server }, provide) => provide(await server.newPlant()),
   openAs: ({ page }, provide) => provide((person, screen) => openSignedIn(page, person, screen)),
 
-  secondDevice: async ({ browser, pageErrors }, provide) => {
+  secondDevice: async ({ browser, pageErrors, pushes }, provide) => {
     const pages: Page[] = [];
     await provide(async (person, screen) => {
       const page = await browser.newPage();
       pages.push(page.on('pageerror', (error) => pageErrors.push(error)));
+      if (!pushes) await holdPushes(page.context());
       await openSignedIn(page, person, screen);
       return page;
     });

@@ -1,0 +1,66 @@
+import { counted, type Notice } from '@tierwalk/domain';
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useIsWalking } from '@/hooks/useIsWalking';
+import { useAppDispatch } from '@/hooks/useStore';
+import { type Toast, useToast } from '@/hooks/useToast';
+import type { PushGateway } from '@/services/pushGateway';
+import { createRunner } from '@/services/runner';
+import { api } from '@/store/api/base';
+import { registerDevice } from '@/store/registerDevice';
+import { noticeLooks } from './noticeLooks';
+import { type OpenNotice, useOpenNotice } from './useOpenNotice';
+
+function toastOf(latest: Notice, others: number, open: OpenNotice): Toast {
+  const { kind, title, body } = latest;
+  const toast = { tone: noticeLooks[kind].tone, title };
+  if (others === 0)
+    return { ...toast, message: body, action: { label: 'Open', onPress: () => open(latest) } };
+  return {
+    ...toast,
+    message: `${body}\nAnd ${counted(others, 'more notice')}`,
+    action: { label: 'See all', onPress: () => router.navigate('/notices') },
+  };
+}
+
+function useRegistration(): void {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    let registered = false;
+    const runner = createRunner(
+      () => !registered,
+      () => dispatch(registerDevice()).then(() => (registered = true)),
+    );
+    runner.run();
+    return runner.stop;
+  }, [dispatch]);
+}
+
+/** Shows what a gateway brings. During a walk it waits, since it would cover the question. */
+export function PushListener({ gateway }: { gateway: PushGateway }): null {
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const open = useOpenNotice();
+  const walking = useIsWalking();
+  const unshown = useRef<Notice[]>([]);
+  useRegistration();
+
+  const show = useEffectEvent(() => {
+    const latest = unshown.current.at(-1);
+    if (!latest || walking) return;
+    toast.show(toastOf(latest, unshown.current.splice(0).length - 1, open));
+    dispatch(api.util.invalidateTags(['Notice', 'Finding', 'Audit', 'Billing']));
+  });
+
+  useEffect(() => show(), [walking]);
+  useEffect(
+    () =>
+      gateway.onNotice((notice) => {
+        unshown.current.push(notice);
+        // Those that come together share one toast.
+        queueMicrotask(() => show());
+      }),
+    [gateway],
+  );
+  return null;
+}

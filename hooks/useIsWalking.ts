@@ -1,0 +1,3 @@
+import { usePathname } from 'expo-router';
+
+export const useIsWalking = (): boolean => usePathname().startsWith('/walk/');
