@@ -15,6 +15,8 @@ function Summary({ notice }: { notice: Notice }): ReactElement {
   const { icon, tone } = noticeLooks[notice.kind];
   const unread = !notice.readAt;
   const sent = wallTimeOf(notice.at);
+  const lines = notice.body.split('\n');
+  const facts = lines.length > 1 ? lines.pop() : undefined;
   return (
     <View className="flex-row gap-3">
       <IconTile icon={icon} tone={unread ? tone : 'neutral'} />
@@ -22,7 +24,8 @@ function Summary({ notice }: { notice: Notice }): ReactElement {
         <Text tone="heading" weight={unread ? 'bold' : 'medium'}>
           {notice.title}
         </Text>
-        {!notice.parts && <Text>{notice.body}</Text>}
+        {!notice.parts && <Text>{lines.join('\n')}</Text>}
+        {facts ? <Text variant="meta">{facts}</Text> : null}
         <View className="flex-row flex-wrap items-center gap-1.5">
           <Text variant="meta" className="grow">
             {sent.date === today ? `Today ${sent.time}` : formatWallTime(sent, today)}

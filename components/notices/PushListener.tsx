@@ -1,6 +1,6 @@
 import { counted, type Notice } from '@tierwalk/domain';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useState } from 'react';
 import { useIsWalking } from '@/hooks/useIsWalking';
 import { useAppDispatch } from '@/hooks/useStore';
 import { type Toast, useToast } from '@/hooks/useToast';
@@ -42,25 +42,16 @@ export function PushListener({ gateway }: { gateway: PushGateway }): null {
   const toast = useToast();
   const open = useOpenNotice();
   const walking = useIsWalking();
-  const unshown = useRef<Notice[]>([]);
+  const [unshown, setUnshown] = useState<Notice[]>([]);
   useRegistration();
 
-  const show = useEffectEvent(() => {
-    const latest = unshown.current.at(-1);
+  useEffect(() => gateway.onNotice((notice) => setUnshown((before) => [...before, notice])), [gateway]);
+  useEffect(() => {
+    const latest = unshown.at(-1);
     if (!latest || walking) return;
-    toast.show(toastOf(latest, unshown.current.splice(0).length - 1, open));
+    toast.show(toastOf(latest, unshown.length - 1, open));
     dispatch(api.util.invalidateTags(['Notice', 'Finding', 'Audit', 'Billing']));
-  });
-
-  useEffect(() => show(), [walking]);
-  useEffect(
-    () =>
-      gateway.onNotice((notice) => {
-        unshown.current.push(notice);
-        // Those that come together share one toast.
-        queueMicrotask(() => show());
-      }),
-    [gateway],
-  );
+    setUnshown((all) => all.slice(unshown.length));
+  }, [unshown, walking, toast, open, dispatch]);
   return null;
 }

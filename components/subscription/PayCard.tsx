@@ -48,7 +48,7 @@ function ByCard({ prices, billing }: { prices: Prices; billing: Billing }): Reac
         <FormError message={error} />
         <Button {...action} variant={isPaidUp ? 'secondary' : 'primary'} busy={busy} onPress={pay} />
         <Text variant="meta" className="text-center">
-          You pay in your browser. Tierwalk never sees your card.
+          Opens a secure card page in your browser.
         </Text>
       </Card>
     </>

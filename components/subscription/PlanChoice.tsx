@@ -38,7 +38,7 @@ export function PlanChoice({ prices, value, onChange }: PlanChoiceProps): ReactE
           >
             <Mark size={22} color={chosen ? colors.brand : colors.secondary} />
             <View className="flex-1">
-              <View className="min-h-7 flex-row flex-wrap items-center justify-between gap-2">
+              <View className="min-h-7 flex-row items-center justify-between gap-2">
                 <Text variant="strong">{PLAN_LABELS[plan]}</Text>
                 {saving > 0 && <Badge tone="success" label={`Save ${saving}%`} />}
               </View>
