@@ -18,7 +18,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useUser } from '@/hooks/useSession';
 import { openAudits, queryOf } from './links';
-import { IN_CARD_ROW } from './ReportView';
 import { OUTCOMES, WeekChart } from './WeekChart';
 
 const legend = (
@@ -44,7 +43,7 @@ export function CompletionCard({ report, layer }: { report: Report; layer: Layer
     openAudits(queryOf(week));
   };
   return (
-    <Card title={title} trailing={legend} className={IN_CARD_ROW}>
+    <Card title={title} trailing={legend} className="md:shrink md:grow md:basis-[300px]">
       <WeekChart weeks={weeks} label={`${layer} by week: ${describeCounts(total)}`} />
       <View className="-my-2">
         <ListRow

@@ -34,7 +34,7 @@ function DisagreementsCard({ report: { disagreements }, timeOf }: FactsProps): R
           <ListRow
             key={findingId}
             title={questionText}
-            meta={`${findingLabel(number)} · ${areaName}\nL1 passed ${timeOf(passedAt)} · ${layer} failed ${timeOf(failedAt)}`}
+            meta={`${findingLabel(number)} · ${areaName}\nL1 passed ${timeOf(passedAt)}\n${layer} failed ${timeOf(failedAt)}`}
             onPress={() => openFinding(findingId)}
           />
         )}

@@ -37,7 +37,7 @@ export function ParetoCard({ report }: { report: FindingsReport }): ReactElement
             label={label}
             count={count}
             most={most}
-            note={`${shareUpTo(place)} so far`}
+            note={`${shareUpTo(place)} cumulative`}
             tone={key ? 'brand' : 'neutral'}
             onPress={key ? () => openFindings({ ...queryOf(report), [kind]: key }) : undefined}
           />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { DataList } from '@/components/ui/DataList';
-import { formatDay } from '@/components/ui/dates';
+import { formatDay, formatFullDay } from '@/components/ui/dates';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Users } from '@/components/ui/icons';
@@ -28,15 +28,16 @@ function LastAudit({ at }: { at: string | null }): ReactElement {
     );
   const { date } = wallTimeOf(at);
   const days = daysBetween(date, today);
+  const day = days < 300 ? formatDay(date) : formatFullDay(date);
   return (
     <Text tone="heading" weight="medium">
-      {formatDay(date, today)} · {days > 0 ? `${counted(days, 'day')} ago` : 'today'}
+      {day} · {days > 0 ? `${counted(days, 'day')} ago` : 'today'}
     </Text>
   );
 }
 
 const COLUMNS: Column<PersonCounts>[] = [
-  { title: 'Person', flex: 3, render: ({ personName }) => personName },
+  { title: 'Person', flex: 2, render: ({ personName }) => personName },
   { title: 'Layer', width: 44, render: ({ layer }) => <LayerChip layer={layer} /> },
   { title: 'Last audit', flex: 3, render: ({ lastAuditAt }) => <LastAudit at={lastAuditAt} /> },
   { title: 'Done', width: 44, align: 'right', render: ({ done }) => done },

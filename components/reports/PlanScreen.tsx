@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { formatRange } from '@/components/ui/dates';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { IconButton } from '@/components/ui/IconButton';
-import { ChevronLeft, ChevronRight, Grid3x3, ListChecks } from '@/components/ui/icons';
+import { ChevronLeft, ChevronRight } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { usePageLayout } from '@/components/ui/usePage';
 import { useBottomInset } from '@/hooks/useKeyboardOpen';
@@ -43,8 +43,8 @@ export function PlanScreen(): ReactElement {
   const { layout, columnsPerPage, onLayout } = usePlanLayout(query.layer);
   const page = usePlanPage(query, listsReasons ? LIMITS.planGridDays : columnsPerPage);
   const otherView = listsReasons
-    ? { label: 'Grid', icon: Grid3x3, onPress: () => setFilters({ view: null }) }
-    : { label: 'Reasons', icon: ListChecks, onPress: () => setFilters({ view: 'reasons' }) };
+    ? { label: 'Grid', onPress: () => setFilters({ view: null }) }
+    : { label: 'Reasons', onPress: () => setFilters({ view: 'reasons' }) };
   return (
     <DetailScreen title={REPORT_TITLES.plan} fallback="/reports" scroll={false} action={otherView}>
       <View className="flex-1 gap-2 pt-2" style={{ ...column, paddingBottom: gutter + bottom }}>

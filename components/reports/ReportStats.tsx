@@ -7,7 +7,7 @@ import { useWidth } from '@/hooks/useWidth';
 import { openAudits, queryOf } from './links';
 
 export function ReportStats({ report }: { report: Report }): ReactElement {
-  const { isPhone } = useWidth();
+  const { isPhone, isDesk } = useWidth();
   // An auditor's list holds only their own audits, so it would not add up to the plant's figure.
   const seesAllAudits = useUser().role === 'admin';
   const total = totalCounts(report.completion);
@@ -18,7 +18,7 @@ export function ReportStats({ report }: { report: Report }): ReactElement {
         icon={CircleCheck}
         value={formatDone(total)}
         label="Done"
-        note={describeExceptions(total, '\n')}
+        note={describeExceptions(total, isDesk ? undefined : '\n')}
       />
       <StatCard
         icon={CalendarX}

@@ -29,7 +29,7 @@ export function ReportView<Data>({ result, className = '', children }: ReportVie
 }
 
 /** Give it to each card of a `CardRow`. */
-export const IN_CARD_ROW = 'md:shrink md:grow md:basis-72';
+export const IN_CARD_ROW = 'md:shrink md:grow md:basis-[340px]';
 
 /** Cards under one another on a phone, and as many abreast as fit from a tablet up. */
 export function CardRow({ children }: { children: ReactNode }): ReactElement {

@@ -5,9 +5,9 @@ import { BarChart, type BarChartRenderBarProps, type BarChartSeries } from 'reac
 import { ClipPath, Defs, G, Rect, Text } from 'react-native-svg';
 import { formatWeek } from '@/components/ui/dates';
 import { colors, fonts, tones } from '@/config/theme';
+import { useWidth } from '@/hooks/useWidth';
 import { useMeasuredWidth } from './useMeasuredWidth';
 
-const HEIGHT = 176;
 const NARROWEST_LABELLED_BAR = 28;
 
 /** `rest` fills a column up to the common height, as its track. */
@@ -61,12 +61,13 @@ function Segment({ bar, fill, chartId }: BarChartRenderBarProps<Column> & { char
 
 export function WeekChart({ weeks, label }: { weeks: WeekBar[]; label: string }): ReactElement {
   const chartId = useId().replace(/\W/g, '');
+  const height = useWidth().isPhone ? 176 : 208;
   const [width, onLayout] = useMeasuredWidth();
   const top = 1.05 * Math.max(1, ...weeks.map(({ done, missed }) => done + missed));
   const columns = weeks.map(({ from, done, missed }) => ({ from, done, missed, rest: top - done - missed }));
   return (
     // The chart brings margins of its own.
-    <View onLayout={onLayout} className="-ml-3 -mr-4 overflow-hidden" style={{ height: HEIGHT }}>
+    <View testID="week-chart" onLayout={onLayout} className="-ml-3 -mr-4 overflow-hidden" style={{ height }}>
       {width > 0 && (
         <BarChart
           mode="stacked"
@@ -75,7 +76,7 @@ export function WeekChart({ weeks, label }: { weeks: WeekBar[]; label: string })
           series={SERIES}
           yDomain={[0, top]}
           width={width}
-          height={HEIGHT}
+          height={height}
           barWidthRatio={Math.min(0.98, weeks.length / 4)}
           theme={THEME}
           legend={false}

@@ -10,7 +10,7 @@ const MOST_COLUMNS = 31;
 const SIZES = {
   phone: { cell: 44, label: 0 },
   tablet: { cell: 44, label: 120 },
-  desk: { cell: 26, label: 136 },
+  desk: { cell: 25, label: 136 },
 };
 
 export interface PlanLayout {

@@ -61,7 +61,8 @@ async function setUp(server: Server, chance: Chance) {
 function randomWalk(audit: WalkableAudit, start: string, chance: Chance) {
   const pace = chance.pick([1000, 2500, 20_000]);
   const items: object[] = [];
-  const stamp = () => addTime(start, items.length * pace);
+  // Layers are a millisecond apart, so that the answers in one area have one order.
+  const stamp = () => addTime(start, items.length * pace + LAYERS.indexOf(audit.layer));
   const value = () =>
     chance.happens(audit.layer === 'L1' ? 0.1 : 0.3) ? 'no' : chance.happens(0.1) ? 'na' : 'yes';
   audit.questions.forEach((_, place) => {
@@ -85,7 +86,7 @@ async function work(server: Server, plant: TestPlant, person: Person, chance: Ch
   for (const audit of open.sort((a, b) => slotOf(a).localeCompare(slotOf(b)))) {
     if (chance.happens(audit.layer === 'L1' ? 0.1 : 0.6)) continue;
     const items = randomWalk(audit, server.now, chance);
-    if (chance.happens(0.1)) await plant.admin.post(`/audits/${audit.id}/excuse`, { reason: 'Line down' });
+    if (chance.happens(0.15)) await plant.admin.post(`/audits/${audit.id}/excuse`, { reason: 'Line down' });
     else if (chance.happens(0.2)) held.push(...items);
     else await person.post('/sync', { items });
   }
