@@ -5,6 +5,7 @@ import { field, parseInput, type Prices } from '@tierwalk/domain';
 import express from 'express';
 import { object } from 'yup';
 import {
+  type GatewayAccess,
   httpPaymentGateway,
   SIGNATURE_HEADER,
   signatureOf,
@@ -24,10 +25,9 @@ export const DEV_PRICES: Prices = {
 
 export const outcomeInput = object({ outcome: field.choice(['paid', 'failed'] as const).required() });
 
-export interface PaymentStandIn {
+export interface PaymentStandIn extends GatewayAccess {
   /** The real adapter, pointed at this gateway. */
   gateway: PaymentGateway;
-  webhookSecret: string;
   checkouts: Map<string, CheckoutRequest & PaymentReport>;
   /** Sends the outcome's webhook, as often as it is asked to, and resolves once the server has taken it. */
   settle(paymentId: string, outcome: 'paid' | 'failed'): Promise<PaymentReport>;
@@ -87,6 +87,8 @@ export async function startPaymentStandIn(serverUrl: () => string): Promise<Paym
 
   return {
     gateway: httpPaymentGateway({ url, key, webhookSecret }),
+    url,
+    key,
     webhookSecret,
     checkouts,
     settle,
