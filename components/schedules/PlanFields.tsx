@@ -20,19 +20,20 @@ interface AssigneesFieldProps extends Pick<PlanFieldsProps, 'layer' | 'people'> 
   name: string;
   label: string;
   hint?: string;
+  mostChips?: number;
 }
 
 const TAKE_TURNS = 'Choose several, and they take turns.';
 const WAYS_TO_ASSIGN = optionsOf({ together: 'Same people', byShift: 'By shift' });
 
-function AssigneesField({ layer, people, name, label, hint }: AssigneesFieldProps): ReactElement {
+function AssigneesField({ layer, people, name, label, hint, mostChips }: AssigneesFieldProps): ReactElement {
   const { control } = useFormContext();
   const { value = [], onChange, error } = useBoundField({ control, name });
   const options = auditorOptions(people, layer);
   const names = (value as string[]).map((id) => options.find((option) => option.value === id)?.label);
   return (
     <MultiSelectField
-      {...{ label, options, value, onChange, error }}
+      {...{ label, options, value, onChange, error, mostChips }}
       hint={names.length > 1 ? `In turn: ${names.join(' → ')}` : hint}
       placeholder="Nobody"
       emptyText={`Nobody holds ${layer} yet. Give someone that layer in People & teams.`}
@@ -40,13 +41,15 @@ function AssigneesField({ layer, people, name, label, hint }: AssigneesFieldProp
   );
 }
 
-function ShiftStaffing({ activeShifts, path = '', ...auditors }: PlanFieldsProps): ReactElement {
+function ShiftStaffing({ activeShifts, path = '', layer, people }: PlanFieldsProps): ReactElement {
   const { control } = useFormContext();
   const covered = useBoundField({ control, name: `${path}shiftIds` });
   const { fields, replace } = useFieldArray({ control, name: `${path}shiftAssignees` });
   const allIds = activeShifts.map(({ id }) => id);
   const coveredIds = (covered.value as LayerPlan['shiftIds']) ?? allIds;
   const byShift = fields.length > 0;
+  // Everyone's name, repeated for each shift, would fill several screens of a phone.
+  const auditors = { layer, people, mostChips: byShift ? 3 : undefined };
   return (
     <>
       <MultiSelectField

@@ -18,6 +18,8 @@ export interface MultiSelectFieldProps<Value extends string = string> extends Fi
   placeholder?: string;
   /** What to say when there are no options. */
   emptyText?: string;
+  /** With more options than this, they go in a sheet. */
+  mostChips?: number;
 }
 
 const mostChips = 8;
@@ -27,7 +29,11 @@ const mostNamed = 3;
 export function MultiSelectField<Value extends string>(props: MultiSelectFieldProps<Value>): ReactElement {
   return (
     <Field {...props}>
-      {props.options.length > mostChips ? <Checklist {...props} /> : <Chips {...props} />}
+      {props.options.length > (props.mostChips ?? mostChips) ? (
+        <Checklist {...props} />
+      ) : (
+        <Chips {...props} />
+      )}
     </Field>
   );
 }
