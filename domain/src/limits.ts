@@ -35,6 +35,12 @@ export const LIMITS = {
   reportDays: 1830,
   planGridDays: 93,
   reportExamples: 25,
+  workbookRows: 20_000,
+  packDays: 366,
+  packAudits: 15_000,
+  packFindings: 5000,
+  packQuestionChanges: 10_000,
+  packPhotos: 400,
   page: 200,
   jsonBytes: 4 * MEGABYTE,
 } as const;

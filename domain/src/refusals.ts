@@ -77,6 +77,9 @@ const CATALOGUE = {
   finding_closed: [409, 'This finding is closed. An admin can reopen it.'],
   not_finding_owner: [403, 'Only this finding’s owner or an admin can close or reassign it.'],
 
+  // Exports
+  export_too_large: [422, 'That is too much for one file. Choose a shorter range.'],
+
   // Subscription
   cards_not_set_up: [409, 'Card payment is not set up on this server. Ask whoever runs it for an invoice.'],
   gateway_down: [503, 'The card page could not be opened, and nothing was charged. Try again in a moment.'],

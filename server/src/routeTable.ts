@@ -4,6 +4,7 @@ import { billingRoutes } from './features/billing/routes';
 import { closureRoutes } from './features/closures/routes';
 import { handoverRoutes } from './features/handovers/routes';
 import { auditRoutes } from './features/audits/routes';
+import { exportRoutes } from './features/exports/routes';
 import { findingRoutes } from './features/findings/routes';
 import { healthRoutes } from './features/health/routes';
 import { inviteRoutes } from './features/invites/routes';
@@ -41,5 +42,6 @@ export function routeTable(services: Services): Route[] {
     ...importRoutes,
     ...scheduleRoutes,
     ...reportRoutes,
+    ...exportRoutes(services),
   ];
 }

@@ -5,6 +5,7 @@ import type { Audit } from '../api/audits';
 import type { Finding } from '../api/findings';
 import type { Question } from '../api/questions';
 import { groupBy } from '../collections';
+import { describeDate, describeMonth } from '../time/dateWords';
 import { timeBetween } from '../time/instants';
 
 export function mayReadAudit(
@@ -41,29 +42,36 @@ export function recordLines(record: AuditRecord): RecordLine[] {
   });
 }
 
-const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+/** The name that an L1 audit's shift had at the time. */
+export function shiftNameOf({ layer, periodKey }: Pick<Audit, 'layer' | 'periodKey'>): string | null {
+  return layer === 'L1' ? periodKey.slice(periodKey.indexOf('#') + 1) : null;
+}
 
-/** "3 Nov 2026 · Day", "Week 45, 2026" or "Nov 2026". A shift keeps the name that it had then. */
+/** "3 Nov 2026 · Day", "Week 45, 2026" or "Nov 2026". */
 export function describePeriod({
   layer,
   periodKey,
   periodStart,
 }: Pick<Audit, 'layer' | 'periodKey' | 'periodStart'>): string {
   if (layer === 'L2') return `Week ${Number(periodKey.slice(-2))}, ${periodKey.slice(0, 4)}`;
-  const start = new Date(periodStart);
-  const month = `${MONTHS[start.getUTCMonth()]} ${start.getUTCFullYear()}`;
   return layer === 'L3'
-    ? month
-    : `${start.getUTCDate()} ${month} · ${periodKey.slice(periodKey.indexOf('#') + 1)}`;
+    ? describeMonth(periodStart)
+    : `${describeDate(periodStart)} · ${shiftNameOf({ layer, periodKey })}`;
 }
 
-/** From the first answer to Submit: "40 s", "6 min", "2 h 5 min". Null until it is submitted. */
-export function describeTimeTaken({
-  startedAt,
-  completedAt,
-}: Pick<Audit, 'startedAt' | 'completedAt'>): string | null {
-  if (!startedAt || !completedAt) return null;
-  const seconds = Math.max(0, Math.round(timeBetween(startedAt, completedAt) / 1000));
+type Timed = Pick<Audit, 'startedAt' | 'completedAt'>;
+
+/** From the first answer to Submit. Null until it is submitted. */
+export function secondsTaken({ startedAt, completedAt }: Timed): number | null {
+  return startedAt && completedAt
+    ? Math.max(0, Math.round(timeBetween(startedAt, completedAt) / 1000))
+    : null;
+}
+
+/** "40 s", "6 min", "2 h 5 min". */
+export function describeTimeTaken(audit: Timed): string | null {
+  const seconds = secondsTaken(audit);
+  if (seconds === null) return null;
   if (seconds < 60) return `${seconds} s`;
   const minutes = Math.round(seconds / 60);
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;

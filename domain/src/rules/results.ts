@@ -66,3 +66,11 @@ export function describeExpected({
   if (min === null) return withUnit(`at most ${max}`, unit);
   return withUnit(max === null ? `at least ${min}` : `${min} to ${max}`, unit);
 }
+
+/** "Answered 4.8 bar, expected 5.5 to 6.5 bar" */
+export function describeAnswer(
+  question: Pick<Question, 'expected' | 'min' | 'max' | 'unit'>,
+  value: string,
+): string {
+  return `Answered ${describeValue(question, value)}, expected ${describeExpected(question)}`;
+}

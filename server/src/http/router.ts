@@ -67,17 +67,19 @@ function serve(route: Route, { db, clock, catchUp, sendMailSoon }: RouterService
     const plant = admit(route, session, now);
     const [facts, input] = await read();
     if (!route.skipsCatchUp) await catchUp(db, plant, now);
-    return inPlant(
-      db,
-      plant,
-      now,
-      async (scope) => {
-        const result = await route.handle({ ...facts, ...session, ...scope }, input);
-        if (result instanceof Download && result.streams) await reply(response, result);
-        return result;
-      },
-      route.snapshot ? SNAPSHOT : undefined,
-    );
+    const transact = (): Promise<unknown> =>
+      inPlant(
+        db,
+        plant,
+        now,
+        async (scope) => {
+          const result = await route.handle({ ...facts, ...session, ...scope }, input);
+          if (result instanceof Download && result.streams) await reply(response, result);
+          return result;
+        },
+        route.snapshot ? SNAPSHOT : undefined,
+      );
+    return route.lane ? route.lane(transact) : transact();
   }
 
   return async (request, response) => {

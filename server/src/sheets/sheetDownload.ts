@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import type { SheetFormat } from '@tierwalk/domain';
-import type { Row as WorkbookRow } from 'write-excel-file/universal';
+import type { Cell, Row as WorkbookRow } from 'write-excel-file/universal';
 import { Download } from '../http/download';
 
 export type SheetValue = string | number | null;
@@ -9,6 +9,8 @@ export interface SheetColumn<Row> {
   title: string;
   /** In characters. */
   width?: number;
+  /** Its values are `YYYY-MM-DD` or `YYYY-MM-DD HH:mm`, which a workbook stores as dates. */
+  holds?: keyof typeof DATE_FORMATS;
   value: (row: Row) => SheetValue;
 }
 
@@ -18,35 +20,41 @@ export interface SheetContent<Row> {
   /** The workbook's tab. */
   title: string;
   columns: readonly SheetColumn<Row>[];
-  rows: Iterable<Row> | AsyncIterable<Row>;
+  /** The rows, some hundreds at a time. */
+  batches: Iterable<Row[]> | AsyncIterable<Row[]>;
 }
 
-const ROWS_PER_CHUNK = 500;
+const DATE_FORMATS = { dates: 'yyyy-mm-dd', times: 'yyyy-mm-dd hh:mm' };
 const USUAL_WIDTH = 16;
 // Without it, Excel reads a CSV file in the computer's own code page.
 const BYTE_ORDER_MARK = '\uFEFF';
 // Papa's own pattern misses a formula that has a line break in it.
 const FORMULA_START = /^[=+\-@\t\r]/;
 
-async function* csvChunks<Row>({ columns, rows }: SheetContent<Row>): AsyncGenerator<string> {
+async function* csvChunks<Row>({ columns, batches }: SheetContent<Row>): AsyncGenerator<string> {
   const { default: Papa } = await import('papaparse');
   const write = (lines: SheetValue[][]): string =>
     `${Papa.unparse(lines, { escapeFormulae: FORMULA_START })}\r\n`;
 
   yield BYTE_ORDER_MARK + write([columns.map(({ title }) => title)]);
-  const waiting: SheetValue[][] = [];
-  for await (const row of rows) {
-    waiting.push(columns.map(({ value }) => value(row)));
-    if (waiting.length === ROWS_PER_CHUNK) yield write(waiting.splice(0));
-  }
-  if (waiting.length > 0) yield write(waiting);
+  for await (const rows of batches)
+    if (rows.length > 0) yield write(rows.map((row) => columns.map(({ value }) => value(row))));
 }
 
-async function workbook<Row>({ title, columns, rows }: SheetContent<Row>): Promise<Buffer> {
+/** A string is stored as a text cell, which a spreadsheet never evaluates. */
+function workbookCell<Row>(row: Row, { value, holds }: SheetColumn<Row>): Cell {
+  const cell = value(row);
+  if (!holds || typeof cell !== 'string') return cell;
+  // A workbook's dates have no zone, and the library writes their UTC fields.
+  const [date, time = '00:00'] = cell.split(' ');
+  return { value: new Date(`${date}T${time}Z`), format: DATE_FORMATS[holds] };
+}
+
+async function workbook<Row>({ title, columns, batches }: SheetContent<Row>): Promise<Buffer> {
   const { default: writeWorkbook } = await import('write-excel-file/universal');
   const lines: WorkbookRow[] = [columns.map((column) => ({ value: column.title, fontWeight: 'bold' }))];
-  // A string is stored as a text cell, which a spreadsheet never evaluates.
-  for await (const row of rows) lines.push(columns.map(({ value }) => value(row)));
+  for await (const rows of batches)
+    for (const row of rows) lines.push(columns.map((column) => workbookCell(row, column)));
   const file = writeWorkbook(lines, {
     sheet: title,
     stickyRowsCount: 1,

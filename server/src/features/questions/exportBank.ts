@@ -60,7 +60,7 @@ export async function exportBank({ tx, today }: PlantScope, format: SheetFormat)
   return sheetDownload<Question>(format, {
     fileName: `questions-${today}`,
     title: 'Questions',
-    rows: await loadQuestions(tx),
+    batches: [await loadQuestions(tx)],
     columns: IMPORT_FIELDS.map((field) => ({
       title: IMPORT_LABELS[field],
       width: WIDTHS[field],
