@@ -3,6 +3,7 @@ import {
   type AuditHandoverInput,
   canHandOver,
   counted,
+  dayInWords,
   type Handover,
   type HandoverInput,
   handOverObstacle,
@@ -63,11 +64,13 @@ export async function handOverAudit(
   const handed = handedTo(context, receiver, audit);
   await updateAudits(tx, [handed]);
   const [area] = await tx('areas').where({ id: audit.areaId }).pluck('name');
+  const end = context.zone.wallTimeAt(audit.windowEnd);
+  const due = audit.shiftId ? `${dayInWords(end.date)} at ${end.time}` : dayInWords(audit.periodEnd);
   await tell(context, receiver, {
     occasion: `${id} ${now}`,
     auditId: id,
     title: 'An audit was handed to you',
-    body: `${audit.layer} in ${area}, ${audit.periodKey.replace('#', ' ')}.`,
+    body: `${audit.layer} in ${area}, due by ${due}.`,
   });
   return published(handed);
 }
@@ -98,7 +101,7 @@ export async function handOverDates(context: MemberContext, input: HandoverInput
   await tell(context, receiver, {
     occasion: `${giver.id} ${input.from} ${now}`,
     title: `${counted(handed.length, 'audit was', 'audits were')} handed to you`,
-    body: `You are standing in from ${input.from} to ${input.to}. Home shows each audit on its day.`,
+    body: `You are standing in from ${dayInWords(input.from)} to ${dayInWords(input.to)}. Home shows each audit on its day.`,
   });
   return { handed: handed.length, kept: audits.length - handed.length };
 }
