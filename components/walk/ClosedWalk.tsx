@@ -66,7 +66,7 @@ function useNotice({ audit, reason, onWalkAnyway }: ClosedWalkProps): ComponentP
     expired: {
       icon: Lock,
       tone: 'warning',
-      title: 'Subscribe to start new audits',
+      title: 'Subscribe to start audits',
       message: `This plant’s access has ended. Findings stay readable.${isAdmin ? '' : ' Ask your admin to subscribe.'}`,
       action: isAdmin ? { label: 'Subscribe', onPress: () => router.replace('/subscription') } : undefined,
     },

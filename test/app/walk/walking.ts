@@ -1,0 +1,50 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { Plant, WalkableAudit } from '@tierwalk/domain';
+import { FIXED_USER, fixedId } from '@/dev/device/fixedSignIn';
+import type { AppServices } from '@/services/appServices';
+import { fakeServer } from '../../device/fakeServer';
+import type { Replies } from '../../device/replies';
+import { anAudit } from '../../device/samples';
+import { pass, renderApp } from '../harness';
+
+export const SETTER = { ...FIXED_USER, id: fixedId(3), displayName: 'Sam Setter' };
+
+interface Setting {
+  plant?: Partial<Plant>;
+  services?: Partial<AppServices>;
+  replies?: Replies;
+}
+
+/** Opens the app on the walk of a new audit. */
+export async function openWalk(changes: Partial<WalkableAudit> = {}, { plant, services, replies }: Setting = {}) {
+  const audit = anAudit(changes);
+  const server = fakeServer({ audits: [audit], people: [FIXED_USER, SETTER], plant });
+  const setting = { plant, services, replies: { ...server.replies, ...replies } };
+  const walk = {
+    audit,
+    server,
+    app: await renderApp(`/walk/${audit.id}`, setting),
+    async restart(path = `/walk/${audit.id}`) {
+      walk.app.close();
+      walk.app = await renderApp(path, { ...setting, device: walk.app.device });
+    },
+  };
+  return walk;
+}
+
+export async function tap(name: string | RegExp, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await pass(50);
+}
+
+export const choose = (name: string) => tap(name, 'radio');
+
+export async function type(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await pass();
+}
+
+export async function answer(name: string) {
+  await choose(name);
+  await tap('Next');
+}
