@@ -20,13 +20,14 @@ function requiredNote({ step, result }: StepProps): { label: string; hint?: stri
 
 /** What goes with any answer but a fail. Note and photos stay folded away until they are wanted. */
 export function AnswerDetails(props: StepProps): ReactElement {
-  const { draft } = props.step;
+  const { question, draft } = props.step;
   const { photoSetting } = usePlant();
-  const [wantsNote, setWantsNote] = useState(false);
-  const [wantsPhoto, setWantsPhoto] = useState(false);
+  const [noteWantedOn, wantNoteOn] = useState<string>();
+  const [photoWantedOn, wantPhotoOn] = useState<string>();
+  const wantsNote = noteWantedOn === question.id;
   const required = requiredNote(props);
   const showsNote = wantsNote || Boolean(required || draft.note);
-  const foldsPhotos = photoSetting && !wantsPhoto && draft.photoIds.length === 0;
+  const foldsPhotos = photoSetting && photoWantedOn !== question.id && draft.photoIds.length === 0;
   const unfold = { variant: 'secondary', className: half } as const;
   return (
     <Card>
@@ -37,7 +38,7 @@ export function AnswerDetails(props: StepProps): ReactElement {
           autoFocus={wantsNote}
           value={draft.note}
           error={props.errors?.note}
-          onFocus={() => setWantsNote(true)}
+          onFocus={() => wantNoteOn(question.id)}
           onChangeText={(note) => props.edit({ note })}
         />
       )}
@@ -45,10 +46,15 @@ export function AnswerDetails(props: StepProps): ReactElement {
       {(!showsNote || foldsPhotos) && (
         <FieldPair>
           {!showsNote && (
-            <Button {...unfold} icon={MessageSquare} label="Add note" onPress={() => setWantsNote(true)} />
+            <Button
+              {...unfold}
+              icon={MessageSquare}
+              label="Add note"
+              onPress={() => wantNoteOn(question.id)}
+            />
           )}
           {foldsPhotos && (
-            <Button {...unfold} icon={Camera} label="Add photo" onPress={() => setWantsPhoto(true)} />
+            <Button {...unfold} icon={Camera} label="Add photo" onPress={() => wantPhotoOn(question.id)} />
           )}
         </FieldPair>
       )}

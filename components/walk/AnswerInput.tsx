@@ -7,7 +7,7 @@ import { Field } from '@/components/ui/Field';
 import { DecimalField } from '@/components/ui/NumberField';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, tones } from '@/config/theme';
+import { colors, fonts, tones } from '@/config/theme';
 import { resultLooks } from './resultLooks';
 import type { StepProps } from './stepProps';
 
@@ -47,6 +47,7 @@ function Reading({ step: { question, draft }, result, errors, edit }: StepProps)
         unit={question.unit}
         maxLength={LIMITS.answerValue}
         returnKeyType="done"
+        style={{ fontFamily: fonts.bold, fontSize: 24 }}
         value={result === 'na' ? '' : draft.value}
         error={errors?.value}
         onChangeText={(value) => edit({ value })}

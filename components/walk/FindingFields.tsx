@@ -1,10 +1,12 @@
 import { findingLabel } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
+import { dotted } from '@/components/home/wording';
 import { Callout } from '@/components/ui/Callout';
 import { DateField } from '@/components/ui/DateField';
 import { formatWeekday } from '@/components/ui/dates';
 import { Flag } from '@/components/ui/icons';
 import { SelectField } from '@/components/ui/SelectField';
+import { Text } from '@/components/ui/Text';
 import { usePeople } from '@/hooks/usePeople';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import { usePlant } from '@/hooks/useSession';
@@ -42,17 +44,15 @@ export function RaisedFinding({ step: { audit, answer } }: Pick<StepProps, 'step
   const { nameOf } = usePeople();
   const finding = audit.unclosedFindings.find(({ id }) => id === answer?.findingId);
   const { ownerId, dueDate } = finding ?? answer ?? {};
-  const facts = [
-    finding ? findingLabel(finding.number) : 'Finding raised',
-    nameOf(ownerId),
-    dueDate && `due ${formatWeekday(dueDate)}`,
-  ];
+  const terms = dotted(nameOf(ownerId), dueDate ? `due ${formatWeekday(dueDate)}` : '');
   return (
     <Callout
       tone="neutral"
       icon={Flag}
-      title={facts.filter(Boolean).join(' · ')}
-      message="Its owner or an admin can reassign it under Findings."
-    />
+      title={finding ? `Finding ${findingLabel(finding.number)} raised` : 'Finding raised'}
+      message={terms}
+    >
+      <Text variant="meta">Its owner or an admin can reassign it under Findings.</Text>
+    </Callout>
   );
 }

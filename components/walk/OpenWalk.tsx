@@ -1,5 +1,6 @@
-import { type ReactElement, useEffect, useLayoutEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { judgeValue } from '@tierwalk/domain';
+import { type ReactElement, useEffect, useLayoutEffect, useRef } from 'react';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/Callout';
 import { ChevronLeft, ChevronRight } from '@/components/ui/icons';
@@ -7,9 +8,11 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { goBack } from '@/hooks/useUnsavedChanges';
 import { queueCompletion } from '@/store/outbox/queue';
 import type { HeldAudit } from '@/store/outbox/types';
-import { answerOf, problemOf, stepOf } from '@/store/walk/draft';
+import { answerOf, hasFinding, problemOf, stepOf } from '@/store/walk/draft';
 import { goTo } from '@/store/walk/saved';
 import type { Walk } from '@/store/walk/slice';
+import { EvidenceHint } from './EvidenceHint';
+import { Frozen } from './Frozen';
 import { QuestionStep } from './QuestionStep';
 import { QuestionStrip } from './QuestionStrip';
 import { SubmitButton, Summary } from './Summary';
@@ -35,7 +38,7 @@ export function OpenWalk({ audit, startAt }: { audit: HeldAudit; startAt?: strin
   const place = walk?.place ?? unfinished[0] ?? questions.length;
   const question = questions[place];
   const step = question && stepOf(audit, question, walk?.drafts[question.id]);
-  const { leave, finish, errors, notSaved, preparing, scrollRef } = useStepExit(id, step);
+  const { leave, finish, leaving, errors, notSaved, preparing, scrollRef } = useStepExit(id, step);
 
   const startPlace = questions.findIndex((asked) => asked.id === startAt);
   useLayoutEffect(() => {
@@ -44,6 +47,7 @@ export function OpenWalk({ audit, startAt }: { audit: HeldAudit; startAt?: strin
 
   const heading = question?.text ?? 'Summary';
   useEffect(() => {
+    Keyboard.dismiss();
     scrollRef.current?.scrollTo({ y: 0, animated: false });
     AccessibilityInfo.announceForAccessibility(heading);
   }, [place, heading, scrollRef]);
@@ -55,8 +59,12 @@ export function OpenWalk({ audit, startAt }: { audit: HeldAudit; startAt?: strin
   const back = (): unknown => place > 0 && open(place - 1);
   const submit = (): unknown => leave(() => dispatch(queueCompletion(id)));
 
+  const details = useRef<View>(null);
+  const isNewFail =
+    step && !hasFinding(step) && judgeValue(step.question, step.draft.value)?.result === 'fail';
   const footer = (
     <>
+      {isNewFail && <EvidenceHint failCard={details} scrollRef={scrollRef} />}
       <FormError message={notSaved} />
       <View className="flex-row gap-2">
         <Button variant="secondary" icon={ChevronLeft} label="Back" disabled={place === 0} onPress={back} />
@@ -68,27 +76,30 @@ export function OpenWalk({ audit, startAt }: { audit: HeldAudit; startAt?: strin
       </View>
     </>
   );
+  // Queueing changes the store several times, and only the last is worth drawing.
   return (
-    <WalkFrame
-      {...{ audit, footer, scrollRef }}
-      right={step ? `${place + 1} / ${questions.length}` : 'Summary'}
-      // Once it has said that the answer is not saved, it holds nobody on the screen.
-      onBack={notSaved ? undefined : () => leave(() => goBack('/'))}
-    >
-      {step ? (
-        <>
-          <QuestionStrip
-            results={questions.map((asked) => answerOf(audit, asked.id)?.result)}
-            place={place}
-            onOpen={open}
-          />
-          <Swipe onForward={next} onBackward={back}>
-            <QuestionStep key={step.question.id} step={step} errors={errors} />
-          </Swipe>
-        </>
-      ) : (
-        <Summary audit={audit} unfinished={unfinished} onOpen={open} />
-      )}
-    </WalkFrame>
+    <Frozen when={leaving}>
+      <WalkFrame
+        {...{ audit, footer, scrollRef }}
+        right={step ? `${place + 1} / ${questions.length}` : 'Summary'}
+        // Once it has said that the answer is not saved, it holds nobody on the screen.
+        onBack={notSaved ? undefined : () => leave(() => goBack('/'))}
+      >
+        {step ? (
+          <>
+            <QuestionStrip
+              results={questions.map((asked) => answerOf(audit, asked.id)?.result)}
+              place={place}
+              onOpen={open}
+            />
+            <Swipe onForward={next} onBackward={back}>
+              <QuestionStep detailsRef={details} step={step} errors={errors} />
+            </Swipe>
+          </>
+        ) : (
+          <Summary audit={audit} unfinished={unfinished} onOpen={open} />
+        )}
+      </WalkFrame>
+    </Frozen>
   );
 }

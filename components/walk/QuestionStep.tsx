@@ -1,5 +1,5 @@
 import { judgeValue } from '@tierwalk/domain';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 import { Callout } from '@/components/ui/Callout';
 import { CircleAlert } from '@/components/ui/icons';
@@ -11,7 +11,13 @@ import { FailDetails } from './FailDetails';
 import { QuestionCard } from './QuestionCard';
 import type { StepProps } from './stepProps';
 
-export function QuestionStep({ step, errors }: Pick<StepProps, 'step' | 'errors'>): ReactElement {
+interface QuestionStepProps extends Pick<StepProps, 'step' | 'errors'> {
+  /** The card under the question's. */
+  detailsRef?: Ref<View>;
+}
+
+/** It stays mounted from one question to the next, which is quicker than building it again. */
+export function QuestionStep({ step, errors, detailsRef }: QuestionStepProps): ReactElement {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const { audit, question, answer, draft } = step;
@@ -32,7 +38,13 @@ export function QuestionStep({ step, errors }: Pick<StepProps, 'step' | 'errors'
         />
       )}
       <QuestionCard {...props} />
-      {props.result === 'fail' ? <FailDetails {...props} /> : <AnswerDetails {...props} />}
+      <View ref={detailsRef} collapsable={false}>
+        {props.result === 'fail' ? (
+          <FailDetails key={question.id} {...props} />
+        ) : (
+          <AnswerDetails {...props} />
+        )}
+      </View>
     </View>
   );
 }

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';
 import { findInterruptedStep, recoverPhotos } from '@/store/walk/photos';
@@ -8,10 +8,13 @@ import { findInterruptedStep, recoverPhotos } from '@/store/walk/photos';
 export function useReturnFromCamera(): void {
   const dispatch = useAppDispatch();
   const toast = useToast();
-  useEffect(() => {
-    const step = dispatch(findInterruptedStep());
-    if (!step) return;
-    dispatch(recoverPhotos(step)).catch(toast.error);
-    router.navigate(`/walk/${step.audit.id}`);
-  }, [dispatch, toast]);
+  // Unlike a plain effect, this waits until the router can navigate.
+  useFocusEffect(
+    useCallback(() => {
+      const step = dispatch(findInterruptedStep());
+      if (!step) return;
+      dispatch(recoverPhotos(step)).catch(toast.error);
+      router.navigate(`/walk/${step.audit.id}`);
+    }, [dispatch, toast]),
+  );
 }

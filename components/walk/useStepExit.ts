@@ -11,6 +11,7 @@ interface StepExit {
   leave: (goOn: () => unknown) => Promise<void>;
   /** The same, but it stays and marks what is missing unless the answer is whole. */
   finish: (goOn: () => unknown) => Promise<void>;
+  leaving: boolean;
   errors: FieldErrors | undefined;
   notSaved: string | undefined;
   /** A photo is on its way into the draft, so leaving has to wait. */
@@ -23,23 +24,23 @@ export function useStepExit(auditId: string, step: Step | undefined): StepExit {
   const dispatch = useAppDispatch();
   const preparing = useAppSelector(({ photos }) => photos.preparing > 0);
   const scrollRef = useRef<ScrollView>(null);
-  const writing = useRef(false);
+  const [leaving, setLeaving] = useState(false);
   const [notSaved, setNotSaved] = useState<string>();
   // Errors show for the value that was tried, and not while another is being typed.
   const attempt = step && `${step.question.id} ${step.draft.value}`;
   const [stoppedAttempt, setStoppedAttempt] = useState<string>();
 
   async function leave(goOn: () => unknown): Promise<void> {
-    if (writing.current || preparing) return;
-    writing.current = true;
+    if (leaving || preparing) return;
+    setLeaving(true);
     try {
       await dispatch(queueDrafts(auditId));
       await goOn();
-      if (notSaved) setNotSaved(undefined);
+      setNotSaved(undefined);
     } catch (error) {
       setNotSaved(failureOf(error).message);
     }
-    writing.current = false;
+    setLeaving(false);
   }
 
   async function finish(goOn: () => unknown): Promise<void> {
@@ -51,5 +52,5 @@ export function useStepExit(auditId: string, step: Step | undefined): StepExit {
   }
 
   const errors = step && attempt === stoppedAttempt ? problemOf(step)?.fields : undefined;
-  return { leave, finish, errors, notSaved, preparing, scrollRef };
+  return { leave, finish, leaving, errors, notSaved, preparing, scrollRef };
 }

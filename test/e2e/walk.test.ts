@@ -35,7 +35,11 @@ test('Check 5: the evidence prompt appears with photos off', async ({ page, plan
   await expect(button(page, 'Take photo')).toBeVisible();
 });
 
-test('a walk resumes after a reload, carries the part number on, and is submitted', async ({ page, plant, openAs }) => {
+test('a walk resumes after a reload, carries the part number on, and is submitted', async ({
+  page,
+  plant,
+  openAs,
+}) => {
   const audit = await auditOf(plant, { allowNa: true }, { allowNa: true });
   await openAs(plant.admin, `/walk/${audit.id}`);
   await tile(page, 'Yes').click();
@@ -78,7 +82,12 @@ test('a check that already has a finding in this area says so', async ({ page, p
 test.describe('on a small touch screen', () => {
   test.use({ hasTouch: true, viewport: { width: 360, height: 640 } });
 
-  test('a pass needs no scrolling, tiles stay in place, and a swipe goes on', async ({ page, context, plant, openAs }) => {
+  test('a pass needs no scrolling, tiles stay in place, and a swipe goes on', async ({
+    page,
+    context,
+    plant,
+    openAs,
+  }) => {
     const guided = { guidance: 'A green tag with this shift’s date and the setter’s initials.' };
     await openAs(plant.admin, `/walk/${(await auditOf(plant, guided, guided)).id}`);
     const before = (await tile(page, 'Yes').boundingBox())!;
@@ -93,8 +102,23 @@ test.describe('on a small touch screen', () => {
     const screen = await context.newCDPSession(page);
     const y = before.y + before.height + 40;
     for (const x of [300, 260, 200, 140, 80])
-      await screen.send('Input.dispatchTouchEvent', { type: x === 300 ? 'touchStart' : 'touchMove', touchPoints: [{ x, y }] });
+      await screen.send('Input.dispatchTouchEvent', {
+        type: x === 300 ? 'touchStart' : 'touchMove',
+        touchPoints: [{ x, y }],
+      });
     await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await expect(page.getByText('2 / 2')).toBeVisible();
+  });
+
+  test('a fail points to an evidence prompt that a long reaction plan pushes off the screen', async ({
+    page,
+    plant,
+    openAs,
+  }) => {
+    const audit = await auditOf(plant, { reactionPlan: 'Hold the parts and call Quality. '.repeat(8) });
+    await openAs(plant.admin, `/walk/${audit.id}`);
+    await tile(page, 'No').tap();
+    await button(page, 'Evidence and finding').tap();
+    await expect(button(page, 'Take photo')).toBeInViewport({ ratio: 1 });
   });
 });

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { addTime, HOUR, Refusal } from '@tierwalk/domain';
+import { addTime, HOUR, isInside, Refusal } from '@tierwalk/domain';
 import { router } from 'expo-router';
 import { aQuestion, someQuestions } from '../../device/samples';
 import { NOW } from '../../device/testDevice';
@@ -9,6 +9,9 @@ import { answer, choose, openWalk, tap, type } from './walking';
 type Walk = Awaited<ReturnType<typeof openWalk>>;
 
 const valuesOn = ({ server }: Walk) => server.answers().map(({ value }) => value);
+
+const stampedInTime = ({ server, audit }: Walk) =>
+  server.answers().flatMap(({ value, answeredAt }) => (isInside(audit, answeredAt) ? value : []));
 
 async function endWindow({ app, audit }: Walk) {
   app.device.time.wall = () => Date.parse(audit.windowEnd) + HOUR;
@@ -57,7 +60,7 @@ test('going back revises only what changed, and taking back a fail needs a note 
   await type('Note', 'No tag on the part');
   await tap('Next');
   await tap('Back');
-  expect(screen.getByText('Finding raised · Dana Reyes · due Fri 6 Nov')).toBeVisible();
+  expect(screen.getByText('Dana Reyes · due Fri 6 Nov')).toBeVisible();
   expect(screen.queryByText('Finding owner')).toBeNull();
   await choose('Yes');
   await answer('No');
@@ -74,7 +77,12 @@ test('going back revises only what changed, and taking back a fail needs a note 
 });
 
 test('a fail shows its reaction plan, and "Fixed on the spot" contains its finding', async () => {
-  const question = aQuestion({ guidance: 'A green tag', reactionPlan: 'Hold the parts', alwaysAsk: true, reference: '8D-2291' });
+  const question = aQuestion({
+    guidance: 'A green tag',
+    reactionPlan: 'Hold the parts',
+    alwaysAsk: true,
+    reference: '8D-2291',
+  });
   const { server } = await openWalk({ questions: [question] });
   expect(screen.getByText('A green tag')).toBeVisible();
   expect(screen.getByText('8D-2291')).toBeVisible();
@@ -99,7 +107,7 @@ test('the window’s end queues the fail on screen with its own time, even with 
   await endWindow(walk);
 
   expect(screen.getByText('This audit was missed')).toBeVisible();
-  expect(walk.server.answers()).toMatchObject([{ answeredAt: expect.stringContaining('T13:30') }]);
+  expect(stampedInTime(walk)).toEqual(['no']);
   expect(walk.server.findings()).toMatchObject([{ status: 'open' }]);
 });
 
@@ -108,7 +116,7 @@ test('a fail that was on screen when the app ended is queued at a start after th
   await choose('No');
   walk.app.device.time.wall = () => Date.parse(walk.audit.windowEnd) + 48 * HOUR;
   await walk.restart('/');
-  expect(walk.server.answers()).toMatchObject([{ value: 'no', answeredAt: expect.stringContaining('03T13:30') }]);
+  expect(stampedInTime(walk)).toEqual(['no']);
 });
 
 test('a refused answer is corrected after the window, and its audit still completes', async () => {

@@ -1,4 +1,3 @@
-import '../kit/androidPickers';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -40,7 +39,8 @@ test('Impatient taps: Next, three times during a slow write, gives one answer an
 });
 
 test('Decimals: "1,.2" is refused, "10,9" fails, and −20 can be typed and passes', async () => {
-  const range = (min: number, max: number) => aQuestion({ answerType: 'number', expected: null, min, max, unit: '°C' });
+  const range = (min: number, max: number) =>
+    aQuestion({ answerType: 'number', expected: null, min, max, unit: '°C' });
   const { server } = await openWalk({ questions: [range(9.5, 10.5), range(-25, -18)] });
   expect(screen.getByText('Expected: 9.5 to 10.5 °C')).toBeVisible();
 
@@ -74,7 +74,9 @@ describe('Picked day', () => {
   ])('10 January, picked in %s at %s, is shown and saved as 10 January', async (zone, time) => {
     env.TZ = zone;
     const picked = new Date(time);
-    jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(({ onChange }) => onChange?.({ type: 'set' } as any, picked));
+    jest
+      .spyOn(DateTimePickerAndroid, 'open')
+      .mockImplementation(({ onChange }) => onChange?.({ type: 'set' } as any, picked));
     const { server } = await openWalk();
     await choose('No');
 

@@ -6,10 +6,10 @@ import { Linking, Platform } from 'react-native';
 import { openPhotoFiles } from '@/services/photoFiles';
 import { photoPicker } from '@/services/photoPicker';
 import { documentPhotoStore } from '../../device/documentPhotoStore';
+import { someQuestions } from '../../device/samples';
 import { pass } from '../harness';
 import { inCache, phone } from './phoneModules';
 import { choose, openWalk, SETTER, tap, type } from './walking';
-import { someQuestions } from '../../device/samples';
 
 jest.mock('expo-file-system', () => require('./phoneModules').fileSystem);
 jest.mock('expo-image-manipulator', () => require('./phoneModules').imageManipulator);
@@ -19,13 +19,19 @@ const camera = jest.mocked(ImagePicker);
 const SIDEWAYS = { width: 4032, height: 3024, orientation: 6 };
 const UPRIGHT = { width: 1536, height: 2048 };
 
-const shot = (file: Parameters<typeof inCache>[0] = SIDEWAYS) => ({ canceled: false as const, assets: [{ ...file, uri: inCache(file) }] });
+const shot = (file: Parameters<typeof inCache>[0] = SIDEWAYS) => ({
+  canceled: false as const,
+  assets: [{ ...file, uri: inCache(file) }],
+});
 const filesIn = (folder: string) => [...phone.files].filter(([uri]) => uri.includes(folder));
 const uploaded = () => filesIn('/stored-').map(([, file]) => file);
 const empty = (folder: string) => filesIn(folder).forEach(([uri]) => phone.files.delete(uri));
 
 const openOnPhone = () =>
-  openWalk({ questions: someQuestions(12) }, { services: { photoPicker, photoFiles: openPhotoFiles() }, replies: documentPhotoStore });
+  openWalk(
+    { questions: someQuestions(12) },
+    { services: { photoPicker, photoFiles: openPhotoFiles() }, replies: documentPhotoStore },
+  );
 
 async function failWithPhotoOffline() {
   const walk = await openOnPhone();
@@ -70,7 +76,10 @@ test('Upload part: the form is one that the installed SDK’s fetch takes', asyn
   const convertRequestBody = require('react-native/Libraries/Network/convertRequestBody').default;
   expect(convertRequestBody(app.callsTo('POST /photos')[0]!.body).formData.at(-1)).toMatchObject({
     uri: expect.stringContaining('/documents/photos/'),
-    headers: { 'content-type': 'image/jpeg', 'content-disposition': expect.stringMatching(/name="file"; filename=/) },
+    headers: {
+      'content-type': 'image/jpeg',
+      'content-disposition': expect.stringMatching(/name="file"; filename=/),
+    },
   });
   // An SDK that puts `expo/fetch` in the place of React Native's would throw on that part.
   const globals = require('node:fs').readFileSync(require.resolve('expo/src/winter/runtime.native'), 'utf8');
@@ -99,7 +108,9 @@ test('Purged cache: if the file is gone the app says so, and still syncs the ans
 
 test('Moved folder: a photo is found after an update has changed the folder’s path', async () => {
   const walk = await failWithPhotoOffline();
-  phone.files = new Map([...phone.files].map(([uri, file]) => [uri.replace(phone.home, 'file:///app-2'), file]));
+  phone.files = new Map(
+    [...phone.files].map(([uri, file]) => [uri.replace(phone.home, 'file:///app-2'), file]),
+  );
   phone.home = 'file:///app-2';
   await walk.restart();
   await reconnect(walk);
@@ -124,7 +135,9 @@ test('Killed for the camera: the app reopens at question 7, and recovers the pho
   expect(screen.getByText('7 / 12')).toBeVisible();
   expect(screen.getByText(recovers ? 'Evidence photos' : 'Add an evidence photo')).toBeVisible();
   await tap('Next');
-  expect(walk.server.answers()).toMatchObject([{ value: 'no', note: 'Guard is open', photoIds: recovers ? [expect.any(String)] : [] }]);
+  expect(walk.server.answers()).toMatchObject([
+    { value: 'no', note: 'Guard is open', photoIds: recovers ? [expect.any(String)] : [] },
+  ]);
   expect(walk.server.findings()).toMatchObject([{ ownerId: SETTER.id }]);
 });
 

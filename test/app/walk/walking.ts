@@ -16,7 +16,10 @@ interface Setting {
 }
 
 /** Opens the app on the walk of a new audit. */
-export async function openWalk(changes: Partial<WalkableAudit> = {}, { plant, services, replies }: Setting = {}) {
+export async function openWalk(
+  changes: Partial<WalkableAudit> = {},
+  { plant, services, replies }: Setting = {},
+) {
   const audit = anAudit(changes);
   const server = fakeServer({ audits: [audit], people: [FIXED_USER, SETTER], plant });
   const setting = { plant, services, replies: { ...server.replies, ...replies } };
@@ -25,7 +28,13 @@ export async function openWalk(changes: Partial<WalkableAudit> = {}, { plant, se
     server,
     app: await renderApp(`/walk/${audit.id}`, setting),
     async restart(path = `/walk/${audit.id}`) {
+      // An app that the system ends does not tidy up, so whatever unmounting writes is undone.
+      const { disk } = walk.app.device;
+      const asItWas = [...disk];
       walk.app.close();
+      await pass();
+      disk.clear();
+      for (const [key, value] of asItWas) disk.set(key, value);
       walk.app = await renderApp(path, { ...setting, device: walk.app.device });
     },
   };
