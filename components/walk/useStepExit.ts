@@ -25,13 +25,16 @@ export function useStepExit(auditId: string, step: Step | undefined): StepExit {
   const preparing = useAppSelector(({ photos }) => photos.preparing > 0);
   const scrollRef = useRef<ScrollView>(null);
   const [leaving, setLeaving] = useState(false);
+  // The screen is not drawn again during a write, so its buttons never see `leaving` turn true.
+  const writing = useRef(false);
   const [notSaved, setNotSaved] = useState<string>();
   // Errors show for the value that was tried, and not while another is being typed.
   const attempt = step && `${step.question.id} ${step.draft.value}`;
   const [stoppedAttempt, setStoppedAttempt] = useState<string>();
 
   async function leave(goOn: () => unknown): Promise<void> {
-    if (leaving || preparing) return;
+    if (writing.current || preparing) return;
+    writing.current = true;
     setLeaving(true);
     try {
       await dispatch(queueDrafts(auditId));
@@ -40,6 +43,7 @@ export function useStepExit(auditId: string, step: Step | undefined): StepExit {
     } catch (error) {
       setNotSaved(failureOf(error).message);
     }
+    writing.current = false;
     setLeaving(false);
   }
 
