@@ -65,7 +65,7 @@ export function AppTabs(): ReactElement {
   return (
     <AboveBottomBar value={showsBar}>
       <Tabs
-        backBehavior="history"
+        backBehavior="fullHistory"
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         tabBar={(props) => showsBar && <TabBar {...props} />}
