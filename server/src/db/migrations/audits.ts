@@ -58,6 +58,7 @@ ${plantTable(
   handed_at timestamptz,
   handed_by uuid,
   handed_from uuid,
+  person_id uuid generated always as (coalesce(completed_by, started_by, assignee_id)) stored,
   unique nulls not distinct (plant_id, schedule_id, period_start, shift_id),
   ${refers('schedule_id', 'schedules')},
   ${refers('area_id', 'areas')},
@@ -65,8 +66,9 @@ ${plantTable(
   ${['assignee_id', 'started_by', 'completed_by', 'excused_by', 'handed_by', 'handed_from'].map((column) => refers(column, 'users')).join()}`,
 )}
 create index audits_by_window on audits (plant_id, window_end, id);
-create index audits_by_period on audits (plant_id, period_start, window_start, id);
-create index audits_by_person on audits (plant_id, coalesce(completed_by, started_by, assignee_id), period_start);
+create index audits_by_period on audits (plant_id, period_start, window_start, id)
+  include (layer, period_end, status, synced_late, cancelled_at);
+create index audits_by_person on audits (plant_id, person_id, period_start);
 create index audits_by_area on audits (plant_id, area_id, layer, period_start);
 create index audits_unassigned on audits (plant_id, period_start) where assignee_id is null;
 create index audits_not_completed on audits (plant_id, status, period_start) where status <> 'completed';

@@ -16,8 +16,8 @@ import { AUDIT_COLUMNS } from './store';
 
 type Reader = Pick<User, 'id' | 'role'>;
 
-/** SQL for the one person under whom an audit is listed. The index `audits_by_person` has the same expression. */
-export const AUDIT_PERSON = 'coalesce(a.completed_by, a.started_by, a.assignee_id)';
+/** SQL for the one person under whom an audit is listed. It is stored, as row-level security uses no index on a coalesce. */
+export const AUDIT_PERSON = 'a.person_id';
 const UNASSIGNED = '(a.assignee_id is null and a.started_by is null)';
 
 const LISTED_COLUMNS = `${AUDIT_COLUMNS}, ${AUDIT_PERSON} as person_id, ${nameById(AUDIT_PERSON)} as person_name,
