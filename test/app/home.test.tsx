@@ -88,7 +88,7 @@ test('when access ends offline, Start tells an auditor whom to ask', async () =>
   await setOnline(false);
   await pass(61_000);
   fireEvent.press(button('Start'));
-  expect(await screen.findByText(/Ask Bo Lindqvist to subscribe/)).toBeVisible();
+  expect(await screen.findByText(/readable. Ask Bo Lindqvist to subscribe/)).toBeVisible();
   expect(app.path()).toBe('/');
 });
 
