@@ -31,8 +31,11 @@ function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
       <View className="flex-1 p-3">
         {title ? <Text variant="strong">{title}</Text> : null}
         <Text tone="heading">{message}</Text>
+        {action && title ? (
+          <Button variant="secondary" className="mt-2 self-start" label={action.label} onPress={act} />
+        ) : null}
       </View>
-      {action && <Button variant="ghost" label={action.label} onPress={act} />}
+      {action && !title && <Button variant="ghost" label={action.label} onPress={act} />}
       {!isPassing(toast) && <IconButton icon={X} label="Dismiss message" onPress={onDismiss} />}
     </View>
   );

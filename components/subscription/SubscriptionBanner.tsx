@@ -27,7 +27,8 @@ export function SubscriptionBanner(): ReactElement | null {
   }[status];
   if (!news || walking || paying) return null;
 
-  const { tone, icon } = statusLooks[status];
+  const { icon } = statusLooks[status];
+  const tone = status === 'expired' ? 'danger' : 'warning';
   const [asked, told] = plant.plan ? ['renew', 'Renew'] : ['subscribe', 'Subscribe'];
   return isAdmin ? (
     <Banner

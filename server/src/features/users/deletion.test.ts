@@ -12,7 +12,9 @@ test('admins hear of a request with its deadline, and are reminded as it nears, 
   const plant = await server.newPlant();
   const ana = await server.addPerson(plant, { displayName: 'Ana Ruiz' });
   await ana.post('/me/deletion-request');
-  expect(await deletionNotices(plant.admin)).toMatchObject([{ body: expect.stringContaining('2026-12-03') }]);
+  expect(await deletionNotices(plant.admin)).toMatchObject([
+    { body: expect.stringContaining('Thu 3 Dec 2026') },
+  ]);
 
   const counts = [];
   for (const day of [22, 23, 24, 29, 30, 31, 32]) {

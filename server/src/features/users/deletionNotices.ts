@@ -1,8 +1,13 @@
-import { DELETION_DAYS, deletionDeadline, deletionReminder, type Instant } from '@tierwalk/domain';
+import {
+  dateInWords,
+  DELETION_DAYS,
+  deletionDeadline,
+  deletionReminder,
+  type Instant,
+} from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import type { PlantScope } from '../../db/plantTransaction';
-import { type NewNotice, notify } from '../notices/notify';
-import { activeAdminIds } from './queries';
+import { type NewNotice, notifyAdmins } from '../notices/notify';
 
 interface DeletionRequest {
   id: string;
@@ -22,7 +27,7 @@ function noticeOf({ zone, today }: PlantScope, request: DeletionRequest): Omit<N
     kind: 'deletion',
     occasion: `${request.id} ${reminder}`,
     title: titleAt(reminder),
-    body: `The deadline is ${deadline}. Confirm the deletion in People & teams.`,
+    body: `The deadline is ${dateInWords(deadline)}. Confirm the deletion in People & teams.`,
   };
 }
 
@@ -33,12 +38,7 @@ export async function announceDeletions(scope: PlantScope): Promise<void> {
     .select('id', 'deletionRequestedAt')
     .whereNotNull('deletionRequestedAt')
     .whereNull('erasedAt');
-  if (requests.length === 0) return;
-  const adminIds = await activeAdminIds(scope.tx);
-  await notify(
-    scope,
-    requests.flatMap((request) => adminIds.map((userId) => ({ ...noticeOf(scope, request), userId }))),
-  );
+  for (const request of requests) await notifyAdmins(scope, noticeOf(scope, request));
 }
 
 export async function withdrawDeletionNotices(tx: Knex, userId: string): Promise<void> {
