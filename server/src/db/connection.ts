@@ -1,6 +1,7 @@
+import { Socket } from 'node:net';
 import { toInstant } from '@tierwalk/domain';
 import { knex, type Knex } from 'knex';
-import { TypeOverrides, types } from 'pg';
+import { type ClientConfig, TypeOverrides, types } from 'pg';
 import { camelKeys, snakeCase } from './names';
 
 // Rows arrive in the API's own spelling: instants and dates as text, counts and bounds as numbers.
@@ -15,14 +16,24 @@ function camelRows(result: unknown): unknown {
   return typeof result === 'object' && result !== null ? camelKeys(result) : result;
 }
 
+/** Sends the statements that are started together in one packet. */
+class GatheringSocket extends Socket {
+  override uncork(): void {
+    process.nextTick(() => super.uncork());
+  }
+}
+
 export function connect(databaseUrl: string): Knex {
+  const connection: ClientConfig = {
+    connectionString: databaseUrl,
+    types: parsers,
+    keepAlive: true,
+    pipeline: true,
+    stream: () => new GatheringSocket(),
+  };
   return knex({
     client: 'pg',
-    connection: {
-      connectionString: databaseUrl,
-      types: parsers as Knex.PgConnectionConfig['types'],
-      keepAlive: true,
-    },
+    connection: connection as Knex.PgConnectionConfig,
     pool: { min: 0, max: 10 },
     wrapIdentifier: (name, quote) => quote(snakeCase(name)),
     postProcessResponse: camelRows,

@@ -7,9 +7,9 @@ function converter(pattern: RegExp, replace: (match: string) => string): (name: 
 export const snakeCase = converter(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
 const camelCase = converter(/_[a-z]/g, (pair) => pair.slice(1).toUpperCase());
 
-function renameKeys(row: object, rename: (name: string) => string): Record<string, unknown> {
+function renameKeys<Row extends object>(row: Row, rename: (name: string) => string): Record<string, unknown> {
   const renamed: Record<string, unknown> = {};
-  for (const [name, value] of Object.entries(row)) renamed[rename(name)] = value;
+  for (const name in row) renamed[rename(name)] = row[name];
   return renamed;
 }
 

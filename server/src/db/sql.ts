@@ -5,10 +5,7 @@ import { camelKeys, snakeKeys } from './names';
 
 type Bindings = Record<string, unknown>;
 
-function bound(db: Knex, text: string, bindings: Bindings): Knex.Raw {
-  // Without the space, Knex takes the cast in `null::audits` for a binding named `audits`.
-  return db.raw(text.replaceAll('::', ':: '), bindings as Knex.ValueDict);
-}
+const BINDING = /(?<!:):(\w+)/g;
 
 async function rowsOf<Row>(query: Knex.Raw): Promise<Row[]> {
   const result: { rows: object[] } = await query;
@@ -17,12 +14,19 @@ async function rowsOf<Row>(query: Knex.Raw): Promise<Row[]> {
 
 /** Runs SQL with `:named` bindings, for what the query builder says less clearly. */
 export function sql<Row>(db: Knex, text: string, bindings: Bindings = {}): Promise<Row[]> {
-  return rowsOf(bound(db, text, bindings));
+  // Without the space, Knex takes the cast in `null::audits` for a binding named `audits`.
+  return rowsOf(db.raw(text.replaceAll('::', ':: '), bindings as Knex.ValueDict));
 }
 
-/** A statement on a hot path, which PostgreSQL then plans once per connection. */
-export function prepared<Row>(name: string, text: string): (db: Knex, bindings: Bindings) => Promise<Row[]> {
-  return (db, bindings) => rowsOf(bound(db, text, bindings).options({ name }));
+/**
+ * A statement on a hot path: its text is worked out once, and PostgreSQL plans it once per connection.
+ * Those that a transaction starts together run in that order, and share one round trip.
+ */
+export function prepared<Row>(name: string, named: string): (db: Knex, bindings: Bindings) => Promise<Row[]> {
+  const keys: string[] = [];
+  const text = named.replace(BINDING, (_match, key: string) => `$${keys.indexOf(key) + 1 || keys.push(key)}`);
+  return (db, bindings) =>
+    rowsOf(db.raw(name).options({ name, text, values: keys.map((key) => bindings[key]) }));
 }
 
 /** Any number of rows as one binding, for `json_populate_recordset`. */

@@ -12,6 +12,5 @@ const insertEvents = prepared(
 /** Adds to findings' history, and tells the people whom each event concerns. */
 export async function recordEvents(scope: PlantScope, events: readonly FindingEvent[]): Promise<void> {
   if (events.length === 0) return;
-  await insertEvents(scope.tx, { events: recordset(events) });
-  await announceEvents(scope, events);
+  await Promise.all([insertEvents(scope.tx, { events: recordset(events) }), announceEvents(scope, events)]);
 }

@@ -48,14 +48,16 @@ export async function loadBatch(
 ): Promise<SyncBatch> {
   const auditIds = unique(items.map(({ auditId }) => auditId));
   const given = items.filter((item) => item.kind === 'answer');
-  const audits = await lockAudits(tx, auditIds);
-  // A statement of its own, so that it sees what the lock's last holder wrote.
-  const [row] = await loadRecords(tx, {
-    auditIds,
-    clientIds: given.map(({ clientId }) => clientId),
-    questionIds: unique(given.map(({ questionId }) => questionId)),
-    versions: unique(given.map(({ questionVersion }) => questionVersion)),
-  });
+  const [audits, [row]] = await Promise.all([
+    lockAudits(tx, auditIds),
+    // A statement of its own, so that it sees what the lock's last holder wrote.
+    loadRecords(tx, {
+      auditIds,
+      clientIds: given.map(({ clientId }) => clientId),
+      questionIds: unique(given.map(({ questionId }) => questionId)),
+      versions: unique(given.map(({ questionVersion }) => questionVersion)),
+    }),
+  ]);
   const records = found(row);
   const draws = records.draws.map(camelKeys<OfAudit<Draw>>);
   const findings = records.findings.map(camelKeys<OfAudit<StoredFinding>>);

@@ -35,32 +35,28 @@ const changeFindings = prepared(
    from json_populate_recordset(null::findings, :findings) given where f.id = given.id and f.id = any(:ids)`,
 );
 
-/** Stores a batch's changes with one statement for each kind of change, whatever the batch's size. */
+/** Stores a batch's changes with one statement for each kind of change, sent together. */
 export async function saveChanges(scope: PlantScope, changes: BatchChanges): Promise<void> {
   const { tx, plant } = scope;
-  const { answers, replacedAnswerIds, openedFindings } = changes;
+  const { answers, replacedAnswerIds, openedFindings: opened } = changes;
   const audits = [...changes.audits];
-  const changedFindings = [...changes.changedFindings];
+  const changed = [...changes.changedFindings];
+  const auditsById = byId(audits);
+  const rows = answers.map(({ questionText, clientId, ...answer }) => ({
+    plantId: plant.id,
+    layer: auditsById.get(answer.auditId)?.layer,
+    ...answer,
+  }));
 
   if (replacedAnswerIds.length > 0)
     await tx('answers').whereIn('id', replacedAnswerIds).update({ isCurrent: false });
-  if (answers.length > 0) {
-    const auditsById = byId(audits);
-    const rows = answers.map(({ questionText, clientId, ...answer }) => ({
-      ...answer,
-      plantId: plant.id,
-      layer: auditsById.get(answer.auditId)?.layer,
-    }));
-    await insertAnswers(tx, { answers: recordset(rows) });
-  }
-  await updateAudits(tx, audits, unique(answers.map(({ auditId }) => auditId)));
-  // Last, because numbering findings holds a lock that the whole plant shares until the commit.
-  if (openedFindings.length > 0)
-    await openFindings(tx, { count: openedFindings.length, findings: recordset(openedFindings) });
-  if (changedFindings.length > 0)
-    await changeFindings(tx, {
-      findings: recordset(changedFindings),
-      ids: changedFindings.map(({ id }) => id),
-    });
-  await recordEvents(scope, changes.events);
+  await Promise.all([
+    rows.length > 0 && insertAnswers(tx, { answers: recordset(rows) }),
+    updateAudits(tx, audits, unique(answers.map(({ auditId }) => auditId))),
+    // Last, because numbering findings holds a lock that the whole plant shares until the commit.
+    opened.length > 0 && openFindings(tx, { count: opened.length, findings: recordset(opened) }),
+    changed.length > 0 &&
+      changeFindings(tx, { findings: recordset(changed), ids: changed.map(({ id }) => id) }),
+    recordEvents(scope, changes.events),
+  ]);
 }
