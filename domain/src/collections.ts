@@ -20,3 +20,12 @@ export function unique<T>(items: Iterable<T>): T[] {
 export function activeOnly<T extends { active: boolean }>(items: readonly T[]): T[] {
   return items.filter(({ active }) => active);
 }
+
+/** Works each result out once. */
+export function remembered<K, V>(compute: (key: K) => V): (key: K) => V {
+  const known = new Map<K, V>();
+  return (key) => {
+    if (!known.has(key)) known.set(key, compute(key));
+    return known.get(key) as V;
+  };
+}

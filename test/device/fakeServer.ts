@@ -10,7 +10,7 @@ import {
   isOverdue,
   type Me,
   noChanges,
-  parseSyncItem,
+  syncItemParser,
   parseSyncItems,
   recordItem,
   recordItems,
@@ -73,7 +73,7 @@ export function fakeServer({ audits, people = [FIXED_USER], ...world }: World) {
   });
 
   const recordOne = (kind: string) => (call: Call) =>
-    recordItem(batchFor(call), parseSyncItem({ auditId: call.id, ...call.body, kind }));
+    recordItem(batchFor(call), syncItemParser()({ auditId: call.id, ...call.body, kind }));
 
   const auditsAt = (now: string) =>
     audits.map((issued) => {

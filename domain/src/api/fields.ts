@@ -1,5 +1,5 @@
 import * as yup from 'yup';
-import { unique } from '../collections';
+import { remembered, unique } from '../collections';
 import { LIMITS } from '../limits';
 import { type FieldErrors, Refusal } from '../refusals';
 import { isPlantDate } from '../time/dates';
@@ -114,4 +114,26 @@ export function parseInput<S extends yup.AnySchema>(schema: S, input: unknown): 
       .join('; ');
     throw new Refusal('invalid', { message, fields });
   }
+}
+
+/**
+ * `parseInput` for a batch of objects that repeat most of their values: it checks each value of a field once.
+ * No rule of the schema may look beyond its own field.
+ */
+export function batchParser<S extends yup.AnyObjectSchema>(
+  schema: S,
+): (input: yup.AnyObject) => yup.InferType<S> {
+  const fields = Object.entries(schema.fields as Record<string, yup.Schema>).map(([name, rule]) => ({
+    name,
+    read: remembered((value: unknown): unknown => rule.validateSync(value)),
+  }));
+  return (input) => {
+    const parsed: yup.AnyObject = {};
+    try {
+      for (const { name, read } of fields) parsed[name] = read(input[name]);
+      return parsed;
+    } catch {
+      return parseInput(schema, input);
+    }
+  };
 }

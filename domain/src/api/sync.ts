@@ -3,7 +3,7 @@ import { LIMITS } from '../limits';
 import { fieldRefusal, type RefusalBody } from '../refusals';
 import { type Answer, answerInput, type AnswerInput } from './answers';
 import type { Audit } from './audits';
-import { field, parseInput } from './fields';
+import { batchParser, field, parseInput } from './fields';
 
 export const completionInput = yup.object({
   /** The time of Submit. */
@@ -26,15 +26,21 @@ export type CompletionItem = { kind: 'completion' } & yup.InferType<typeof compl
 export type ExcuseItem = { kind: 'excuse' } & yup.InferType<typeof excuseItem>;
 export type SyncItem = AnswerItem | CompletionItem | ExcuseItem;
 
-/** Items are read one by one, with `parseSyncItem`, so that a bad one does not refuse the batch. */
+/** Items are read one by one, with `syncItemParser`, so that a bad one does not refuse the batch. */
 export const syncInput = yup.object({ items: yup.array().required() });
 
-export function parseSyncItem(item: unknown): SyncItem {
-  const kind = typeof item === 'object' && item !== null && 'kind' in item ? item.kind : undefined;
-  if (kind === 'answer') return { kind, ...parseInput(answerInput, item) };
-  if (kind === 'completion') return { kind, ...parseInput(completionItem, item) };
-  if (kind === 'excuse') return { kind, ...parseInput(excuseItem, item) };
-  throw fieldRefusal('invalid', 'kind', 'An item’s kind is answer, completion or excuse.');
+/** Returns a function that reads the items of one request. */
+export function syncItemParser(): (item: unknown) => SyncItem {
+  const parseAnswer = batchParser(answerInput);
+  return (item) => {
+    if (typeof item === 'object' && item !== null && 'kind' in item) {
+      const { kind } = item;
+      if (kind === 'answer') return { kind, ...parseAnswer(item) };
+      if (kind === 'completion') return { kind, ...parseInput(completionItem, item) };
+      if (kind === 'excuse') return { kind, ...parseInput(excuseItem, item) };
+    }
+    throw fieldRefusal('invalid', 'kind', 'An item’s kind is answer, completion or excuse.');
+  };
 }
 
 /** Status 200 carries the answer, or the audit for the other kinds. Any other status carries the refusal. */

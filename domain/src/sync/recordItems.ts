@@ -1,6 +1,6 @@
 import type { Answer } from '../api/answers';
 import type { Audit } from '../api/audits';
-import { parseSyncItem, type SyncItem, type SyncResult } from '../api/sync';
+import { type SyncItem, syncItemParser, type SyncResult } from '../api/sync';
 import { LIMITS } from '../limits';
 import { fieldRefusal, Refusal } from '../refusals';
 import type { SyncBatch } from './batch';
@@ -22,7 +22,8 @@ export function parseSyncItems(items: readonly unknown[]): (SyncItem | Refusal)[
   if (items.length > LIMITS.syncItems) {
     throw fieldRefusal('too_large', 'items', `Send at most ${LIMITS.syncItems} items at a time.`);
   }
-  return items.map((item) => orRefusal(() => parseSyncItem(item)));
+  const parse = syncItemParser();
+  return items.map((item) => orRefusal(() => parse(item)));
 }
 
 /** Records one item and gives what the API shows of it. A refused item throws, having changed nothing. */

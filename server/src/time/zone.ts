@@ -1,15 +1,5 @@
 import { Temporal } from '@js-temporal/polyfill';
-import { toInstant, type UtcOffset, wallTime, type Zone } from '@tierwalk/domain';
-
-// The polyfill is right about skipped and repeated times, but slow, and its answers never change.
-function remembered<K, V>(compute: (key: K) => V): (key: K) => V {
-  const known = new Map<K, V>();
-  return (key) => {
-    const value = known.get(key) ?? compute(key);
-    known.set(key, value);
-    return value;
-  };
-}
+import { remembered, toInstant, type UtcOffset, wallTime, type Zone } from '@tierwalk/domain';
 
 function offsetsInYear(timeZone: string, year: number): UtcOffset[] {
   const offsets: UtcOffset[] = [];
@@ -28,6 +18,7 @@ export interface PlantZone extends Zone {
   offsets(fromYear: number, toYear: number): UtcOffset[];
 }
 
+// The polyfill is right about skipped and repeated times, but slow, and its answers never change.
 export const zoneNamed = remembered((timeZone: string): PlantZone => {
   const offsetsIn = remembered((year: number) => offsetsInYear(timeZone, year));
   const resolve = remembered((wall: string) =>
