@@ -8,6 +8,7 @@ export interface Issue extends AuditWindow {
 }
 
 export interface IssuedAudit extends Audit {
+  /** How many to draw. Once it is completed, how many were asked. */
   questionCount: number;
   earlierIssues: Issue[];
 }

@@ -23,6 +23,7 @@ export function recordCompletion(batch: SyncBatch, item: CompletionItem): Issued
   changeAudit(batch, audit, {
     status: 'completed',
     drawId: draw.id,
+    questionCount: draw.questionIds.length,
     completedAt: at,
     completedBy: batch.actor.id,
     syncedLate: batch.now >= window.windowEnd,

@@ -84,7 +84,9 @@ export async function isInUseBeyond(db: Knex, plantId: string, userId: string): 
   const signs = await sql(
     db,
     `select id from users where plant_id = :plantId and id <> :userId and erased_at is null
-     union all select id from answers where plant_id = :plantId limit 1`,
+     union all
+     select n.id from areas join audits a on a.area_id = areas.id join answers n on n.audit_id = a.id
+     where areas.plant_id = :plantId limit 1`,
     { plantId, userId },
   );
   return signs.length > 0;

@@ -1,10 +1,10 @@
-import { ID, LAYER, plantTable, refers } from './plantTable';
+import { HISTORY_ID, LAYER, plantTable, refers } from './plantTable';
 
 // An answer's id is its client id. Its layer and plant date are copies, which keep reports on one index.
 export const answers = `
 ${plantTable(
   'answers',
-  `${ID},
+  `${HISTORY_ID},
   audit_id uuid not null,
   ${LAYER},
   question_id uuid not null,
@@ -26,9 +26,10 @@ ${plantTable(
   ${refers('answered_by', 'users')},
   foreign key (plant_id, question_id, question_version) references question_versions`,
 )}
-create index answers_by_audit on answers (plant_id, audit_id);
+create index answers_by_audit on answers (audit_id, plant_id);
 create index answers_replaced on answers (plant_id, id) where not is_current;
 create index answers_not_applicable on answers (plant_id, audit_id) where is_current and result = 'na';
-create index answers_by_question on answers (plant_id, question_id, layer, answered_on)
+create index answers_naming_operator on answers (plant_id) where operator_name is not null;
+create index answers_by_question on answers (question_id, plant_id, layer, answered_on)
   where is_current and result <> 'na';
 `;

@@ -1,4 +1,4 @@
-import { ID, LAYER, plantTable, refers } from './plantTable';
+import { HISTORY_ID, ID, LAYER, plantTable, refers } from './plantTable';
 
 export const audits = `
 ${plantTable(
@@ -28,7 +28,7 @@ ${plantTable(
 
 ${plantTable(
   'audits',
-  `${ID},
+  `${HISTORY_ID},
   schedule_id uuid not null,
   ${LAYER},
   area_id uuid not null,
@@ -59,31 +59,32 @@ ${plantTable(
   handed_by uuid,
   handed_from uuid,
   person_id uuid generated always as (coalesce(completed_by, started_by, assignee_id)) stored,
-  unique nulls not distinct (plant_id, schedule_id, period_start, shift_id),
+  unique nulls not distinct (schedule_id, plant_id, period_start, shift_id),
   ${refers('schedule_id', 'schedules')},
   ${refers('area_id', 'areas')},
   ${refers('shift_id', 'shifts')},
   ${['assignee_id', 'started_by', 'completed_by', 'excused_by', 'handed_by', 'handed_from'].map((column) => refers(column, 'users')).join()}`,
 )}
-create index audits_by_window on audits (plant_id, window_end, id);
+create index audits_by_window on audits (plant_id, window_end) where window_end is not null;
 create index audits_by_period on audits (plant_id, period_start, window_start, id)
-  include (layer, period_end, status, synced_late, cancelled_at);
-create index audits_by_person on audits (plant_id, person_id, period_start);
-create index audits_by_area on audits (plant_id, area_id, layer, period_start);
+  include (layer, period_end, status, synced_late, person_id) where cancelled_at is null;
+create index audits_above_l1 on audits (plant_id, layer, period_start) where layer <> 'L1';
+create index audits_by_person on audits (person_id, plant_id, period_start);
+create index audits_by_area on audits (area_id, plant_id, layer, period_start);
 create index audits_unassigned on audits (plant_id, period_start) where assignee_id is null;
 create index audits_not_completed on audits (plant_id, status, period_start) where status <> 'completed';
 create index audits_recency_pending on audits (plant_id) where recency_pending;
 
 ${plantTable(
   'draws',
-  `${ID},
+  `${HISTORY_ID},
   audit_id uuid not null,
   position bigint generated always as identity,
   question_ids uuid[] not null,
   versions integer[] not null,
   ${refers('audit_id', 'audits')}`,
 )}
-create index draws_by_audit on draws (plant_id, audit_id);
+create index draws_by_audit on draws (audit_id, plant_id);
 alter table audits add ${refers('draw_id', 'draws')};
 
 ${plantTable(

@@ -1,11 +1,11 @@
-import { ID, IN_PLANT, LAYER, plantTable, refers, SEVERITY } from './plantTable';
+import { HISTORY_ID, IN_PLANT, LAYER, plantTable, refers, SEVERITY } from './plantTable';
 
 export const findings = `
 ${plantTable('finding_numbers', `last_number integer not null, primary key (plant_id), ${IN_PLANT}`)}
 
 ${plantTable(
   'findings',
-  `${ID},
+  `${HISTORY_ID},
   number integer not null,
   audit_id uuid not null,
   answer_id uuid not null,
@@ -26,26 +26,27 @@ ${plantTable(
   after_photo_id uuid,
   recheck_count integer,
   recheck_pending boolean not null default false,
-  unique (plant_id, number),
+  unique (number, plant_id),
   ${refers('audit_id', 'audits')},
   ${refers('answer_id', 'answers')},
   ${refers('area_id', 'areas')},
   ${refers('owner_id', 'users')},
   foreign key (plant_id, question_id, question_version) references question_versions`,
 )}
-create index findings_by_audit on findings (plant_id, audit_id);
-create index findings_by_date on findings (plant_id, opened_on, number);
-create index findings_by_due_date on findings (plant_id, due_date, number);
-create index findings_by_owner on findings (plant_id, owner_id, opened_on, number);
-create index findings_by_area on findings (plant_id, area_id, opened_on, number);
-create index findings_by_question on findings (plant_id, question_id, opened_on, number);
+create index findings_by_audit on findings (audit_id, plant_id);
+create index findings_by_date on findings (plant_id, opened_on, number) where opened_on is not null;
+create index findings_by_due_date on findings (plant_id, due_date, number) where due_date is not null;
+create index findings_above_l1 on findings (plant_id, layer, opened_on, number) where layer <> 'L1';
+create index findings_by_owner on findings (owner_id, plant_id, opened_on, number);
+create index findings_by_area on findings (area_id, plant_id, opened_on, number);
+create index findings_by_question on findings (question_id, plant_id, opened_on, number);
 create index findings_unclosed on findings (plant_id, due_date, number) where status <> 'closed';
 create index findings_recheck_pending on findings (plant_id) where recheck_pending;
 alter table answers add ${refers('finding_id', 'findings')} deferrable initially deferred;
 
 ${plantTable(
   'finding_events',
-  `${ID},
+  `${HISTORY_ID},
   finding_id uuid not null,
   position bigint generated always as identity,
   kind text not null check (kind in ('opened', 'moved', 'owner', 'due_date', 'corrected')),
@@ -59,5 +60,5 @@ ${plantTable(
   ${refers('finding_id', 'findings')},
   ${refers('by_user_id', 'users')}`,
 )}
-create index finding_events_by_finding on finding_events (plant_id, finding_id);
+create index finding_events_by_finding on finding_events (finding_id, plant_id);
 `;

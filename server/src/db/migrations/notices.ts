@@ -1,9 +1,9 @@
-import { ID, plantTable, refers } from './plantTable';
+import { HISTORY_ID, plantTable, refers } from './plantTable';
 
 export const notices = `
 ${plantTable(
   'notices',
-  `${ID},
+  `${HISTORY_ID},
   position bigint generated always as identity,
   user_id uuid not null,
   kind text not null,
@@ -16,14 +16,14 @@ ${plantTable(
   at timestamptz not null,
   read_at timestamptz,
   mail_pending boolean not null default true,
-  unique (plant_id, user_id, kind, occasion),
+  unique (user_id, plant_id, kind, occasion),
   ${refers('user_id', 'users')},
   ${refers('finding_id', 'findings')},
   ${refers('audit_id', 'audits')}`,
 )}
-create index notices_inbox on notices (plant_id, user_id, position);
+create index notices_inbox on notices (user_id, plant_id, position);
 create index notices_mail_pending on notices (plant_id) where mail_pending;
-create index notices_unread on notices (plant_id, user_id, position) where read_at is null;
+create index notices_unread on notices (user_id, plant_id, position) where read_at is null;
 create index notices_due on notices (plant_id, at) where kind = 'due';
 
 ${plantTable(

@@ -17,6 +17,12 @@ export function plantTable(table: string, definition: string): string {
 }
 
 export const ID = 'id uuid not null default gen_random_uuid(), primary key (plant_id, id)';
+/**
+ * For a table that grows for ever. Its indexes start with their own key, or else are partial, so that none serves a
+ * query on `plant_id` alone. For a new plant that would look the cheapest way to find one row, and PostgreSQL would keep
+ * the plan for plants with years of rows.
+ */
+export const HISTORY_ID = 'id uuid not null default gen_random_uuid(), primary key (id, plant_id)';
 export const LAYER = `layer text not null check (layer in ('L1', 'L2', 'L3'))`;
 export const SEVERITY = `severity text not null check (severity in ('low', 'medium', 'high', 'critical'))`;
 export const IN_PLANT = 'foreign key (plant_id) references plants';

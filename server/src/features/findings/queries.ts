@@ -54,9 +54,19 @@ const ORDERS: Record<FindingsQuery['sort'], Order<Finding>> = {
   due: { direction: 'asc', keys: [{ column: 'f.due_date', key: 'dueDate', schema: field.date() }, NUMBER] },
 };
 
+/** SQL that is always true, and lets PostgreSQL use the partial index on that date. */
+const anyDate = (column: string): string => `${column} > '-infinity'`;
+
 export async function listFindings(scope: Scope, query: FindingsQuery): Promise<Page<Finding>> {
   const conditions = await findingConditions(scope, query);
-  return pageOf(selectFindings(scope).modify(conditions), ORDERS[query.sort], query);
+  const order = ORDERS[query.sort];
+  return pageOf(
+    selectFindings(scope)
+      .modify(conditions)
+      .whereRaw(anyDate(found(order.keys[0]).column)),
+    order,
+    query,
+  );
 }
 
 /** Counts only unclosed findings, which stay few however long the plant's history is. */

@@ -8,7 +8,7 @@ export async function describeReadiness({ tx, now }: PlantScope): Promise<PlantR
     `select exists (select from questions) as has_questions,
        (select count(*) > 1 from users where active) as has_colleagues,
        exists (select from schedules) as has_schedules,
-       exists (select from audits) as has_audits`,
+       exists (select from schedules s join audits a on a.schedule_id = s.id) as has_audits`,
   );
   const unassigned = await sql<UnassignedAudits>(
     tx,

@@ -42,5 +42,9 @@ export async function announceDeletions(scope: PlantScope): Promise<void> {
 }
 
 export async function withdrawDeletionNotices(tx: Knex, userId: string): Promise<void> {
-  await tx('notices').where({ kind: 'deletion' }).whereLike('occasion', `${userId} %`).delete();
+  await tx('notices')
+    .whereIn('userId', tx('users').select('id'))
+    .where({ kind: 'deletion' })
+    .whereLike('occasion', `${userId} %`)
+    .delete();
 }

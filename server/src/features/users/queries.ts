@@ -52,7 +52,8 @@ export async function workloadOf(tx: Knex, id: string): Promise<Workload> {
      from users, lateral (
        select count(*) filter (where status = 'scheduled') as audits,
          count(*) filter (where status = 'in_progress') as audits_in_progress
-       from audits where assignee_id = users.id and cancelled_at is null) assigned
+       from audits
+       where assignee_id = users.id and status in ('scheduled', 'in_progress') and cancelled_at is null) assigned
      where users.id = :id`,
     { id },
   );
