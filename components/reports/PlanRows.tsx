@@ -40,7 +40,12 @@ function Line({
     <View className={beside ? 'flex-row items-center' : ''}>
       <View style={beside ? { width: labelWidth } : undefined}>
         {label ? (
-          <Text variant="meta" weight="semibold" tone="heading" className={beside ? 'pr-2' : 'px-1.5 pt-1.5'}>
+          <Text
+            variant="meta"
+            weight="semibold"
+            tone="heading"
+            className={beside ? 'py-1 pr-2' : 'px-1.5 pt-1.5'}
+          >
             {label}
           </Text>
         ) : null}
@@ -124,7 +129,7 @@ export function PlanRows({ grid: { layer, columns, rows }, layout, firstRows }: 
           initialNumToRender={12}
           maxToRenderPerBatch={2}
           updateCellsBatchingPeriod={16}
-          windowSize={5}
+          windowSize={3}
         />
       )}
       {cellSheet}
