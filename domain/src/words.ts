@@ -1,3 +1,8 @@
+import { type PlantDate, weekdayOf } from './time/dates';
+import { describeDate } from './time/dateWords';
+
+const DAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
 /** "1 answer", "3 answers". */
 export function counted(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;
@@ -9,12 +14,12 @@ export function firstFew(names: readonly string[], most = 5): string {
   return names.length > most ? `${named} and ${names.length - most} more` : named;
 }
 
-/** "Fri 6 Nov 2026", from a plant date. */
-export function dateInWords(date: string): string {
-  return new Date(date).toUTCString().slice(0, 16).replace(/, 0?/, ' ');
+/** "Fri 6 Nov 2026" */
+export function dateInWords(date: PlantDate): string {
+  return `${DAYS[weekdayOf(date) - 1]} ${describeDate(date)}`;
 }
 
-/** "Fri 6 Nov", from a plant date. */
-export function dayInWords(date: string): string {
+/** "Fri 6 Nov" */
+export function dayInWords(date: PlantDate): string {
   return dateInWords(date).slice(0, -5);
 }
