@@ -2,15 +2,22 @@ import { LAYERS, type Recheck } from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import { sql } from '../../db/sql';
 
+const ANSWERS_SINCE = `answers a where a.question_id = f.question_id and a.answered_on >= f.closed_on
+  and a.is_current and a.result <> 'na' and a.answered_at >= f.closed_at and a.audit_id <> f.audit_id
+  and (select area_id from audits where id = a.audit_id) = f.area_id`;
+
+// By this date L1 alone had asked often enough. Without it, an old finding reads every later answer to its question.
+// Under row-level security, `coalesce` bounds an index scan only from inside a sub-select.
+const SETTLED_BY = `(select coalesce((select a.answered_on from ${ANSWERS_SINCE} and a.layer = 'L1'
+  order by a.answered_on offset f.recheck_count - 1 limit 1), 'infinity'))`;
+
 const PROGRESS = `
   select f.id as finding_id, f.question_id, f.area_id, f.recheck_count as wanted, since.results, since.finding_ids
   from findings f, lateral (
     select array_agg(result order by answered_at) as results, array_agg(finding_id order by answered_at) as finding_ids
     from (
-      select a.result, a.finding_id, a.answered_at from answers a join audits on audits.id = a.audit_id
-      where a.question_id = f.question_id and a.layer = any(:layers) and a.answered_on >= f.closed_on
-        and a.is_current and a.result <> 'na' and a.answered_at >= f.closed_at
-        and audits.area_id = f.area_id and a.audit_id <> f.audit_id
+      select a.result, a.finding_id, a.answered_at from ${ANSWERS_SINCE}
+        and a.layer = any(:layers) and a.answered_on <= ${SETTLED_BY}
       order by a.answered_at limit f.recheck_count) answered) since
   where f.status = 'closed' and f.recheck_count > 0`;
 
