@@ -28,17 +28,23 @@ const DATE_FORMATS = { dates: 'yyyy-mm-dd', times: 'yyyy-mm-dd hh:mm' };
 const USUAL_WIDTH = 16;
 // Without it, Excel reads a CSV file in the computer's own code page.
 const BYTE_ORDER_MARK = '\uFEFF';
-// Papa's own pattern misses a formula that has a line break in it.
 const FORMULA_START = /^[=+\-@\t\r]/;
+// Some spreadsheets also split at semicolons and tabs.
+const NEEDS_QUOTES = /[",;\t\r\n]/;
+
+const quoted = (text: string): string => `"${text.replaceAll('"', '""')}"`;
+
+/** Not Papa Parse's writer, which would take a third of a long export's time. */
+function csvCell(value: SheetValue): string {
+  if (typeof value !== 'string') return String(value ?? '');
+  if (FORMULA_START.test(value)) return quoted(`'${value}`);
+  return NEEDS_QUOTES.test(value) ? quoted(value) : value;
+}
 
 async function* csvChunks<Row>({ columns, batches }: SheetContent<Row>): AsyncGenerator<string> {
-  const { default: Papa } = await import('papaparse');
-  const write = (lines: SheetValue[][]): string =>
-    `${Papa.unparse(lines, { escapeFormulae: FORMULA_START })}\r\n`;
-
-  yield BYTE_ORDER_MARK + write([columns.map(({ title }) => title)]);
-  for await (const rows of batches)
-    if (rows.length > 0) yield write(rows.map((row) => columns.map(({ value }) => value(row))));
+  const line = (row: Row): string => `${columns.map(({ value }) => csvCell(value(row))).join()}\r\n`;
+  yield `${BYTE_ORDER_MARK}${columns.map(({ title }) => csvCell(title)).join()}\r\n`;
+  for await (const rows of batches) yield rows.map(line).join('');
 }
 
 /** A string is stored as a text cell, which a spreadsheet never evaluates. */
@@ -65,6 +71,7 @@ async function workbook<Row>({ title, columns, batches }: SheetContent<Row>): Pr
 
 /** Rows as a file in which users' text stays text. CSV streams; a workbook is built in memory. */
 export async function sheetDownload<Row>(format: SheetFormat, content: SheetContent<Row>): Promise<Download> {
-  const body = format === 'csv' ? Readable.from(csvChunks(content)) : await workbook(content);
+  const body =
+    format === 'csv' ? Readable.from(csvChunks(content), { objectMode: false }) : await workbook(content);
   return new Download({ type: format, name: `${content.fileName}.${format}`, body });
 }

@@ -6,6 +6,7 @@ import {
   CHOICE_LABELS,
   describeAnswer,
   describeDate,
+  describeDates,
   describePeriod,
   describeRevision,
   type Finding,
@@ -169,7 +170,11 @@ export async function exportRecord(scope: ActorScope, photos: PhotoStore, id: st
   const sign = signerOf(record, plantTime(scope));
   return pdfDownload({
     fileName: recordName(record),
-    title: dotted(`${record.layer} audit record`, record.areaName, describePeriod(record)),
+    title: dotted(
+      `${record.layer} audit record`,
+      record.areaName,
+      describeDates({ from: record.periodStart, to: record.periodEnd }),
+    ),
     imprint: imprintOf(scope),
     rows: () => recordRows({ record, jpegs, sign, plantName: scope.plant.name }),
   });

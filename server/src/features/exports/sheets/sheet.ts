@@ -9,7 +9,7 @@ export interface Sheet<Filters, Row> {
   read: (scope: ActorScope, filters: Filters) => Promise<Pick<SheetContent<Row>, 'columns' | 'batches'>>;
 }
 
-export const ROWS_PER_BATCH = 500;
+export const ROWS_PER_BATCH = 200;
 
 export const yesOrNo = (fact: boolean): string => (fact ? 'Yes' : 'No');
 
