@@ -5,7 +5,7 @@ import { useAppSelector } from './useStore';
 import { useToast } from './useToast';
 
 interface Downloader {
-  /** Resolves to whether the file arrived. A failure is shown as a toast. */
+  /** Resolves to whether the file arrived. */
   start: (request: DownloadRequest) => Promise<boolean>;
   /** The download under way, with a status such as "Downloading… 40%". */
   active: { url: string; status: string } | null;
@@ -16,7 +16,8 @@ function describe({ bytes, totalBytes }: DownloadProgress): string {
   return bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} kB` : `${(bytes / 1e6).toFixed(1)} MB`;
 }
 
-export function useDownload(): Downloader {
+/** A failure is shown as a toast, unless `onFailure` takes it. */
+export function useDownload(onFailure?: (error: unknown) => void): Downloader {
   const services = useServices();
   const token = useAppSelector((state) => state.session.token);
   const toast = useToast();
@@ -29,7 +30,7 @@ export function useDownload(): Downloader {
       await download(services, token, request, (progress) => report(`Downloading… ${describe(progress)}`));
       return true;
     } catch (error) {
-      toast.error(error);
+      (onFailure ?? toast.error)(error);
       return false;
     } finally {
       setActive(null);

@@ -1,10 +1,12 @@
-import { describePeriod, recordLines } from '@tierwalk/domain';
+import { describePeriod, recordLines, recordName } from '@tierwalk/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Callout } from '@/components/ui/Callout';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListChecks } from '@/components/ui/icons';
+import { Download, ListChecks } from '@/components/ui/icons';
 import { QueryView, shownData } from '@/components/ui/QueryView';
+import { useDownload } from '@/hooks/useDownload';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { useAuditRecordQuery } from '@/store/api/auditRecords';
 import { RecordLineCard } from './RecordLineCard';
@@ -15,6 +17,7 @@ export function AuditRecordScreen(): ReactElement {
   const query = useAuditRecordQuery(id);
   useRefetchOnFocus(query);
   const audit = shownData(query);
+  const { start, active } = useDownload();
   return (
     <DetailScreen
       narrow
@@ -22,6 +25,15 @@ export function AuditRecordScreen(): ReactElement {
       title={audit ? `${audit.layer} audit · ${audit.areaName}` : 'Audit'}
       subtitle={audit && describePeriod(audit)}
       onRefresh={query.refetch}
+      action={
+        audit && {
+          label: 'PDF',
+          icon: Download,
+          busy: active !== null,
+          onPress: () => start({ url: `/audits/${id}/record.pdf`, fileName: `${recordName(audit)}.pdf` }),
+        }
+      }
+      banner={active && <Callout icon={Download} message={active.status} />}
     >
       <QueryView query={query}>
         {(record) => (

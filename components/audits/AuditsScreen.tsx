@@ -1,6 +1,7 @@
 import { describePeriod, type ListedAudit } from '@tierwalk/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { ListExport } from '@/components/exports/ListExport';
 import { Card } from '@/components/ui/Card';
 import { DataList } from '@/components/ui/DataList';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -70,7 +71,11 @@ export function AuditsScreen(): ReactElement {
       renderCard={renderCard}
       header={
         <>
-          <PageHeader icon={ClipboardCheck} title="Audits" />
+          <PageHeader
+            icon={ClipboardCheck}
+            title="Audits"
+            actions={<ListExport kinds={['audits', 'answers']} filters={filters} />}
+          />
           <AuditFilterBar {...filtering} />
         </>
       }

@@ -2,6 +2,7 @@ import {
   type Answer,
   type AuditRecord,
   CHOICE_LABELS,
+  describeRevision,
   findingLabel,
   isAnswerTo,
   type RecordLine,
@@ -54,11 +55,7 @@ export function RecordLineCard({ record, line, number }: RecordLineCardProps): R
       {answer && <RecordedAnswer record={record} answer={answer} />}
       {revisions.map((revision) => (
         <View key={revision.id} className="gap-1 border-l-2 border-line pl-3">
-          <Text variant="overline">
-            {answer && revision.answeredAt <= answer.answeredAt
-              ? 'Before it was corrected'
-              : 'Sent after Submit'}
-          </Text>
+          <Text variant="overline">{describeRevision(revision, answer)}</Text>
           <RecordedAnswer record={record} answer={revision} />
         </View>
       ))}

@@ -7,6 +7,7 @@ import {
   type PlantDate,
 } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
+import { ListExport } from '@/components/exports/ListExport';
 import { DataList } from '@/components/ui/DataList';
 import { formatDay } from '@/components/ui/dates';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -85,7 +86,11 @@ export function FindingsScreen(): ReactElement {
       renderCard={(finding) => <FindingCard finding={finding} />}
       header={
         <>
-          <PageHeader icon={TriangleAlert} title="Findings" />
+          <PageHeader
+            icon={TriangleAlert}
+            title="Findings"
+            actions={<ListExport kinds={['findings']} filters={filters} />}
+          />
           <FindingFilterBar {...filtering} findings={list.items} />
         </>
       }

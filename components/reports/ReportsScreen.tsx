@@ -1,5 +1,6 @@
 import { type Report, unique } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
+import { ExportButton } from '@/components/exports/ExportButton';
 import { Card } from '@/components/ui/Card';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { Screen } from '@/components/ui/Screen';
@@ -8,6 +9,7 @@ import { useWidth } from '@/hooks/useWidth';
 import { useReportQuery } from '@/store/api/reports';
 import { CompletionCard } from './CompletionCard';
 import { GapsCard } from './GapsCard';
+import { openExport } from './links';
 import { MoreReports } from './MoreReports';
 import { PlanCard } from './PlanCard';
 import { RecurringCard } from './RecurringCard';
@@ -49,6 +51,7 @@ export function ReportsScreen(): ReactElement {
           <>
             {!isPhone && <LayerPills {...filtering} />}
             <ReportRange {...filtering} />
+            <ExportButton onPress={() => openExport(query)} />
           </>
         }
       />

@@ -12,6 +12,7 @@ export const queryOf = ({ from, to, layer }: ReportQuery): ReportQuery => ({ fro
 export type ReportName = 'plan' | 'people' | 'findings' | 'integrity';
 
 export const openReport = (name: ReportName, query: ReportQuery): void => open(`/reports/${name}`, query);
+export const openExport = (query: ReportQuery): void => open('/reports/export', query);
 export const openFindings = (filters: FindingFilters): void => open('/findings', filters);
 export const openAudits = (filters: AuditFilters): void => open('/audits', filters);
 export const openFinding = (id: string): void => router.push(`/findings/${id}`);
