@@ -50,6 +50,7 @@ module.exports = {
       ...nodeProject,
       displayName: 'server',
       testMatch: ['<rootDir>/{server,dev,test/server}/**/*.test.ts'],
+      setupFiles: ['<rootDir>/test/server/pdfLibraries.ts'],
       globalSetup: '<rootDir>/test/server/createTemplate.ts',
       globalTeardown: '<rootDir>/test/server/dropTemplate.ts',
     },

@@ -186,6 +186,10 @@ export function recount(
       (check) => `${check.areaId} ${check.layer}`,
       (own) => ({ checks: own.length, fails: count(own, ({ result }) => result === 'fail') }),
     ),
+    results: tally(
+      rows.answers.filter(({ auditId }) => audits.some(({ id }) => id === auditId)),
+      ({ result }) => result,
+    ),
     completedCount: completed.length,
     disagreements: count(
       fails.map(findingOf),

@@ -1,5 +1,6 @@
 import { addDays, LAYERS, totalCounts } from '@tierwalk/domain';
 import * as fc from 'fast-check';
+import { checkExports } from '@/test/server/checkExports';
 import { serverForTests } from '@/test/server/harness';
 import { HISTORY, randomHistory } from '@/test/server/randomHistory';
 import { readRows, recount, tally } from '@/test/server/recount';
@@ -119,7 +120,7 @@ async function checkIntegrity(get, counted) {
 }
 
 test.each([20261203, 77_001])(
-  'every figure equals a plain recount of random history %i',
+  'screens, PDF and spreadsheets equal a plain recount of random history %i',
   async (seed) => {
     const { plant } = await randomHistory(server, seed);
     const rows = await readRows(server.db, plant.id, zoneNamed(plant.timeZone).wallTimeAt(server.now).date);
@@ -127,8 +128,12 @@ test.each([20261203, 77_001])(
     expect(Object.values(totalCounts(Object.values(whole.completion)))).not.toContain(0);
     expect([whole.recurring, whole.rechecks]).not.toContainEqual({});
 
+    const getFor =
+      (query) =>
+      (path: string, params = query) =>
+        plant.admin.get(`${path}?${new URLSearchParams(params)}`);
     const agrees = fc.asyncProperty(queries, async (query) => {
-      const get = (path: string, params = query) => plant.admin.get(`${path}?${new URLSearchParams(params)}`);
+      const get = getFor(query);
       const counted = recount(rows, query);
       await checkReport(get, counted, query);
       await checkPeople(get, counted);
@@ -137,6 +142,11 @@ test.each([20261203, 77_001])(
       await checkIntegrity(get, recount(rows, { ...query, layer: undefined }));
     });
     await fc.assert(agrees, { seed, numRuns: 20, examples: [[HISTORY]], endOnFailure: true });
+
+    const filesAgree = fc.asyncProperty(queries, (query) =>
+      checkExports(getFor(query), recount(rows, query)),
+    );
+    await fc.assert(filesAgree, { seed, numRuns: 8, examples: [[HISTORY]], endOnFailure: true });
   },
   180_000,
 );
