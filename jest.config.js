@@ -36,6 +36,7 @@ const phoneProject = (platform) => {
       ...preset.setupFiles,
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/app/androidPickers.ts',
+      '<rootDir>/test/app/expoFetch.ts',
     ],
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`],

@@ -6,7 +6,6 @@ import { page } from '../device/replies';
 import { pass, renderApp } from './harness';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
   File: jest.fn((folder, name) => ({ uri: `${folder}/${name}`, write: jest.fn() })),

@@ -10,7 +10,6 @@ import { pass, renderApp } from './harness';
 const mockWrite = jest.fn();
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
   File: jest.fn((folder, name) => ({ uri: `${folder}/${name}`, size: 1, write: mockWrite })),
