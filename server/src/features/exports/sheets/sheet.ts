@@ -17,17 +17,25 @@ export function dateColumn<Row>(title: string, value: (row: Row) => PlantDate): 
   return { title, value, holds: 'dates', width: 12 };
 }
 
-/** In plant time. The title names the zone, since a cell cannot. */
+const MINUTES_KEPT = 2000;
+
 export function timeColumn<Row>(
   zone: PlantZone,
   title: string,
   instantOf: (row: Row) => Instant | null,
 ): SheetColumn<Row> {
+  // Rows come roughly in time order, so most fall in a minute that has just been converted.
+  const known = new Map<string, string>();
+  const convert = (minute: string): string => {
+    const { date, time } = zone.wallTimeAt(`${minute}:00.000Z`);
+    const converted = `${date} ${time}`;
+    if (known.size === MINUTES_KEPT) known.clear();
+    known.set(minute, converted);
+    return converted;
+  };
   const value = (row: Row): string | null => {
-    const instant = instantOf(row);
-    if (!instant) return null;
-    const { date, time } = zone.wallTimeAt(instant);
-    return `${date} ${time}`;
+    const minute = instantOf(row)?.slice(0, 16);
+    return minute ? (known.get(minute) ?? convert(minute)) : null;
   };
   return { title: `${title} (plant time)`, value, holds: 'times', width: 24 };
 }
