@@ -2,6 +2,7 @@
 import { type ChildProcess, fork, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import express from 'express';
 import { exitWith, StartError } from '../../server/src/runtime/lifecycle';
 import { listen } from '../../server/src/runtime/listen';
 import { type DevSettings, readDevSettings } from './settings';
@@ -22,7 +23,7 @@ function supervised(child: ChildProcess): ChildProcess {
 
 /** Expo would move to another port, and the links in mail would then lead nowhere. */
 async function requireFreeExpoPort(port: number): Promise<void> {
-  const probe = await listen(() => undefined, { host: '127.0.0.1', port }).catch(() => {
+  const probe = await listen(express(), { host: '127.0.0.1', port }).catch(() => {
     throw new StartError(
       `Port ${port} is in use. Stop the program that holds it, or set EXPO_PORT to another.`,
     );
