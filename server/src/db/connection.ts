@@ -4,12 +4,18 @@ import { knex, type Knex } from 'knex';
 import { type ClientConfig, TypeOverrides, types } from 'pg';
 import { camelKeys, snakeCase } from './names';
 
+const UUID_ARRAY = 2951;
+
 // Rows arrive in the API's own spelling: instants and dates as text, counts and bounds as numbers.
 const parsers = new TypeOverrides();
 parsers.setTypeParser(types.builtins.TIMESTAMPTZ, toInstant);
 parsers.setTypeParser(types.builtins.DATE, String);
 parsers.setTypeParser(types.builtins.INT8, Number);
 parsers.setTypeParser(types.builtins.NUMERIC, Number);
+// A question lists up to hundreds of areas, and the general parser of arrays reads them letter by letter.
+parsers.setTypeParser(UUID_ARRAY, (list) =>
+  (list.match(/[^{,}]+/g) ?? []).map((id) => (id === 'NULL' ? null : id)),
+);
 
 function camelRows(result: unknown): unknown {
   if (Array.isArray(result)) return result.map(camelRows);

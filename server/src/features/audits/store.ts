@@ -1,6 +1,6 @@
-import type { IssuedAudit } from '@tierwalk/domain';
+import { type IssuedAudit, unique } from '@tierwalk/domain';
 import type { Knex } from 'knex';
-import { prepared, recordset } from '../../db/sql';
+import { lookUp, prepared, recordset } from '../../db/sql';
 
 const FIXED = ['id', 'schedule_id', 'layer', 'area_id', 'shift_id', 'period_start', 'period_end'];
 const CHANGING =
@@ -16,19 +16,23 @@ export const ISSUED_AUDIT_COLUMNS = [AUDIT_COLUMNS, ...INTERNAL.map((column) => 
 
 const lock = prepared<IssuedAudit>(
   'lock_audits',
-  `select ${ISSUED_AUDIT_COLUMNS} from audits a where a.id = any(:ids) order by a.id for no key update`,
+  `select ${ISSUED_AUDIT_COLUMNS} from ${lookUp('audits', 'id', ':ids', 'for no key update')} a`,
 );
 
 /** Whoever writes audits locks them first, in id order, so that no two writers deadlock. */
 export function lockAudits(tx: Knex, ids: readonly string[]): Promise<IssuedAudit[]> {
-  return lock(tx, { ids });
+  return lock(tx, { ids: unique(ids).sort() });
 }
 
+const STORED = [...FIXED, ...CHANGING, ...INTERNAL].join();
+
+// Every row exists. Unlike a join, a conflict is always found by the primary key.
 const update = prepared(
   'update_audits',
-  `update audits a set ${[...CHANGING, ...INTERNAL].map((column) => `${column} = given.${column}`).join()},
-     recency_pending = a.recency_pending or a.id = any(:answeredIds)
-   from json_populate_recordset(null::audits, :audits) given where a.id = given.id and a.id = any(:ids)`,
+  `insert into audits as a (${STORED}) select ${STORED} from json_populate_recordset(null::audits, :audits)
+   on conflict (id, plant_id) do update
+     set ${[...CHANGING, ...INTERNAL].map((column) => `${column} = excluded.${column}`).join()},
+       recency_pending = a.recency_pending or a.id = any(:answeredIds)`,
 );
 
 /** Writes back audits that this transaction has locked. `answeredIds` are those that have new answers. */
@@ -37,6 +41,5 @@ export async function updateAudits(
   audits: readonly IssuedAudit[],
   answeredIds: readonly string[] = [],
 ): Promise<void> {
-  if (audits.length > 0)
-    await update(tx, { audits: recordset(audits), ids: audits.map(({ id }) => id), answeredIds });
+  if (audits.length > 0) await update(tx, { audits: recordset(audits), answeredIds });
 }

@@ -1,5 +1,5 @@
 import { dayInWords, type Finding, findingLabel, SEVERITY_LABELS } from '@tierwalk/domain';
-import { prepared } from '../../db/sql';
+import { lookUp, prepared } from '../../db/sql';
 
 /** A finding, as notices tell of it: without its answer, which may name an operator. */
 export interface Subject extends Pick<
@@ -21,7 +21,7 @@ export const loadSubjects = prepared<Subject>(
        where u.active and m.team_id = any((
          select alert_team_ids from question_versions where question_id = f.question_id
          order by version desc limit 1)::uuid[])) as team_member_ids
-   from findings f where f.id = any(:findingIds)`,
+   from ${lookUp('findings', 'id', ':findingIds')} f`,
 );
 
 export function describeSubject({ questionText, number, areaName, severity, dueDate }: Subject): string {

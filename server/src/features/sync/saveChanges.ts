@@ -1,6 +1,6 @@
 import { type BatchChanges, byId, unique } from '@tierwalk/domain';
 import type { PlantScope } from '../../db/plantTransaction';
-import { prepared, recordset } from '../../db/sql';
+import { prepared, recordset, sql } from '../../db/sql';
 import { updateAudits } from '../audits/store';
 import { recordEvents } from '../findings/events';
 
@@ -29,11 +29,9 @@ const openFindings = prepared(
      from answers where id = f.answer_id limit 1) a`,
 );
 
-const changeFindings = prepared(
-  'change_findings',
-  `update findings f set answer_id = given.answer_id, status = given.status, contained_at = given.contained_at
-   from json_populate_recordset(null::findings, :findings) given where f.id = given.id and f.id = any(:ids)`,
-);
+const CHANGE_FINDINGS = `
+  update findings f set answer_id = given.answer_id, status = given.status, contained_at = given.contained_at
+  from json_populate_recordset(null::findings, :findings) given where f.id = given.id and f.id = any(:ids)`;
 
 /** Stores a batch's changes with one statement for each kind of change, sent together. */
 export async function saveChanges(scope: PlantScope, changes: BatchChanges): Promise<void> {
@@ -56,7 +54,7 @@ export async function saveChanges(scope: PlantScope, changes: BatchChanges): Pro
     // Last, because numbering findings holds a lock that the whole plant shares until the commit.
     opened.length > 0 && openFindings(tx, { count: opened.length, findings: recordset(opened) }),
     changed.length > 0 &&
-      changeFindings(tx, { findings: recordset(changed), ids: changed.map(({ id }) => id) }),
+      sql(tx, CHANGE_FINDINGS, { findings: recordset(changed), ids: changed.map(({ id }) => id) }),
     recordEvents(scope, changes.events),
   ]);
 }
