@@ -4,7 +4,7 @@ import { AppShell } from '@/components/navigation/AppShell';
 import { PushListener } from '@/components/notices/PushListener';
 import { OutboxBanner } from '@/components/outbox/OutboxBanner';
 import { SubscriptionBanner } from '@/components/subscription/SubscriptionBanner';
-import { useReturnFromCamera } from '@/components/walk/useReturnFromCamera';
+import { LeftWalks } from '@/components/walk/LeftWalks';
 import { useServices } from '@/hooks/useServices';
 import { usePlant, useUser } from '@/hooks/useSession';
 import { useUnreadCountQuery } from '@/store/api/notices';
@@ -25,10 +25,10 @@ export function PlantShell(): ReactElement {
     skipPollingIfUnfocused: true,
     selectFromResult: ({ data }) => ({ unreadCount: data }),
   });
-  useReturnFromCamera();
   return (
     <>
       <AppShell user={user} plantName={plant.name} unreadCount={unreadCount} banners={BANNERS} />
+      <LeftWalks />
       {push && user.notifications && <PushListener gateway={push} />}
     </>
   );

@@ -1,5 +1,5 @@
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useCallback, useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchX } from '@/components/ui/icons';
@@ -10,7 +10,7 @@ import { useToast } from '@/hooks/useToast';
 import { offlineApi } from '@/store/api/offline';
 import type { HeldAudit } from '@/store/outbox/types';
 import { answerOf } from '@/store/walk/draft';
-import { queueDrafts } from '@/store/walk/thunks';
+import { recoverPhotos } from '@/store/walk/photos';
 import { ClosedWalk, useClosedReason } from './ClosedWalk';
 import { Correction } from './Correction';
 import { OpenWalk } from './OpenWalk';
@@ -32,16 +32,10 @@ function UnknownAudit({ id }: { id: string }): ReactElement {
   );
 }
 
-/** Covers the ways out that no button of the walk sees: the system's Back, a link, the drawer. */
-function useQueueOnLeaving(auditId: string): void {
+function usePhotoRecovery(): void {
   const dispatch = useAppDispatch();
   const toast = useToast();
-  useFocusEffect(
-    useCallback(
-      () => () => void dispatch(queueDrafts(auditId)).catch(toast.error),
-      [auditId, dispatch, toast],
-    ),
-  );
+  useEffect(() => void dispatch(recoverPhotos()).catch(toast.error), [dispatch, toast]);
 }
 
 function Walk({ audit, questionId }: { audit: HeldAudit; questionId?: string }): ReactElement {
@@ -50,7 +44,7 @@ function Walk({ audit, questionId }: { audit: HeldAudit; questionId?: string }):
   );
   const closed = useClosedReason(audit);
   const [despiteExcuse, setDespiteExcuse] = useState(false);
-  useQueueOnLeaving(audit.id);
+  usePhotoRecovery();
   if (refused) return <Correction audit={audit} question={refused} />;
   if (!closed || (closed === 'excusedForNow' && despiteExcuse))
     return <OpenWalk audit={audit} startAt={questionId} />;

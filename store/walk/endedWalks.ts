@@ -3,7 +3,7 @@ import type { AppThunk, RootState } from '../createStore';
 import { selectHeldAudit } from '../outbox/selectors';
 import type { Step } from './draft';
 import { dropDraft, forgetWalk } from './saved';
-import type { Walk } from './slice';
+import { isAtCamera, type Walk } from './slice';
 import { queueDraft, selectStep } from './thunks';
 
 /** A refused answer may be corrected at any time, so its draft is left to its author. */
@@ -18,7 +18,8 @@ export function selectEndedWalk(state: RootState): Walk | undefined {
   return Object.values(state.walks).find((walk) => {
     const audit = selectHeldAudit(state, walk.auditId);
     const hasEnded = audit && (audit.status === 'completed' || state.device.now >= audit.windowEnd);
-    return hasEnded && (Object.keys(walk.drafts).length === 0 || leftBehind(state, walk));
+    if (!hasEnded || isAtCamera(walk)) return false;
+    return Object.keys(walk.drafts).length === 0 || leftBehind(state, walk);
   });
 }
 

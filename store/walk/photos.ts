@@ -31,9 +31,14 @@ export const findInterruptedStep = (): AppThunk<Step | undefined> => (_dispatch,
     .find((step) => step?.draft.awaitsPhoto);
 
 export const recoverPhotos =
-  (step: Step): AppThunk =>
+  (): AppThunk =>
   async (dispatch, _getState, { photoPicker }) => {
-    await dispatch(editDraft(step.audit.id, step.question.id, { awaitsPhoto: false }));
-    for (const uri of (await photoPicker.recover()).slice(0, photoRoom(step)))
-      await dispatch(attachPhoto(step, await dispatch(queuePhoto(uri, step.question.text))));
+    const step = dispatch(findInterruptedStep());
+    if (!step) return;
+    try {
+      for (const uri of (await photoPicker.recover()).slice(0, photoRoom(step)))
+        await dispatch(attachPhoto(step, await dispatch(queuePhoto(uri, step.question.text))));
+    } finally {
+      await dispatch(editDraft(step.audit.id, step.question.id, { awaitsPhoto: false }));
+    }
   };

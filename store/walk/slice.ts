@@ -10,6 +10,10 @@ export interface Walk {
   drafts: Record<string, Draft>;
 }
 
+/** Its draft is not queued behind its author's back, or the answer would go without its photo. */
+export const isAtCamera = ({ drafts }: Walk): boolean =>
+  Object.values(drafts).some((draft) => draft.awaitsPhoto);
+
 const initialState: Record<string, Walk> = {};
 
 export const walksSlice = createSlice({

@@ -19,8 +19,9 @@ export const editDraft =
     if (!step) return;
     const { audit, question, answer } = step;
     const now = clock.now();
-    // The check was made in time, so mending its refused answer afterwards does not cost the audit.
-    const answeredAt = answer?.refusal && now >= audit.windowEnd ? answer.answeredAt : now;
+    // The check was made in time, even if its photo arrives, or its refused answer is mended, after the window.
+    const keepsStamp = now >= audit.windowEnd && (answer?.refusal || step.draft.awaitsPhoto);
+    const answeredAt = keepsStamp ? step.draft.answeredAt : now;
     const draft = { ...withChange(step, change), answeredAt, clientId: newId() };
     const place = audit.questions.indexOf(question);
     await dispatch(
