@@ -65,8 +65,10 @@ function progressOf(audit: PinnedAudit, entries: readonly OutboxEntry[]): Partia
   if (audit.status === 'completed') return {};
   const inTime = audit.answers.find(({ answeredAt, refusal }) => !refusal && isInside(audit, answeredAt));
   const startedAt = audit.startedAt ?? inTime?.answeredAt ?? null;
+  // An answer may have been refused, or discarded, since Submit.
+  const isWhole = audit.answers.length === audit.questions.length && !hasRefusedAnswer(entries);
   for (const { item, refusal } of entries) {
-    if (item.kind === 'completion' && !refusal && !hasRefusedAnswer(entries))
+    if (item.kind === 'completion' && !refusal && isWhole)
       return { status: 'completed', startedAt, completedAt: item.answeredAt };
     if (item.kind === 'excuse' && !refusal && !startedAt)
       return { status: 'excused', excusedAt: item.excusedAt ?? null, excuseReason: item.reason };
