@@ -4,9 +4,8 @@ import { createRunner } from '@/services/runner';
 import { api } from './api/base';
 import type { AppStore, RootState } from './createStore';
 import { readClock, sendingAsked } from './deviceSlice';
-import { restoreOutbox } from './outbox/saved';
 import { checkConnection } from './request';
-import { queues } from './savedWork';
+import { queues, restoreSavedWork } from './savedWork';
 import { selectSignedIn } from './session/selectors';
 import { resumeSession } from './session/thunks';
 
@@ -56,7 +55,7 @@ function keepSending(store: AppStore, { network, foreground }: AppServices): Uns
     network.onChange(() => dispatch(sendingAsked())),
     foreground.onChange((active) => {
       if (!active) return;
-      if (getState().outbox.partlyRead) void dispatch(restoreOutbox());
+      if (getState().outbox.partlyRead) void dispatch(restoreSavedWork());
       wake();
     }),
     ...runners.map((runner) => runner.stop),

@@ -7,6 +7,9 @@ export interface UserShelf<Item> extends Shelf<Item> {
   isCurrent: () => boolean;
 }
 
+/** Adds what is on disk to what is in memory, so it can be tried again. Gives how many items it could not read. */
+export type Restorer = () => AppThunk<Promise<number>>;
+
 /** Declares a kind of saved item. Dispatching the result opens the signed-in user's shelf of them. */
 export function defineShelf<Item>(format: ShelfFormat): AppThunk<UserShelf<Item>> {
   return (_dispatch, getState, services) => {

@@ -6,6 +6,7 @@ import { CircleAlert, CloudUpload, WifiOff } from '@/components/ui/icons';
 import { useOnline } from '@/hooks/useOnline';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUnsent } from '@/hooks/useUnsent';
+import { selectPhotosStalled } from '@/store/photos/slice';
 
 /** It stays away while sending goes well, or it would shift the walk's tiles after every answer. */
 export function OutboxBanner(): ReactElement {
@@ -14,7 +15,7 @@ export function OutboxBanner(): ReactElement {
     waiting: [waiting],
     refused,
   } = useUnsent();
-  const stalled = useAppSelector(({ outbox }) => outbox.stalled);
+  const stalled = useAppSelector((state) => state.outbox.stalled || selectPhotosStalled(state));
   const partlyRead = useAppSelector(({ outbox }) => outbox.partlyRead);
   const onPress = usePathname() === '/outbox' ? undefined : (): void => router.navigate('/outbox');
   const trouble =

@@ -11,8 +11,8 @@ import { useToast } from '@/hooks/useToast';
 import { useUnsent } from '@/hooks/useUnsent';
 import { sendingAsked } from '@/store/deviceSlice';
 import { retryRefused } from '@/store/outbox/queue';
-import { restoreOutbox } from '@/store/outbox/saved';
 import { selectEntries } from '@/store/outbox/selectors';
+import { restoreSavedWork } from '@/store/savedWork';
 import { EntryCard } from './EntryCard';
 import { UnsentCritical } from './UnsentCritical';
 
@@ -28,7 +28,7 @@ function PartlyRead(): ReactElement {
       <Button
         variant="secondary"
         label="Read again"
-        onPress={() => dispatch(restoreOutbox())}
+        onPress={() => dispatch(restoreSavedWork())}
         className="self-start"
       />
     </Callout>

@@ -2,9 +2,9 @@ import { addTime, DAY } from '@tierwalk/domain';
 import type { AppServices } from '@/services/appServices';
 import { NOT_SAVED } from '@/services/shelf';
 import type { AppThunk, RootState } from '../createStore';
-import { defineShelf } from '../shelves';
+import { defineShelf, type Restorer } from '../shelves';
 import { selectEntries } from './selectors';
-import { type OutboxChange, outboxChanged, outboxRead } from './slice';
+import { type OutboxChange, outboxChanged } from './slice';
 import type { OutboxEntry, PinnedAudit } from './types';
 
 const entryShelf = defineShelf<OutboxEntry>({ name: 'outbox', version: 1 });
@@ -22,7 +22,7 @@ const SIGNED_OUT = {
 const lastTurns = new WeakMap<AppServices, Promise<unknown>>();
 
 /** Changes take turns, so that each is worked out from what the one before it left. */
-function inTurn(services: AppServices, work: () => Promise<void>): Promise<void> {
+function inTurn<Result>(services: AppServices, work: () => Promise<Result>): Promise<Result> {
   const turn = (lastTurns.get(services) ?? Promise.resolve()).then(work);
   lastTurns.set(
     services,
@@ -58,8 +58,7 @@ export const changeOutbox =
     });
   };
 
-/** Adds what is on disk to what is in memory, so it can be tried again after a read that failed. */
-export const restoreOutbox = (): AppThunk => (dispatch, getState, services) => {
+export const restoreOutbox: Restorer = () => (dispatch, getState, services) => {
   const [entries, pins] = [dispatch(entryShelf), dispatch(pinShelf)];
   const nothing = (): { items: never[]; unreadable: number } => ({ items: [], unreadable: 1 });
   return inTurn(services, async () => {
@@ -67,11 +66,11 @@ export const restoreOutbox = (): AppThunk => (dispatch, getState, services) => {
       entries.readAll().catch(nothing),
       pins.readAll().catch(nothing),
     ]);
-    if (!entries.isCurrent()) return;
+    if (!entries.isCurrent()) return 0;
     const inMemory = new Set(selectEntries(getState()).map(({ id }) => id));
     const put = saved.items.filter(({ id }) => !inMemory.has(id));
     dispatch(outboxChanged({ put, pin: pinned.items.filter(({ id }) => !getState().outbox.pinned[id]) }));
-    dispatch(outboxRead({ whole: saved.unreadable === 0 }));
+    return saved.unreadable;
   });
 };
 

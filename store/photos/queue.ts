@@ -3,7 +3,7 @@ import { isApiError, isRefused, UNREACHABLE } from '@/services/apiError';
 import { NOT_SAVED } from '@/services/shelf';
 import type { AppThunk } from '../createStore';
 import { request } from '../request';
-import { defineShelf } from '../shelves';
+import { defineShelf, type Restorer } from '../shelves';
 import {
   photoDropped,
   photosQueued,
@@ -20,10 +20,11 @@ const RETRY_REFUSED_AFTER = 10 * MINUTE;
 const FILE_GONE = 'This photo’s file is no longer on this device. Its answer is sent without it.';
 const NOT_A_PHOTO = 'That file could not be read as a photo. Choose another.';
 
-export const restorePhotos = (): AppThunk => async (dispatch) => {
+export const restorePhotos: Restorer = () => async (dispatch, getState) => {
   const shelf = dispatch(photoShelf);
-  const { items } = await shelf.readAll();
-  if (shelf.isCurrent()) dispatch(photosQueued(items));
+  const { items, unreadable } = await shelf.readAll();
+  if (shelf.isCurrent()) dispatch(photosQueued(items.filter(({ id }) => !getState().photos.byId[id])));
+  return unreadable;
 };
 
 /** Resizes a picked photo and keeps it for upload. Gives its id once it is on disk. */
@@ -41,6 +42,9 @@ export const queuePhoto =
       await shelf.put(photo.id, photo);
       if (shelf.isCurrent()) dispatch(photosQueued([photo]));
       return photo.id;
+    } catch (error) {
+      await Promise.allSettled([photoFiles.remove(photo.id)]);
+      throw error;
     } finally {
       if (shelf.isCurrent()) dispatch(preparingChanged(-1));
     }
@@ -94,6 +98,7 @@ export const sendPhoto =
     } catch (error) {
       if (isRefused(error)) return fail(error.message, RETRY_REFUSED_AFTER);
       if (isApiError(error) && error.status >= 500) fail(error.message, 0);
+      else dispatch(uploadEnded({ id, uploadState: 'pending' }));
       throw error;
     }
     dispatch(uploadEnded({ id, uploadState: 'uploaded' }));

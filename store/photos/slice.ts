@@ -16,7 +16,7 @@ interface Upload {
   retryAt?: Instant;
 }
 
-export type QueuedPhoto = TakenPhoto & Upload;
+export type QueuedPhoto = TakenPhoto & Upload & { tries: number };
 
 interface PhotosState {
   byId: Record<string, QueuedPhoto>;
@@ -35,11 +35,12 @@ export const photosSlice = createSlice({
     },
     photosQueued({ byId }, { payload: photos }: PayloadAction<TakenPhoto[]>) {
       for (const { id, takenAt, subject } of photos)
-        byId[id] = { id, takenAt, subject, uploadState: 'pending' };
+        byId[id] = { id, takenAt, subject, uploadState: 'pending', tries: 0 };
     },
     uploadEnded({ byId }, { payload: { id, ...upload } }: PayloadAction<Upload & { id: string }>) {
       const photo = byId[id];
-      if (photo) byId[id] = { id, takenAt: photo.takenAt, subject: photo.subject, ...upload };
+      if (photo)
+        byId[id] = { id, takenAt: photo.takenAt, subject: photo.subject, tries: photo.tries + 1, ...upload };
     },
     photoDropped({ byId }, { payload: id }: PayloadAction<string>) {
       Reflect.deleteProperty(byId, id);
@@ -59,11 +60,15 @@ export const selectUnsentPhotos = createSelector([(state: RootState) => state.ph
 export const countPhotos = (state: RootState, wanted: UploadState): number =>
   selectUnsentPhotos(state).filter(({ uploadState }) => uploadState === wanted).length;
 
-/** A failed photo waits behind the others, so it holds none of them up. */
+/** A photo has been tried, and has not got through. */
+export const selectPhotosStalled = (state: RootState): boolean =>
+  selectUnsentPhotos(state).some(({ uploadState, tries }) => uploadState === 'pending' && tries > 0);
+
+/** The one tried least goes next, so a photo that never gets through holds no other up. */
 export function selectNextPhoto(state: RootState): QueuedPhoto | undefined {
-  const unsent = selectUnsentPhotos(state);
-  return (
-    unsent.find(({ uploadState }) => uploadState === 'pending') ??
-    unsent.find(({ retryAt }) => retryAt && retryAt <= state.device.now)
-  );
+  return selectUnsentPhotos(state)
+    .filter(
+      ({ uploadState, retryAt }) => uploadState === 'pending' || (retryAt && retryAt <= state.device.now),
+    )
+    .sort((a, b) => a.tries - b.tries)[0];
 }

@@ -1,15 +1,16 @@
 import type { AppThunk } from '../createStore';
 import { pinDraw } from '../outbox/queue';
 import { DRAFTS } from '../outbox/saved';
-import { defineShelf } from '../shelves';
+import { defineShelf, type Restorer } from '../shelves';
 import { type Walk, walkEnded, walksChanged } from './slice';
 
 const walkShelf = defineShelf<Walk>(DRAFTS);
 
-export const restoreWalks = (): AppThunk => async (dispatch) => {
+export const restoreWalks: Restorer = () => async (dispatch, getState) => {
   const shelf = dispatch(walkShelf);
-  const { items } = await shelf.readAll();
-  if (shelf.isCurrent()) dispatch(walksChanged(items));
+  const { items, unreadable } = await shelf.readAll();
+  if (shelf.isCurrent()) dispatch(walksChanged(items.filter(({ auditId }) => !getState().walks[auditId])));
+  return unreadable;
 };
 
 /** Shows a change at once, so that typing never waits, and resolves when it is on disk. */

@@ -1,22 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
-import { addTime, HOUR, isInside, Refusal } from '@tierwalk/domain';
+import { addTime, HOUR, Refusal } from '@tierwalk/domain';
 import { router } from 'expo-router';
 import { aQuestion, someQuestions } from '../../device/samples';
 import { NOW } from '../../device/testDevice';
 import { pass } from '../harness';
-import { answer, choose, openWalk, tap, type } from './walking';
-
-type Walk = Awaited<ReturnType<typeof openWalk>>;
+import { answer, choose, endWindow, openWalk, stampedInTime, tap, type, type Walk } from './walking';
 
 const valuesOn = ({ server }: Walk) => server.answers().map(({ value }) => value);
-
-const stampedInTime = ({ server, audit }: Walk) =>
-  server.answers().flatMap(({ value, answeredAt }) => (isInside(audit, answeredAt) ? value : []));
-
-async function endWindow({ app, audit }: Walk) {
-  app.device.time.wall = () => Date.parse(audit.windowEnd) + HOUR;
-  await pass(1100);
-}
 
 test('a choice is a draft until the question is left, by Next, Back, the strip or a link', async () => {
   const walk = await openWalk({ questions: someQuestions(4) });

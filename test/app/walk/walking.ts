@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { Plant, WalkableAudit } from '@tierwalk/domain';
+import { HOUR, isInside, type Plant, type WalkableAudit } from '@tierwalk/domain';
 import { FIXED_USER, fixedId } from '@/dev/device/fixedSignIn';
 import type { AppServices } from '@/services/appServices';
 import { fakeServer } from '../../device/fakeServer';
@@ -39,6 +39,16 @@ export async function openWalk(
     },
   };
   return walk;
+}
+
+export type Walk = Awaited<ReturnType<typeof openWalk>>;
+
+export const stampedInTime = ({ server, audit }: Walk) =>
+  server.answers().flatMap(({ value, answeredAt }) => (isInside(audit, answeredAt) ? value : []));
+
+export async function endWindow({ app, audit }: Walk) {
+  app.device.time.wall = () => Date.parse(audit.windowEnd) + HOUR;
+  await pass(1100);
 }
 
 export async function tap(name: string | RegExp, role = 'button') {
