@@ -38,17 +38,28 @@ function fingerprintOf(batch: SyncBatch, input: AnswerInput): string {
   return batch.digest(JSON.stringify([given, details.map((detail) => detail || null)]));
 }
 
-/** The draw that the device holds: the one it names, else the audit's own, else the newest with this question. */
-function heldDraw(
-  { audit, draws }: AuditLedger,
-  { drawId, questionId, questionVersion }: AnswerInput,
-): Draw | undefined {
-  const asking = draws.filter(
-    ({ questionIds, versions }) => versions[questionIds.indexOf(questionId)] === questionVersion,
+type Asked = Pick<AnswerInput, 'questionId' | 'questionVersion'>;
+
+function asksAll({ questionIds, versions }: Draw, asked: readonly Asked[]): boolean {
+  return asked.every(
+    ({ questionId, questionVersion }) => versions[questionIds.indexOf(questionId)] === questionVersion,
   );
+}
+
+/** The draw that the device holds: the one it names, else the audit's own, else the newest that fits its answers. */
+function heldDraw({ audit, draws, answers }: AuditLedger, input: AnswerInput): Draw | undefined {
+  const asking = draws.filter((draw) => asksAll(draw, [input]));
   return (
-    asking.find(({ id }) => id === drawId) ?? asking.find(({ id }) => id === audit.drawId) ?? asking.at(-1)
+    asking.find(({ id }) => id === input.drawId) ??
+    asking.find(({ id }) => id === audit.drawId) ??
+    asking.findLast((draw) => asksAll(draw, answers)) ??
+    asking.at(-1)
   );
+}
+
+/** A device that names no draw may show only with a later answer that it holds an earlier one. */
+function revealsDraw({ audit, answers }: AuditLedger, input: AnswerInput, draw: Draw): boolean {
+  return !input.drawId && draw.id !== audit.drawId && asksAll(draw, answers);
 }
 
 /** An answer inside the window starts the audit, which fixes its draw and voids an excuse. */
@@ -114,7 +125,7 @@ export function recordAnswer(batch: SyncBatch, input: AnswerInput): StoredAnswer
     isCurrent,
     fingerprint,
   };
-  answer.findingId = trackFinding(batch, ledger, { input, question, answer, replaced });
+  answer.findingId = trackFinding(batch, ledger, { input, question, answer, previous });
 
   if (replaced) {
     replaced.isCurrent = false;
@@ -123,6 +134,8 @@ export function recordAnswer(batch: SyncBatch, input: AnswerInput): StoredAnswer
   ledger.answers.push(answer);
   batch.answers.set(answer.id, answer);
   batch.changes.answers.push(answer);
+  if (window && !completed && revealsDraw(ledger, input, draw))
+    changeAudit(batch, audit, { drawId: draw.id });
   changeAudit(batch, audit, window && !completed ? begun(audit, draw, at, batch) : {});
   return answer;
 }

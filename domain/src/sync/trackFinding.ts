@@ -7,8 +7,8 @@ interface Revision {
   input: AnswerInput;
   question: JudgedQuestion;
   answer: StoredAnswer;
-  /** The answer that was current until this one. */
-  replaced: StoredAnswer | undefined;
+  /** The answer that was current when this one arrived. */
+  previous: StoredAnswer | undefined;
 }
 
 function logEvent(
@@ -57,11 +57,11 @@ function openFinding(
 function reviseFinding(
   batch: SyncBatch,
   finding: StoredFinding,
-  { answer, replaced }: Revision,
+  { answer, previous }: Revision,
 ): StoredFinding {
-  if (!replaced) return finding;
-  if (replaced.value !== answer.value && (replaced.result === 'fail' || answer.result === 'fail')) {
-    logEvent(batch, finding, answer, { kind: 'corrected', oldValue: replaced.value, newValue: answer.value });
+  if (!previous || !answer.isCurrent) return finding;
+  if (previous.value !== answer.value && (previous.result === 'fail' || answer.result === 'fail')) {
+    logEvent(batch, finding, answer, { kind: 'corrected', oldValue: previous.value, newValue: answer.value });
   }
   // The finding shows the latest fail, which may bring a photo or a better note.
   if (answer.result === 'fail')
@@ -71,11 +71,12 @@ function reviseFinding(
 
 /** Gives the id of the finding that an answer belongs to. Revisions share one, unless a check fails anew after it closed. */
 export function trackFinding(batch: SyncBatch, ledger: AuditLedger, revision: Revision): string | null {
-  const { input, answer, replaced } = revision;
+  const { input, answer, previous } = revision;
   const existing = ledger.findings.findLast(({ questionId }) => questionId === answer.questionId);
   if (answer.result !== 'fail') return existing ? reviseFinding(batch, existing, revision).id : null;
 
-  const failsAnew = existing?.status === 'closed' && replaced !== undefined && replaced.result !== 'fail';
+  const followsPass = previous && previous.result !== 'fail' && answer.answeredAt >= previous.answeredAt;
+  const failsAnew = existing?.status === 'closed' && followsPass;
   const finding =
     existing && !failsAnew ? reviseFinding(batch, existing, revision) : openFinding(batch, ledger, revision);
   if (input.fixedNote && finding.status === 'open') {

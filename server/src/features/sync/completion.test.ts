@@ -97,6 +97,28 @@ test('a device is judged against the draw that it holds', async () => {
   });
 });
 
+test('a client that names no draw is judged against the one that its answers fit', async () => {
+  const { plant, admin, audit, statuses } = await openAudit();
+  await admin.put(`/questions/${audit.questions[1]!.id}`, { ...audit.questions[1], active: false });
+  await addQuestion(plant, { text: 'Added in its place' });
+
+  expect(await statuses(walkItems({ ...audit, drawId: null }, START))).toEqual([200, 200, 200]);
+  expect((await admin.get(`/audits/${audit.id}`)).questions).toEqual(audit.questions);
+});
+
+test('a second device’s fail opens a new finding when the corrected one has been closed', async () => {
+  const { admin, audit, sync } = await openAudit(1);
+  const [{ body: misread }] = await sync([
+    answerTo(audit, 0, 'no', START),
+    answerTo(audit, 0, 'yes', START, { note: 'I misread the tag' }),
+    { kind: 'completion', auditId: audit.id, answeredAt: START },
+  ]);
+  await admin.post(`/findings/${misread.findingId}/transition`, { to: 'closed', note: 'Nothing was wrong' });
+
+  const { findingId } = await admin.post('/answers', answerTo(audit, 0, 'no', addTime(START, MINUTE)));
+  expect(await admin.get(`/findings/${findingId}`)).toMatchObject({ number: 2, status: 'open' });
+});
+
 test('an audit cancelled while a tablet held it counts once it is walked', async () => {
   const { admin, schedule, sync, stored } = await openAudit();
   const swing = (await admin.get('/me/audits')).items[1];
