@@ -1,6 +1,7 @@
 import { accessEndsAt, type Instant, isId, Refusal } from '@tierwalk/domain';
 import { type Request, type RequestHandler, type Response, Router } from 'express';
 import type { Knex } from 'knex';
+import { againAfterClash } from '../db/clashes';
 import { inPlant, type PlantRow } from '../db/plantTransaction';
 import type { Clock } from '../time/clock';
 import { authenticate } from './authenticate';
@@ -79,7 +80,7 @@ function serve(route: Route, { db, clock, catchUp, sendMailSoon }: RouterService
         },
         route.snapshot ? SNAPSHOT : undefined,
       );
-    return route.lane ? route.lane(transact) : transact();
+    return route.lane ? route.lane(transact) : againAfterClash(transact);
   }
 
   return async (request, response) => {

@@ -13,7 +13,7 @@ import { requireIds } from '../../db/references';
 import { found } from '../../db/sql';
 import type { ActorScope, RequestFacts } from '../../http/route';
 import { lockLiveAudits } from '../planning/liveAudits';
-import { editPlan } from '../planning/replan';
+import { editPlan, lockPlant } from '../planning/replan';
 import { recordEvents } from './events';
 
 type Scope = ActorScope & Pick<RequestFacts, 'sendMailSoon'>;
@@ -45,6 +45,8 @@ async function changeOwner(scope: Scope, finding: Locked, ownerId: string): Prom
 
 export async function reassignFinding(scope: Scope, id: string, input: ReassignInput): Promise<void> {
   const { tx, actor } = scope;
+  // The new owner cannot be deactivated while this lock is held.
+  await lockPlant(tx);
   const finding = await lockFinding(tx, id);
   const refusal = reassignRefusal(actor, finding);
   if (refusal) throw refusal;
