@@ -19,7 +19,7 @@ yup.setLocale({
 });
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
-const INSTANT = /^(.{10})T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-][01]\d:[0-5]\d)$/;
+const INSTANT = /^(.{10})T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
 
 type ListSchema<T> = yup.ArraySchema<T[] | undefined, yup.AnyObject>;
 
@@ -56,15 +56,18 @@ export const field = {
       .transform(onText((text) => text.toLowerCase()))
       .matches(UUID, 'Not a valid id'),
 
-  /** A list without repeats. One that is too long is refused before its items are looked at. */
-  list: <T>(item: yup.ISchema<T>, max: number): ListSchema<T> =>
+  /** One that is too long is refused without a look at the rest of its items. */
+  sequence: <T>(item: yup.ISchema<T>, max: number): ListSchema<T> =>
     yup
       .array(item)
-      .transform((value: unknown) => {
-        if (!Array.isArray(value)) return value;
-        return value.length > max ? value.slice(0, max + 1) : unique(value);
-      })
+      .transform((value: unknown) => (Array.isArray(value) ? value.slice(0, max + 1) : value))
       .max(max),
+
+  /** A sequence without repeats. */
+  list: <T>(item: yup.ISchema<T>, max: number): ListSchema<T> =>
+    field
+      .sequence(item, max)
+      .transform((value: unknown) => (Array.isArray(value) && value.length <= max ? unique(value) : value)),
 
   ids: (max: number = LIMITS.ids): ListSchema<string> => field.list(field.id().required(), max),
 

@@ -33,7 +33,7 @@ const lines = field.list(yup.number().integer().required(), LIMITS.importRows);
 const importOptions = yup.object({
   sheet: yup.string().max(LIMITS.name),
   /** What each column holds, from the left; null leaves it out. */
-  columns: yup.array(field.choice(IMPORT_FIELDS).defined().nullable()).max(LIMITS.importColumns),
+  columns: field.sequence(field.choice(IMPORT_FIELDS).defined().nullable(), LIMITS.importColumns),
   /** Settles numbers such as 1,234. */
   decimalMark: field.choice(DECIMAL_MARKS),
   defaults: importDefaults,

@@ -4,6 +4,7 @@ import multer, { MulterError } from 'multer';
 import type { Route } from './route';
 
 const MAX_DEPTH = 8;
+const MAX_KEYS = 200;
 // PostgreSQL stores neither a NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/gu;
 
@@ -17,6 +18,7 @@ function clean(value: unknown, depth = 0): unknown {
   if (typeof value !== 'object' || value === null) return value;
   if (depth > MAX_DEPTH) throw new Refusal('malformed');
   if (Array.isArray(value)) return value.map((item) => clean(item, depth + 1));
+  if (Object.keys(value).length > MAX_KEYS) throw new Refusal('malformed');
   const cleaned: Record<string, unknown> = {};
   for (const [key, item] of Object.entries(value))
     if (!(key in cleaned)) cleaned[key] = clean(item, depth + 1);
@@ -38,10 +40,9 @@ function unreadable(error: unknown, { upload }: Route): Refusal {
 
 function parserFor({ upload }: Route): RequestHandler {
   if (!upload) return express.raw({ type: () => true, limit: LIMITS.jsonBytes });
-  return multer({
-    defParamCharset: 'utf8',
-    limits: { fileSize: upload.maxBytes, files: 1, fields: 10 },
-  }).single('file');
+  // With nesting, a field named `id[4000000000]` would be read as a list of that length.
+  const limits = { fileSize: upload.maxBytes, files: 1, fields: 10, fieldNestingDepth: 0 };
+  return multer({ defParamCharset: 'utf8', limits }).single('file');
 }
 
 /** Returns a function that reads a request's input: its query, its JSON or its form fields. */

@@ -1,6 +1,6 @@
 import { IMPORT_FIELDS, IMPORT_LABELS, type ImportField, LIMITS, unique } from '@tierwalk/domain';
 import { isLayerTitle } from './layerTicks';
-import { type Cell, HEADER_DEPTH, type SheetRow, wordKey } from './sheet';
+import { type Cell, HEADER_DEPTH, type SheetRow, startOf, wordKey } from './sheet';
 
 /** Other titles for each field's column, the surest first. */
 const TITLES: Partial<Record<ImportField, string>> = {
@@ -77,7 +77,7 @@ export function withSubtitles(header: SheetRow, rows: SheetRow[]): SheetRow {
 }
 
 const lettersIn = (rows: SheetRow[], column: number): number =>
-  rows.reduce((sum, { cells }) => sum + String(cells[column] ?? '').replace(/\P{L}/gu, '').length, 0);
+  rows.reduce((sum, { cells }) => sum + startOf(cells[column]).replace(/\P{L}/gu, '').length, 0);
 
 /** A column headed "Item" may hold only "1.1" or "Q7". */
 const LETTERS_IN_A_CODE = 2;

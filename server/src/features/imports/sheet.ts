@@ -45,9 +45,12 @@ export const oneLine = (cell: Cell): string => String(cell).replace(/\n+/g, ' ')
 /** Equal for texts that differ only in case or spacing. */
 export const textKey = (text: string): string => oneLine(visibleText(text)).toLowerCase();
 
+/** Enough of a cell to tell what it holds. A whole one may be megabytes long. */
+export const startOf = (cell: Cell = ''): string => String(cell).slice(0, LIMITS.questionText);
+
 /** Letters and digits alone, so that "Yes / No", "yes-no" and "YES/NO." are one word. */
 export const wordKey = (cell: Cell): string =>
-  String(cell)
+  startOf(cell)
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]/gu, '');
