@@ -15,7 +15,7 @@ export function recordCompletion(batch: SyncBatch, item: CompletionItem): Issued
   const { at, window } = placeStamp(toInstant(item.answeredAt), batch.now, windows);
   if (!window) throw new Refusal(at < audit.windowStart ? 'audit_not_open' : 'audit_missed');
 
-  const draw = draws.find(({ id }) => id === (item.drawId ?? audit.drawId));
+  const draw = draws.find(({ id }) => id === item.drawId) ?? draws.find(({ id }) => id === audit.drawId);
   const inTime = answers.filter(({ answeredAt }) => windows.some((issued) => isInside(issued, answeredAt)));
   const answered = new Set(inTime.map(({ questionId }) => questionId));
   if (!draw?.questionIds.every((id) => answered.has(id))) throw new Refusal('audit_incomplete');

@@ -24,8 +24,15 @@ const OPEN_WHEN_EXPIRED = [
   /^POST \/schedules\/preview$/,
 ];
 
-/** An unknown id here is no reason to refuse: a photo may come later, and a stale reference never costs a check. */
-const LOOSE_REFERENCES = /photoIds|afterPhotoId|drawId|(answers|sync) .*ownerId/;
+/** Where an unknown id is no reason to refuse. */
+const LOOSE_IDS = [
+  // A filter matches nothing, and a preview stores nothing.
+  / query\.|\/preview body\.(?!areaId)/,
+  // The device makes these up.
+  /clientId|photoIds|afterPhotoId/,
+  // A stale reference never costs a walk.
+  /drawId|(answers|sync) .*ownerId/,
+];
 
 let ours: Scene;
 let theirs: Scene;
@@ -36,7 +43,9 @@ beforeAll(async () => {
 });
 
 const idsIn = ({ id, query, body }: ExampleRequest) =>
-  placesIn({ id, query, body }).filter(([, value]) => typeof value === 'string' && isId(value));
+  placesIn({ id, query, body }).filter(
+    ([place, value]) => typeof value === 'string' && isId(value) && !/password/i.test(place.join()),
+  );
 
 /** Every row that a plant has, as text. */
 async function rowsOf({ plant }: Scene): Promise<string> {
@@ -77,7 +86,7 @@ describe.each(Object.entries(EXAMPLES))('%s', (route, { who }) => {
     for (const [place, theirId] of theirIds) {
       const field = `${route} ${place.join('.')}`;
       const { status, text } = await send(withValue(await exampleFor(route, ours), place, theirId));
-      const isLoose = place[0] === 'query' || LOOSE_REFERENCES.test(field);
+      const isLoose = LOOSE_IDS.some((loose) => loose.test(field));
       expect({ field, status }).toEqual({ field, status: isLoose ? 200 : 404 });
       replies.push(text.replaceAll(theirId as string, ''));
     }
