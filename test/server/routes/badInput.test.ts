@@ -6,7 +6,7 @@ import { cursorOf, UNKNOWN_ID } from './badValues';
 import { EXAMPLES } from './examples';
 import { newScene } from './scene';
 import { spoil } from './spoil';
-import { exampleFor, transmit, type Wire } from './wire';
+import { exampleFor, toWire, transmit, type Wire } from './wire';
 
 const { server, cards } = serverTakingCards();
 const SEEDS = Array.from({ length: Number(process.env.BAD_INPUT_SEEDS ?? 1) }, (_, place) => place + 1);

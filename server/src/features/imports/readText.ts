@@ -10,6 +10,8 @@ const ONE_COLUMN = '\u001F';
 const NO_QUOTES = '\u001E';
 /** Empty lines are no rows, but each still takes time to read. */
 const MOST_LINES = 100_000;
+/** This many characters are read once for each separator that they might have. */
+const SAMPLE_LENGTH = 200_000;
 
 interface Reading {
   separator: string;
@@ -73,7 +75,7 @@ export async function readText(bytes: Buffer, fileName: string): Promise<SheetRo
     .replace(/\r\n?/g, '\n')
     .replace(/^(```.*|sep=.)$/gm, '')
     .trimEnd();
-  const separator = await findSeparator(text, /\.csv$/i.test(fileName));
+  const separator = await findSeparator(text.slice(0, SAMPLE_LENGTH), /\.csv$/i.test(fileName));
   const { rows, misquoted } = await split(text, separator);
   if (!misquoted) return rows;
   // In copied text, a quotation mark may simply begin a sentence.
