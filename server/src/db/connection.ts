@@ -1,7 +1,7 @@
 import { Socket } from 'node:net';
 import { toInstant } from '@tierwalk/domain';
 import { knex, type Knex } from 'knex';
-import { type ClientConfig, TypeOverrides, types } from 'pg';
+import { type Client, type ClientConfig, TypeOverrides, types } from 'pg';
 import { camelKeys, snakeCase } from './names';
 
 const UUID_ARRAY = 2951;
@@ -29,18 +29,26 @@ class GatheringSocket extends Socket {
   }
 }
 
+// Each end probes an idle connection. By default neither would notice for two hours that the other's machine is gone:
+// requests would wait for their replies, and PostgreSQL would keep a dead transaction's locks.
+export const KEEP_ALIVE = { keepAlive: true, keepAliveInitialDelayMillis: 15_000 };
+
+function askToBeProbed(client: Client, done: (error: Error) => void): void {
+  client.query('set tcp_keepalives_idle = 15; set tcp_keepalives_interval = 2', done);
+}
+
 export function connect(databaseUrl: string): Knex {
   const connection: ClientConfig = {
     connectionString: databaseUrl,
     types: parsers,
-    keepAlive: true,
+    ...KEEP_ALIVE,
     pipeline: true,
     stream: () => new GatheringSocket(),
   };
   return knex({
     client: 'pg',
     connection: connection as Knex.PgConnectionConfig,
-    pool: { min: 0, max: 10 },
+    pool: { min: 0, max: 10, afterCreate: askToBeProbed },
     wrapIdentifier: (name, quote) => quote(snakeCase(name)),
     postProcessResponse: camelRows,
     // Errors are logged, and bindings hold users' text.

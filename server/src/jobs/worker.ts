@@ -1,6 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { Logger, run, type Runner } from 'graphile-worker';
 import { Pool } from 'pg';
+import { KEEP_ALIVE } from '../db/connection';
 import type { Services } from '../services';
 import { runMailSteps, tick } from './tick';
 
@@ -16,7 +17,7 @@ const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'tra
 
 function openPool(connectionString: string, { log }: Services): Pool {
   const noteLoss = (err: Error): void => log.warn({ err }, 'the jobs lost a database connection');
-  return new Pool({ connectionString, max: 3, keepAlive: true, connectionTimeoutMillis: 10_000 })
+  return new Pool({ ...KEEP_ALIVE, connectionString, max: 3, connectionTimeoutMillis: 10_000 })
     .on('error', noteLoss)
     .on('connect', (client) => client.on('error', noteLoss));
 }
