@@ -90,7 +90,11 @@ export function recordAnswer(batch: SyncBatch, input: AnswerInput): StoredAnswer
 
   const draw = heldDraw(ledger, input);
   const question = batch.questions.get(versionKey(input.questionId, input.questionVersion));
-  if (!draw || !question) throw fieldRefusal('question_not_drawn', 'questionId');
+  if (!draw || !question) {
+    const isKnown =
+      question ?? ledger.draws.some(({ questionIds }) => questionIds.includes(input.questionId));
+    throw fieldRefusal(isKnown ? 'question_not_drawn' : 'not_found', 'questionId');
+  }
   const judged = judgeValue(question, input.value);
   if (!judged) throw valueRefusal(question);
 

@@ -47,7 +47,7 @@ test.each(['Pacific/Kiritimati', 'Etc/GMT+12'])(
     const { findingId } = await fail(0, '1900-01-01T00:00+14:00');
     await fail(1, '2999-12-31T23:59-12:00');
 
-    const jobErrors = jest.spyOn(server.services.log, 'error');
+    const jobErrors = jest.spyOn(server.services.log, 'error').mockClear();
     await server.advanceTo('2026-11-05T22:00Z');
     expect(jobErrors).not.toHaveBeenCalled();
     expect(await server.mailTo(admin.email)).not.toEqual([]);

@@ -151,7 +151,7 @@ test('an audit takes answers only once it opens, from those it was issued to, to
     'audit_not_open',
   );
   expect((await plant.admin.send('POST', '/answers', answerTo(audit, 0, 'yes', START))).status).toBe(403);
-  expect((await answer('yes', { questionId: randomUUID() })).body.code).toBe('question_not_drawn');
+  expect((await answer('yes', { questionId: randomUUID() })).body.code).toBe('not_found');
   expect((await answer('yes', { questionVersion: 2 })).body.code).toBe('question_not_drawn');
 
   await plant.admin.put(`/schedules/${schedule.id}`, { ...schedule, assigneeIds: [plant.admin.id] });
