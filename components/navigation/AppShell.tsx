@@ -45,7 +45,7 @@ export function AppShell(shell: ShellProps): ReactElement {
         </View>
       </View>
       <Overlay open={menuOpen && !isDesk} label="Main menu" onClose={closeMenu}>
-        <SlidingDrawer onClose={closeMenu}>
+        <SlidingDrawer user={shell.user} onClose={closeMenu}>
           <DrawerMenu {...shell} onNavigate={closeMenu} />
         </SlidingDrawer>
       </Overlay>

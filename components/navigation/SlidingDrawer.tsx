@@ -2,17 +2,17 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Easing, Platform, View } from 'react-native';
 import { X } from '@/components/ui/icons';
 import { Scrim } from '@/components/ui/Overlay';
-import { Text } from '@/components/ui/Text';
 import { colors, shadows, widths } from '@/config/theme';
 import { BarButton, BlueBar } from './BlueBar';
+import type { ShellProps } from './ShellContext';
+import { SignedInAs } from './TopBar';
 
-export function SlidingDrawer({
-  onClose,
-  children,
-}: {
+interface SlidingDrawerProps extends Pick<ShellProps, 'user'> {
   onClose: () => void;
   children: ReactNode;
-}): ReactElement {
+}
+
+export function SlidingDrawer({ user, onClose, children }: SlidingDrawerProps): ReactElement {
   const [translateX] = useState(() => new Animated.Value(-widths.drawer));
   useEffect(() => {
     const slide = Animated.timing(translateX, {
@@ -33,9 +33,7 @@ export function SlidingDrawer({
       >
         <BlueBar>
           <BarButton icon={X} label="Close menu" onPress={onClose} />
-          <Text variant="section" tone="inverse">
-            Menu
-          </Text>
+          <SignedInAs user={user} className="w-44" />
         </BlueBar>
         {children}
       </Animated.View>

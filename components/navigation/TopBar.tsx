@@ -13,6 +13,23 @@ interface TopBarProps extends Partial<Pick<ShellProps, 'user' | 'unreadCount'>> 
   onMenu?: () => void;
 }
 
+/** Who is signed in, on a blue bar. On a shared tablet it is not a given. */
+export function SignedInAs({
+  user,
+  className,
+}: Pick<ShellProps, 'user'> & { className: string }): ReactElement {
+  return (
+    <View className={className}>
+      <Text variant="strong" tone="inverse" numberOfLines={1}>
+        {user.displayName}
+      </Text>
+      <Text variant="meta" tone="inverse">
+        {ROLE_LABELS[user.role]}
+      </Text>
+    </View>
+  );
+}
+
 /** With no user it shows the logo alone. */
 export function TopBar({ user, unreadCount = 0, onMenu }: TopBarProps): ReactElement {
   return (
@@ -32,16 +49,7 @@ export function TopBar({ user, unreadCount = 0, onMenu }: TopBarProps): ReactEle
           onPress={() => router.navigate('/notices')}
         />
       )}
-      {user && !onMenu && (
-        <View className="max-w-64 pr-1">
-          <Text variant="strong" tone="inverse" numberOfLines={1}>
-            {user.displayName}
-          </Text>
-          <Text variant="meta" tone="inverse">
-            {ROLE_LABELS[user.role]}
-          </Text>
-        </View>
-      )}
+      {user && !onMenu && <SignedInAs user={user} className="max-w-64 pr-1" />}
     </BlueBar>
   );
 }

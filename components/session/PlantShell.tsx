@@ -8,6 +8,7 @@ import { LeftWalks } from '@/components/walk/LeftWalks';
 import { useServices } from '@/hooks/useServices';
 import { usePlant, useUser } from '@/hooks/useSession';
 import { useUnreadCountQuery } from '@/store/api/notices';
+import { useSubscriptionLine } from './useSubscriptionLine';
 
 const BANNERS = (
   <>
@@ -19,6 +20,7 @@ const BANNERS = (
 export function PlantShell(): ReactElement {
   const user = useUser();
   const plant = usePlant();
+  const subscriptionLine = useSubscriptionLine();
   const { push } = useServices();
   const { unreadCount } = useUnreadCountQuery(undefined, {
     pollingInterval: MINUTE,
@@ -27,7 +29,7 @@ export function PlantShell(): ReactElement {
   });
   return (
     <>
-      <AppShell user={user} plantName={plant.name} unreadCount={unreadCount} banners={BANNERS} />
+      <AppShell {...{ user, subscriptionLine, unreadCount }} plantName={plant.name} banners={BANNERS} />
       <LeftWalks />
       {push && user.notifications && <PushListener gateway={push} />}
     </>
