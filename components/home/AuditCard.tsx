@@ -1,4 +1,4 @@
-import { isInside, isUnfinished, mayExcuse } from '@tierwalk/domain';
+import { isInside, isUnfinished, mayExcuseOwn } from '@tierwalk/domain';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -27,13 +27,7 @@ function AuditAction({ audit, isNext }: { audit: HeldAudit; isNext: boolean }): 
   const expired = useExpired();
   const openWalk = (): void => router.navigate(`/walk/${audit.id}`);
   if (audit.status === 'excused') return <Button variant="secondary" label="Open" onPress={openWalk} />;
-  if (!isUnfinished(audit.status)) {
-    const hasRecord = audit.sync === 'synced' && audit.answers.length > 0;
-    return hasRecord ? (
-      <Button variant="secondary" label="View" onPress={() => router.navigate(`/audits/${audit.id}`)} />
-    ) : null;
-  }
-  if (!isInside(audit, now) || audit.questions.length === 0) return null;
+  if (!isUnfinished(audit.status) || !isInside(audit, now) || audit.questions.length === 0) return null;
   if (expired && !audit.startedAt) return <BlockedStart />;
   return (
     <Button
@@ -86,7 +80,7 @@ export const AuditCard = memo(function AuditCard({
       {audit.status === 'scheduled' && audit.questions.length === 0 && isInside(audit, time.now) && (
         <Text variant="meta">Its questions are not on this device yet. Connect to get them.</Text>
       )}
-      {audit.status === 'scheduled' && !expired && mayExcuse(user, audit, plant) && (
+      {audit.status === 'scheduled' && !expired && mayExcuseOwn(user, audit, plant) && (
         <Touchable
           onPress={() => onExcuse(audit)}
           className="-mx-4 -mb-4 min-h-12 flex-row items-center gap-2 rounded-b-2xl border-t border-divider px-4"

@@ -5,8 +5,9 @@ import { View } from 'react-native';
 import { UnsentCritical } from '@/components/outbox/UnsentCritical';
 import { SetupSteps } from '@/components/plant/SetupSteps';
 import { UnassignedAudits } from '@/components/schedules/UnassignedAudits';
+import { Callout } from '@/components/ui/Callout';
 import { formatWeekday } from '@/components/ui/dates';
-import { AlarmClock, ClipboardCheck, House } from '@/components/ui/icons';
+import { AlarmClock, CircleCheck, ClipboardCheck, House } from '@/components/ui/icons';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { QueryPending, StaleNotice } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -17,12 +18,14 @@ import { usePlantTime } from '@/hooks/usePlantTime';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { usePlant, useUser } from '@/hooks/useSession';
 import { useShownSelector } from '@/hooks/useShownSelector';
+import { useWidth } from '@/hooks/useWidth';
 import { offlineApi } from '@/store/api/offline';
 import { selectHeldAudits } from '@/store/outbox/selectors';
 import { MyAudits } from './MyAudits';
 import { MyFindings } from './MyFindings';
 import { NoAudits } from './NoAudits';
-import { todaysAudits } from './todaysAudits';
+import { PastAudits } from './PastAudits';
+import { isPast, todaysAudits } from './todaysAudits';
 import { dotted, runningShift } from './wording';
 
 function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
@@ -41,6 +44,7 @@ export function HomeScreen(): ReactElement {
   const plant = usePlant();
   const time = usePlantTime();
   const online = useOnline();
+  const { isPhone } = useWidth();
   const auditsQuery = offlineApi.useMyAuditsQuery();
   const findingsQuery = offlineApi.useMyFindingsQuery();
   const queries = [
@@ -53,6 +57,8 @@ export function HomeScreen(): ReactElement {
   useRefetchOnFocus({ refetch });
 
   const audits = todaysAudits(useShownSelector(selectHeldAudits), plant, time);
+  const current = audits.filter((audit) => !isPast(audit, time.now)).map(({ id }) => id);
+  const past = audits.filter((audit) => isPast(audit, time.now)).map(({ id }) => id);
   const due = audits.filter((audit) => isUnfinished(statusAt(audit, time.now))).length;
   const overdue = findingsQuery.data?.filter((finding) => isOverdue(finding, time.today)).length;
   return (
@@ -81,7 +87,11 @@ export function HomeScreen(): ReactElement {
       {online && auditsQuery.data && !auditsQuery.isFetching && <StaleNotice query={auditsQuery} />}
       <View className="gap-4 md:flex-row md:items-start">
         <Section title="My audits">
-          <MyAudits auditIds={audits.map(({ id }) => id)} />
+          <MyAudits auditIds={current} />
+          {current.length === 0 && past.length > 0 && (
+            <Callout tone="success" icon={CircleCheck} title="Nothing left to walk today" />
+          )}
+          {!isPhone && <PastAudits auditIds={past} />}
           {auditsQuery.data ? (
             audits.length === 0 && <SetupSteps otherwise={<NoAudits />} />
           ) : (
@@ -91,6 +101,7 @@ export function HomeScreen(): ReactElement {
         <Section title="My open findings">
           <MyFindings query={findingsQuery} />
         </Section>
+        {isPhone && <PastAudits auditIds={past} />}
       </View>
     </Screen>
   );

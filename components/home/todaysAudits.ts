@@ -2,10 +2,15 @@ import { type Instant, isInside, isUnfinished, type Plant, statusAt } from '@tie
 import type { PlantTime } from '@/hooks/usePlantTime';
 import type { HeldAudit } from '@/store/outbox/types';
 
+/** Completed, missed or excused, with nothing left to send. */
+export function isPast(audit: HeldAudit, now: Instant): boolean {
+  return !isUnfinished(statusAt(audit, now)) && audit.sync === 'synced';
+}
+
 /** What can be walked now, then what is unsent, what opens later, and what is over. */
 function urgencyOf(audit: HeldAudit, now: Instant): number {
   const status = statusAt(audit, now);
-  if (!isUnfinished(status)) return audit.sync === 'synced' ? 4 : 2;
+  if (!isUnfinished(status)) return isPast(audit, now) ? 4 : 2;
   if (status === 'in_progress') return 0;
   return isInside(audit, now) ? 1 : 3;
 }

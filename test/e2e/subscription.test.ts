@@ -41,7 +41,8 @@ test('Check 11: expired plant', async ({ page, server, plant, openAs, secondDevi
   await (await openCardPage(admin, '$249.00')).getByRole('button', { name: 'Pay' }).click();
   await expect(admin.getByRole('heading', { name: 'Paid through 4 Jan 2027' })).toBeVisible();
   await admin.goBack();
-  await expect(admin.getByRole('button', { name: 'Line not running' })).toBeVisible();
+  await expect(admin.getByRole('heading', { name: 'Today' })).toBeVisible();
+  await expect(admin.getByText('Read-only')).toBeHidden();
   await admin.getByRole('button', { name: 'Start' }).click();
   await expect(admin.getByRole('radio', { name: /^Yes/ })).toBeVisible();
 });
