@@ -2,19 +2,19 @@ import { type FindingDetail, findingLabel, type ReassignInput } from '@tierwalk/
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { AnswerGiven } from '@/components/audits/AnswerGiven';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { DetailScreen } from '@/components/ui/DetailScreen';
-import { ClipboardCheck } from '@/components/ui/icons';
+import { ClipboardCheck, RotateCcw } from '@/components/ui/icons';
 import { type Query, QueryView, StaleNotice } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { useUnsavedChanges } from '@/hooks/useUnsavedChanges';
 import { useFindingQuery } from '@/store/api/findings';
 import { Assignment } from './Assignment';
-import { ClosingOptions } from './ClosingOptions';
 import { FindingBadges } from './FindingBadges';
 import { FindingFix } from './FindingFix';
 import { FindingHistory } from './FindingHistory';
@@ -40,7 +40,9 @@ function LoadedFinding({ finding, query }: { finding: FindingDetail; query: Quer
       title={`Finding ${findingLabel(finding.number)}`}
       subtitle={`${finding.areaName} · ${finding.layer}`}
       onRefresh={query.refetch}
-      footer={(movable || moves.error) && <MoveBar {...moves} />}
+      footer={
+        (movable ? !moves.folded : moves.error) && <MoveBar moves={moves} areaName={finding.areaName} />
+      }
     >
       <StaleNotice query={query} />
       <Card stripe={closed ? 'success' : 'danger'}>
@@ -56,17 +58,26 @@ function LoadedFinding({ finding, query }: { finding: FindingDetail; query: Quer
       </Card>
       <FindingFix finding={finding} />
       <FindingHistory finding={finding} />
-      {moves.allowed.includes('closed') && (
-        <ClosingOptions control={moves.form.control} areaName={finding.areaName} />
-      )}
-      {finding.auditReadable && (
-        <Button
-          variant="ghost"
-          icon={ClipboardCheck}
-          label="See the whole audit"
-          onPress={() => router.push(`/audits/${finding.auditId}`)}
-        />
-      )}
+      <View className="flex-row flex-wrap gap-2">
+        {finding.auditReadable && (
+          <Button
+            variant="secondary"
+            className="grow"
+            icon={ClipboardCheck}
+            label="See the whole audit"
+            onPress={() => router.push(`/audits/${finding.auditId}`)}
+          />
+        )}
+        {movable && moves.folded && (
+          <Button
+            variant="secondary"
+            className="grow"
+            icon={RotateCcw}
+            label="Reopen"
+            onPress={moves.unfold}
+          />
+        )}
+      </View>
     </DetailScreen>
   );
 }

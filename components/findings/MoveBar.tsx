@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/Callout';
 import { FormText } from '@/components/ui/Form';
 import { Text } from '@/components/ui/Text';
+import { ClosingOptions } from './ClosingOptions';
 import { moveIcons } from './FindingHistory';
 import type { Moves } from './useMoves';
 
@@ -15,16 +16,19 @@ const WORDS: Record<FindingStatus, { button: string; prompt: string }> = {
 };
 
 /** The note and the buttons that move a finding. A refusal stays in view even when it leaves no move to make. */
-export function MoveBar({ allowed, form, moveTo, sending, error }: Moves): ReactElement {
+export function MoveBar({ moves, areaName }: { moves: Moves; areaName: string }): ReactElement {
+  const { allowed, form, moveTo, sending, error, cancel } = moves;
   const [next] = allowed;
   if (!next) return <FormError message={error} />;
   return (
     <>
+      {allowed.includes('closed') && <ClosingOptions control={form.control} areaName={areaName} />}
       <FormError message={error} />
       <View>
         <FormText
           multiline
           lines={1}
+          autoFocus={next === 'open'}
           control={form.control}
           name="note"
           label="Note (required)"
@@ -35,10 +39,11 @@ export function MoveBar({ allowed, form, moveTo, sending, error }: Moves): React
         )}
       </View>
       <View className="flex-row gap-2">
+        {next === 'open' && <Button variant="secondary" label="Cancel" className="flex-1" onPress={cancel} />}
         {allowed.map((status) => (
           <Button
             key={status}
-            variant={status === next && status !== 'open' ? 'primary' : 'secondary'}
+            variant={status === next ? 'primary' : 'secondary'}
             icon={moveIcons[status]}
             label={WORDS[status].button}
             className="flex-1"

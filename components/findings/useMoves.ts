@@ -7,6 +7,7 @@ import {
   moveForm,
   type MoveForm,
 } from '@tierwalk/domain';
+import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useSubmit } from '@/components/ui/useSubmit';
 import { useExpired, useUser } from '@/hooks/useSession';
@@ -21,6 +22,10 @@ export interface Moves {
   /** The move that is being sent. */
   sending: FindingStatus | undefined;
   error: string | undefined;
+  /** Reopening is rare, so its note is asked for only once it is wanted. */
+  folded: boolean;
+  unfold: () => void;
+  cancel: () => void;
 }
 
 export function useMoves(finding: Finding): Moves {
@@ -28,6 +33,7 @@ export function useMoves(finding: Finding): Moves {
   const expired = useExpired();
   const toast = useToast();
   const [move] = useMoveFindingMutation();
+  const [reopening, setReopening] = useState(false);
   const form = useForm<MoveForm>({
     resolver: yupResolver(moveForm),
     defaultValues: { to: finding.status, note: '', cause: null, afterPhotoId: null, recheckCount: 0 },
@@ -35,9 +41,12 @@ export function useMoves(finding: Finding): Moves {
   const { submit, busy, error } = useSubmit(form, async (values) => {
     await move({ ...values, id: finding.id, from: finding.status }).unwrap();
     toast.success(`${findingLabel(finding.number)} ${values.to === 'open' ? 'reopened' : values.to}`);
+    setReopening(false);
     // What was filled in for closing is still wanted after containing.
     form.reset(values.to === 'contained' ? { ...values, note: '' } : undefined, { keepDefaultValues: true });
   });
+  // A note that was begun stays in view when someone else closes the finding first.
+  const hasNote = Boolean(form.formState.dirtyFields.note);
   return {
     allowed: expired ? [] : allowedMoves(user, finding),
     form,
@@ -47,5 +56,11 @@ export function useMoves(finding: Finding): Moves {
     },
     sending: busy ? form.getValues('to') : undefined,
     error,
+    folded: finding.status === 'closed' && !reopening && !hasNote,
+    unfold: () => setReopening(true),
+    cancel: () => {
+      setReopening(false);
+      form.reset();
+    },
   };
 }

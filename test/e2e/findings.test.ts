@@ -130,6 +130,27 @@ test('a note is kept when someone else has moved the finding first', async ({ pa
   await expect(page.getByLabel('Note (required)')).toHaveValue('Bin taped shut.');
 });
 
+test('a closed finding asks for a note only once an admin chooses to reopen it', async ({
+  page,
+  plant,
+  openAs,
+}) => {
+  const { path } = await twoFindings(plant);
+  await plant.admin.post(`${path}/transition`, { to: 'closed', note: 'New lock fitted.' });
+  await openAs(plant.admin, path);
+  const note = page.getByLabel('Note (required)');
+  await expect(page.getByText('New lock fitted.')).toBeVisible();
+  await expect(note).toBeHidden();
+
+  await page.getByRole('button', { name: 'Reopen' }).click();
+  await expect(note).toBeFocused();
+  await note.fill('The new lock does not fit.');
+  await page.getByRole('button', { name: 'Reopen' }).click();
+
+  await expect(page.getByRole('button', { name: 'Contain', exact: true })).toBeVisible();
+  expect(await plant.admin.get(path)).toMatchObject({ status: 'open' });
+});
+
 test('a fix is checked in the next audits, and a new fail is one tap away', async ({
   page,
   server,
@@ -138,8 +159,11 @@ test('a fix is checked in the next audits, and a new fail is one tap away', asyn
 }) => {
   const { bin, path } = await twoFindings(plant);
   await openAs(plant.admin, path);
+  await page.getByRole('button', { name: 'On closing' }).click();
   await page.getByRole('switch', { name: 'Check that the fix holds' }).click();
   await page.getByRole('combobox', { name: 'Cause' }).selectOption({ label: 'Method' });
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByText('On closing: Method · 3 rechecks')).toBeVisible();
   await page.getByLabel('Note (required)').fill('Lock added to the shift checklist.');
   await page.getByRole('button', { name: 'Close finding' }).click();
   await expect(page.getByText('Held 0 of 3')).toBeVisible();
@@ -173,16 +197,20 @@ test('an after photo outlasts containing, shows to everyone once closed, and the
     .toBuffer();
   await openAs(plant.admin, '/findings');
   await page.getByRole('button', { name: /F-1/ }).click();
+  await page.getByRole('button', { name: 'On closing' }).click();
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Take photo' }).click();
   await (await chooser).setFiles({ name: 'after.jpg', mimeType: 'image/jpeg', buffer });
   await expect(page.getByText('Uploaded', { exact: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Done' }).click();
 
-  for (const name of ['Contain', 'Close finding']) {
-    await page.getByLabel('Note (required)').fill('New lock fitted.');
-    await page.getByRole('button', { name, exact: true }).click();
-    await expect(page.getByLabel('Note (required)')).toHaveValue('');
-  }
+  const note = page.getByLabel('Note (required)');
+  await note.fill('Bin taped shut.');
+  await page.getByRole('button', { name: 'Contain', exact: true }).click();
+  await expect(note).toHaveValue('');
+  await note.fill('New lock fitted.');
+  await page.getByRole('button', { name: 'Close finding' }).click();
+  await expect(note).toBeHidden();
   await page.getByRole('button', { name: 'Go back' }).click();
   await expect(page.getByRole('button', { name: /F-\d ·/ })).toHaveText([/F-2/]);
   await expect(page.getByRole('radio', { name: 'Not closed 1' })).toBeVisible();
