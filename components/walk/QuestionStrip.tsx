@@ -64,10 +64,9 @@ export function QuestionStrip({ results, place, onOpen }: QuestionStripProps): R
   });
   const open = useCallback((to: number) => latestOnOpen.current(to), []);
 
-  const answered = results.filter(Boolean).length;
   return (
     <View className="-mb-1 gap-2">
-      <ProgressBar label="Questions answered" value={answered} max={results.length} />
+      <ProgressBar label="Question" value={place + 1} max={results.length} />
       <View className="flex-row gap-2">
         <ScrollView
           horizontal
@@ -81,7 +80,7 @@ export function QuestionStrip({ results, place, onOpen }: QuestionStripProps): R
             <Square key={index} place={index} result={result} isCurrent={index === place} onOpen={open} />
           ))}
         </ScrollView>
-        {answered === results.length && (
+        {results.every(Boolean) && (
           <IconButton
             variant="secondary"
             icon={ListChecks}
