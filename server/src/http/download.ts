@@ -12,6 +12,11 @@ interface File {
 /** A stalled reader would hold the stream's transaction, and its connection, for good. */
 const STALL_LIMIT = 60_000;
 
+/** A cancelled download is no fault of the server's. */
+function unlessReaderLeft(error: NodeJS.ErrnoException): void {
+  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+}
+
 /** A reply that is a file. A stream may read from the route's transaction, which ends with it. */
 export class Download {
   constructor(private readonly file: File) {}
@@ -25,6 +30,6 @@ export class Download {
     if (name) response.attachment(name);
     response.type(type);
     if (Buffer.isBuffer(body)) response.send(body);
-    else await pipeline(body, response.setTimeout(STALL_LIMIT));
+    else await pipeline(body, response.setTimeout(STALL_LIMIT)).catch(unlessReaderLeft);
   }
 }

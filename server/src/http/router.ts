@@ -87,7 +87,7 @@ function serve(route: Route, { db, clock, catchUp, sendMailSoon }: RouterService
     let mailWaits = false;
     const result = await run(request, response, () => (mailWaits = true));
     if (mailWaits) sendMailSoon();
-    if (!response.headersSent) await reply(response, result);
+    if (!response.headersSent && !response.destroyed) await reply(response, result);
   };
 }
 
