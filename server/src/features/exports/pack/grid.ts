@@ -88,7 +88,7 @@ function holes(grid: PlanGrid): Iterable<Row> {
         width: grid.layer === 'L1' ? 64 : 124,
         cell: ([{ column }]) => describeDates(column),
       },
-      { title: 'Reason', width: 170, cell: ([{ cell }]) => describeCell(cell) },
+      { title: 'Reason', width: 190, cell: ([{ cell }]) => describeCell(cell) },
       {
         title: 'Where',
         cell: (cells) =>

@@ -14,6 +14,8 @@ import { TYPE } from '../../../pdf/theme';
 import type { Evidence } from './evidence';
 import { COUNT_COLUMNS } from './summary';
 
+const AREAS_NAMED = 8;
+
 export function* people(title: string, evidence: Evidence): Generator<Row> {
   const lastAudit = ({ personId, lastAuditAt }: PersonCounts): string => {
     if (!personId) return NO_FIGURE;
@@ -65,7 +67,7 @@ export function* recurringIssues(title: string, { report }: Evidence): Generator
       {
         title: 'Question',
         cell: (issue) =>
-          stack(text(issue.questionText, TYPE.body), text(describeRecurring(issue, Infinity), TYPE.meta)),
+          stack(text(issue.questionText, TYPE.body), text(describeRecurring(issue, AREAS_NAMED), TYPE.meta)),
       },
       { title: 'Counted since', width: 64, cell: ({ since }) => describeDate(since) },
       { title: 'Fails', width: 30, align: 'right', cell: ({ failCount }) => failCount },
