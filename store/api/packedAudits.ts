@@ -8,11 +8,14 @@ export interface PackedAudits {
 
 const keyOf = ({ id, version }: Question): string => versionKey(id, version);
 
+/** In a large plant a question's areas are most of its size, and a long outbox would fill the storage with them. */
+const forWalking = (question: Question): Question => ({ ...question, areaIds: [] });
+
 export function packAudits(audits: WalkableAudit[]): PackedAudits {
   return {
     audits: audits.map((audit) => ({ ...audit, questions: audit.questions.map(keyOf) })),
     questions: Object.fromEntries(
-      audits.flatMap(({ questions }) => questions.map((question) => [keyOf(question), question])),
+      audits.flatMap(({ questions }) => questions.map((question) => [keyOf(question), forWalking(question)])),
     ),
   };
 }
