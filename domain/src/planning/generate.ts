@@ -82,12 +82,12 @@ export function auditPlanner(basis: PlanningBasis): (schedule: DatedSchedule) =>
     );
 
     return periods[schedule.layer].map(({ period, dates }) => ({
-      ...period,
       assigneeId: (byShift.get(period.shiftId) ?? shared)(period),
       wanted:
         schedule.active &&
         (period.shiftId === null || covered.some(({ id }) => id === period.shiftId)) &&
         dates.some((date) => isWorkingDay(basis, schedule.areaId, date)),
+      ...period,
     }));
   };
 }

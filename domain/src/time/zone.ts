@@ -1,5 +1,5 @@
 import type { PlantDate } from './dates';
-import { addTime, type Instant, MINUTE } from './instants';
+import { type Instant, MINUTE } from './instants';
 
 /** `HH:mm` on the plant's wall clock. */
 export type TimeOfDay = string;
@@ -21,8 +21,14 @@ export interface Zone {
   wallTimeAt(instant: Instant): WallTime;
 }
 
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
 export function wallTime(offsets: readonly UtcOffset[], instant: Instant): WallTime {
   const offset = offsets.findLast(({ from }) => from <= instant) ?? offsets[0];
-  const shifted = addTime(instant, (offset?.minutes ?? 0) * MINUTE);
-  return { date: shifted.slice(0, 10), time: shifted.slice(11, 16) };
+  // Exports call this for every row, and `toISOString` is slow.
+  const wall = new Date(Date.parse(instant) + (offset?.minutes ?? 0) * MINUTE);
+  return {
+    date: `${wall.getUTCFullYear()}-${twoDigits(wall.getUTCMonth() + 1)}-${twoDigits(wall.getUTCDate())}`,
+    time: `${twoDigits(wall.getUTCHours())}:${twoDigits(wall.getUTCMinutes())}`,
+  };
 }

@@ -55,11 +55,11 @@ export async function generateAudits(
     const { id: scheduleId, layer, areaId, questionCount } = schedule;
     const active = schedule.active && activeAreas.has(areaId) && bank(schedule).length > 0;
     return planFor({ ...schedule, active }).map((planned) => ({
-      ...planned,
       scheduleId,
       layer,
       areaId,
       questionCount,
+      ...planned,
     }));
   });
   const planned = new Map(plan.map((audit) => [slotOf(audit), audit]));
