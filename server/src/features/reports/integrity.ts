@@ -14,39 +14,27 @@ import { nameById } from '../audits/nameById';
 import { AUDIT_IN_REPORT, bindingsOf, FAIL_STANDS, FINDING_IN_REPORT, FINDING_NAMES } from './conditions';
 import { latestOf } from './latestOf';
 
-const SECONDS_TAKEN = `date_part('epoch', a.completed_at - a.started_at)`;
-const QUESTIONS_ASKED = 'cardinality(d.question_ids)';
+const COMPLETED = `a.status = 'completed' and ${AUDIT_IN_REPORT}`;
 
-// Draws, N/As and findings give the counts that the answers would, from a tenth of the rows.
-const COMPLETED_AUDITS = `
-  with done as materialized (
-    select a.id, a.area_id, a.layer, ${QUESTIONS_ASKED} as questions, ${SECONDS_TAKEN} as seconds
-    from audits a join draws d on d.id = a.draw_id where a.status = 'completed' and ${AUDIT_IN_REPORT}),
-  asked as (
-    select area_id, layer, count(*) as audits, sum(questions) as questions, array_agg(id) filter (
-      where questions >= ${TOO_FAST.questions} and seconds < ${TOO_FAST.secondsPerQuestion} * questions) as fast_ids
-    from done group by 1, 2),
-  not_passed as (
-    select area_id, layer, count(*) filter (where failed) as fails, count(*) filter (where not failed) as skipped
-    from done join (
-      select audit_id, false as failed from answers where is_current and result = 'na'
-      union all
-      select f.audit_id, true from findings f where ${FAIL_STANDS}) results on audit_id = done.id
-    group by 1, 2)
-  select area_id, name as area_name, layer, audits, questions - coalesce(skipped, 0) as checks,
-    coalesce(fails, 0) as fails, fast_ids
-  from asked left join not_passed using (area_id, layer) join areas on areas.id = area_id
-  order by position, layer`;
+// N/As and findings give the same counts as the answers would, from a tenth of the rows.
+const FAIL_RATES = `
+  with skipped as (select audit_id, count(*) from answers where is_current and result = 'na' group by 1),
+  failed as (select audit_id, count(*) from findings f where f.opened_on >= :firstStart and ${FAIL_STANDS} group by 1),
+  rates as (
+    select a.area_id, a.layer, count(*) as audits, sum(a.question_count) - coalesce(sum(skipped.count), 0) as checks,
+      coalesce(sum(failed.count), 0) as fails
+    from audits a left join skipped on skipped.audit_id = a.id left join failed on failed.audit_id = a.id
+    where ${COMPLETED} group by 1, 2)
+  select rates.*, name as area_name from rates join areas on areas.id = area_id order by position, layer`;
 
 // A pass after the fail counts only while nothing had been done about the finding.
-// The dates are worked out first: under row-level security, arithmetic is no index condition.
+// The dates are worked out first, behind `offset 0`:
+// under row-level security, a condition with arithmetic in it uses no index.
 const DISAGREEMENTS = `
   select ${FINDING_NAMES}, f.layer, f.opened_at as failed_at, passed.*
   from (
-    with higher as materialized (
-      select f.*, f.opened_on - 1 as day_before, f.opened_on + 1 as day_after from findings f
-      where ${FINDING_IN_REPORT} and f.layer <> 'L1' and ${FAIL_STANDS})
-    select * from higher) f,
+    select f.*, f.opened_on - 1 as day_before, f.opened_on + 1 as day_after
+    from findings f where ${FINDING_IN_REPORT} and f.layer <> 'L1' and ${FAIL_STANDS} offset 0) f,
   lateral (
     select p.answered_at as passed_at, p.audit_id as passed_audit_id from answers p
     where p.question_id = f.question_id and p.layer = 'L1' and p.is_current and p.result = 'pass'
@@ -57,11 +45,16 @@ const DISAGREEMENTS = `
     order by p.answered_at desc limit 1) passed
   order by f.opened_at desc, f.number desc`;
 
+const SECONDS_TAKEN = `date_part('epoch', a.completed_at - a.started_at)`;
+
 const FAST_AUDITS = `
-  select a.id as audit_id, a.layer, a.completed_at, greatest(0, round(${SECONDS_TAKEN})) as seconds,
-    (select ${QUESTIONS_ASKED} from draws d where d.id = a.draw_id) as question_count,
-    (select name from areas where id = a.area_id) as area_name, ${nameById('a.completed_by')} as person_name
-  from audits a where a.id = any(:ids) order by a.completed_at desc, a.id`;
+  select a.id as audit_id, a.layer, a.completed_at, a.question_count,
+    greatest(0, round(${SECONDS_TAKEN})) as seconds, ${nameById('a.completed_by')} as person_name,
+    (select name from areas where id = a.area_id) as area_name
+  from audits a
+  where ${COMPLETED} and a.question_count >= ${TOO_FAST.questions}
+    and ${SECONDS_TAKEN} < ${TOO_FAST.secondsPerQuestion} * a.question_count
+  order by a.completed_at desc, a.id`;
 
 /** Facts that show whether audits are really walked. It compares the layers, so it takes none. */
 export async function loadIntegrityReport(
@@ -69,7 +62,7 @@ export async function loadIntegrityReport(
   { from, to }: DateRange,
 ): Promise<IntegrityReport> {
   const bindings = bindingsOf({ from, to });
-  const rates = await sql<FailRate & { fastIds: string[] | null }>(tx, COMPLETED_AUDITS, bindings);
+  const rates = await sql<FailRate>(tx, FAIL_RATES, bindings);
   const auditCount = sumOf(rates, ({ audits }) => audits);
   if (auditCount < ENOUGH.audits) {
     const none = { count: 0, latest: [] };
@@ -79,10 +72,8 @@ export async function loadIntegrityReport(
     from,
     to,
     auditCount,
-    failRates: rates.filter(({ checks }) => checks >= ENOUGH.checks).map(({ fastIds, ...rate }) => rate),
+    failRates: rates.filter(({ checks }) => checks >= ENOUGH.checks),
     disagreements: await latestOf<Disagreement>(tx, DISAGREEMENTS, bindings),
-    fastAudits: await latestOf<FastAudit>(tx, FAST_AUDITS, {
-      ids: rates.flatMap(({ fastIds }) => fastIds ?? []),
-    }),
+    fastAudits: await latestOf<FastAudit>(tx, FAST_AUDITS, bindings),
   };
 }
