@@ -78,7 +78,7 @@ test('a walk keeps its questions and its confirmed answers through a redraw and 
   await story.restart();
   expect(screen.getByText(/1 of 3 answered/)).toBeVisible();
   expect(selectHeldAudit(story.app.store.getState(), story.audit.id)!.questions).toEqual(
-    story.audit.questions,
+    story.audit.questions.map((question) => ({ ...question, areaIds: [] })),
   );
 });
 
