@@ -1,3 +1,4 @@
+const { withGradleProperties } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
 /** Raise this for every binary that goes to a store. */
@@ -5,6 +6,14 @@ const build = 1;
 const identifier = 'com.tierwalk.app';
 // The ground of the icon's artwork.
 const backgroundColor = '#00529B';
+
+/** Android stops AsyncStorage at 6 MB, which a shared tablet's caches and unsent work can outgrow. */
+const withRoomForOutbox = (config) =>
+  withGradleProperties(config, (gradle) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    const others = gradle.modResults.filter((line) => line.key !== key);
+    return { ...gradle, modResults: [...others, { type: 'property', key, value: '200' }] };
+  });
 
 /** @param {import('expo/config').ConfigContext & { assets?: string }} context */
 module.exports = ({ assets = './assets' }) => ({
@@ -22,6 +31,7 @@ module.exports = ({ assets = './assets' }) => ({
     buildNumber: String(build),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: { NSLocalNetworkUsageDescription: 'Tierwalk sends your audits to your plant’s server.' },
   },
   android: {
     package: identifier,
@@ -52,5 +62,6 @@ module.exports = ({ assets = './assets' }) => ({
       },
     ],
     '@react-native-community/datetimepicker',
+    withRoomForOutbox,
   ],
 });
