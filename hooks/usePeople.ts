@@ -1,5 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { byId, type User } from '@tierwalk/domain';
-import { useMemo } from 'react';
 import { offlineApi } from '@/store/api/offline';
 import { useUser } from './useSession';
 
@@ -11,18 +11,23 @@ interface People {
   nameOf: (userId: string | null | undefined) => string;
 }
 
+// On Android, `localeCompare` builds a collator for every comparison.
+const alphabet = new Intl.Collator();
+
+const peopleOf = weakMapMemoize((listed: User[] | undefined, user: User): People => {
+  const people = [...(listed ?? [user])].sort((a, b) => alphabet.compare(a.displayName, b.displayName));
+  const known = byId(people);
+  return {
+    people,
+    active: people.filter(({ active }) => active),
+    nameOf: (userId) => known.get(userId ?? '')?.displayName ?? '',
+  };
+});
+
 export function usePeople(): People {
   const user = useUser();
   const { data } = offlineApi.endpoints.people.useQueryState(undefined, {
     selectFromResult: ({ data }) => ({ data }),
   });
-  return useMemo(() => {
-    const people = [...(data ?? [user])].sort((a, b) => a.displayName.localeCompare(b.displayName));
-    const known = byId(people);
-    return {
-      people,
-      active: people.filter(({ active }) => active),
-      nameOf: (userId) => known.get(userId ?? '')?.displayName ?? '',
-    };
-  }, [data, user]);
+  return peopleOf(data, user);
 }
