@@ -82,7 +82,11 @@ export function AuthScreen({ title, subtitle, footer, children }: AuthScreenProp
         <Brand compact={compact} />
         {!isPhone && height > FORM_HEIGHT && <Promises />}
       </View>
-      <View className="-mt-6 flex-1 overflow-hidden rounded-t-3xl bg-white md:mt-0 md:rounded-t-none md:px-5">
+      <View
+        className="-mt-6 flex-1 overflow-hidden rounded-t-3xl bg-white md:mt-0 md:rounded-t-none md:px-5"
+        // The status bar’s white symbols need the blue behind them.
+        style={!isPhone && { marginTop: top }}
+      >
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom, paddingRight: right }}

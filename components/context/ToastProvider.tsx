@@ -1,4 +1,13 @@
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
@@ -41,10 +50,39 @@ function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
   );
 }
 
-/** Shows the latest toast under the header, clear of the keyboard and of pinned buttons. */
+interface Outlets {
+  card?: ReactElement;
+  topmost?: string;
+  setOutlets?: (change: (ids: string[]) => string[]) => void;
+}
+
+const OutletContext = createContext<Outlets>({});
+
+/** Under the header, clear of the keyboard and of pinned buttons. A sheet covers the app's outlet, so it has its own. */
+export function ToastOutlet(): ReactElement {
+  const id = useId();
+  const { card, topmost, setOutlets } = use(OutletContext);
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    setOutlets?.((ids) => [...ids, id]);
+    return () => setOutlets?.((ids) => ids.filter((other) => other !== id));
+  }, [id, setOutlets]);
+  return (
+    <View
+      role="status"
+      pointerEvents="box-none"
+      className="absolute inset-x-4 items-center"
+      style={{ top: top + 72 }}
+    >
+      {id === topmost && card}
+    </View>
+  );
+}
+
+/** Shows the latest toast. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast>();
-  const { top } = useSafeAreaInsets();
+  const [outlets, setOutlets] = useState<string[]>([]);
   const toaster = useMemo<Toaster>(
     () => ({
       show: setToast,
@@ -65,17 +103,13 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     return () => clearTimeout(timer);
   }, [toast]);
 
+  const card = toast && <ToastCard toast={toast} onDismiss={() => setToast(undefined)} />;
   return (
     <ToastContext value={toaster}>
-      {children}
-      <View
-        role="status"
-        pointerEvents="box-none"
-        className="absolute inset-x-4 items-center"
-        style={{ top: top + 72 }}
-      >
-        {toast && <ToastCard toast={toast} onDismiss={() => setToast(undefined)} />}
-      </View>
+      <OutletContext value={{ card, topmost: outlets.at(-1), setOutlets }}>
+        {children}
+        <ToastOutlet />
+      </OutletContext>
     </ToastContext>
   );
 }

@@ -7,8 +7,8 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { AboveKeyboard } from '@/components/ui/AboveKeyboard';
 import { colors, fonts } from '@/config/theme';
 import { ConfirmProvider } from './ConfirmProvider';
 import { ToastProvider } from './ToastProvider';
@@ -46,9 +46,7 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
       <ThemeProvider value={navigationTheme}>
         <ToastProvider>
           <ConfirmProvider>
-            <KeyboardAvoidingView behavior="padding" className="flex-1 bg-white">
-              {children}
-            </KeyboardAvoidingView>
+            <AboveKeyboard className="flex-1 bg-white">{children}</AboveKeyboard>
           </ConfirmProvider>
         </ToastProvider>
       </ThemeProvider>

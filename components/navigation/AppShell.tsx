@@ -35,6 +35,8 @@ export function AppShell(shell: ShellProps): ReactElement {
             screenOptions={({ route }) => ({
               headerShown: false,
               animation: isDesk || isMenuScreen(route.name) ? 'none' : 'default',
+              // From iOS 26 a swipe anywhere goes back, which would take the walk's own swipe away.
+              fullScreenGestureEnabled: route.name.startsWith('walk/') ? false : undefined,
             })}
             screenLayout={({ route, children }) => (
               <RouteFrame path={pathOfRoute(route.name)} inMenu={isMenuScreen(route.name)}>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { tones, type Tone } from '@/config/theme';
 import { ChevronRight, type Icon } from './icons';
 import { Text } from './Text';
@@ -15,9 +16,14 @@ interface BannerProps {
 /** A strip across the screen, under its header. */
 export function Banner({ message, tone = 'warning', icon: Glyph, onPress }: BannerProps): ReactElement {
   const { fill, ink } = tones[tone];
+  const { left, right } = useSafeAreaInsets();
   const Row = onPress ? Touchable : View;
   return (
-    <View role="status" aria-live="polite" style={{ backgroundColor: fill }}>
+    <View
+      role="status"
+      aria-live="polite"
+      style={{ backgroundColor: fill, paddingLeft: left, paddingRight: right }}
+    >
       <Row
         {...(onPress && { onPress })}
         className={`flex-row items-center gap-2 px-4 py-2 md:px-6 ${onPress ? 'min-h-12' : ''}`}

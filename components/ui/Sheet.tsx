@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastOutlet } from '@/components/context/ToastProvider';
 import { shadows } from '@/config/theme';
 import { useBottomInset } from '@/hooks/useKeyboardOpen';
 import { useWidth } from '@/hooks/useWidth';
+import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './IconButton';
 import { X } from './icons';
 import { Overlay, Scrim } from './Overlay';
@@ -24,12 +26,7 @@ export function SheetPanel({ title, onClose, footer, scroll = true, children }: 
   const { top } = useSafeAreaInsets();
   const bottom = useBottomInset();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      className="flex-1"
-      accessibilityViewIsModal
-      onAccessibilityEscape={onClose}
-    >
+    <AboveKeyboard className="flex-1" accessibilityViewIsModal onAccessibilityEscape={onClose}>
       <Scrim onPress={onClose} />
       <View
         pointerEvents="box-none"
@@ -60,7 +57,8 @@ export function SheetPanel({ title, onClose, footer, scroll = true, children }: 
           {footer ? <View className="flex-row gap-2 px-5 pt-4">{footer}</View> : null}
         </View>
       </View>
-    </KeyboardAvoidingView>
+      <ToastOutlet />
+    </AboveKeyboard>
   );
 }
 

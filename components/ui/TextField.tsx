@@ -41,6 +41,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
+  const [isFull, setIsFull] = useState(false);
   return (
     <Field {...{ label, hideLabel, hint, error, className }}>
       <View className={`${inputFrame({ focused, error, disabled })} ${onPage ? 'bg-white' : 'bg-inset'}`}>
@@ -56,6 +57,9 @@ export function TextField({
           {...(input.multiline && {
             textAlignVertical: 'top',
             style: { minHeight: heightOf(lines), maxHeight: heightOf(lines + 4) },
+            // iOS leaves a field that can scroll under the keyboard, so it scrolls only once it cannot grow.
+            scrollEnabled: isFull,
+            onLayout: ({ nativeEvent }) => setIsFull(nativeEvent.layout.height > heightOf(lines + 3)),
           })}
           {...(password && { secureTextEntry: !revealed, autoCapitalize: 'none', autoCorrect: false })}
           onFocus={(event) => {

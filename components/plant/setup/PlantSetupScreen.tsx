@@ -12,6 +12,7 @@ import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { useSubmit } from '@/components/ui/useSubmit';
 import { useSignOut } from '@/hooks/useSignOut';
+import { useSystemBack } from '@/hooks/useSystemBack';
 import { useCreatePlantMutation } from '@/store/api/plant';
 import { AreaListField } from '../AreaListField';
 import { deviceTimeZone, TimeZoneField } from '../TimeZoneField';
@@ -29,6 +30,8 @@ export function PlantSetupScreen(): ReactElement {
   const [place, setPlace] = useState(0);
   const step = STEPS[place] ?? STEPS[0];
   const isLast = place === STEPS.length - 1;
+  const back = place > 0 ? () => setPlace(place - 1) : undefined;
+  useSystemBack(back);
   const signOut = useSignOut();
   const [createPlant] = useCreatePlantMutation();
   const fieldsSoFar = STEPS.slice(0, place + 1).flatMap(({ fields }) => fields);
@@ -45,8 +48,8 @@ export function PlantSetupScreen(): ReactElement {
       error={error}
       buttons={
         <>
-          {place > 0 ? (
-            <Button variant="secondary" icon={ArrowLeft} label="Back" onPress={() => setPlace(place - 1)} />
+          {back ? (
+            <Button variant="secondary" icon={ArrowLeft} label="Back" onPress={back} />
           ) : (
             <Button variant="secondary" label="Sign out" onPress={signOut} />
           )}

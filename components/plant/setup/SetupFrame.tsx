@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TopBar } from '@/components/navigation/TopBar';
 import { FormError } from '@/components/ui/Callout';
 import { AboveBottomBar, usePageLayout } from '@/components/ui/usePage';
+import { useBottomInset } from '@/hooks/useKeyboardOpen';
 
 interface SetupFrameProps {
   error: string | undefined;
@@ -14,7 +14,7 @@ interface SetupFrameProps {
 /** Stands in for the shell, which needs a plant. */
 export function SetupFrame({ error, buttons, children }: SetupFrameProps): ReactElement {
   const { column } = usePageLayout({ narrow: true });
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   return (
     <View role="main" className="flex-1">
       <TopBar />

@@ -1,11 +1,11 @@
 import type { QuestionFilters } from '@tierwalk/domain';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { X } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
+import { useBottomInset } from '@/hooks/useKeyboardOpen';
 import { useToast } from '@/hooks/useToast';
 import { useLazyMatchingQuestionsQuery } from '@/store/api/questions';
 import { BulkChangeSheet } from './BulkChangeSheet';
@@ -19,7 +19,7 @@ interface SelectionBarProps {
 }
 
 export function SelectionBar({ selected, onChange, filters, total = 0 }: SelectionBarProps): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   const toast = useToast();
   const [loadMatching, matching] = useLazyMatchingQuestionsQuery({
     refetchOnFocus: false,
