@@ -93,6 +93,7 @@ export function recount(
     const asked = since.slice(0, finding.recheckCount);
     const failed = asked.find(({ result }) => result === 'fail');
     return {
+      wanted: finding.recheckCount,
       held: failed ? asked.indexOf(failed) : asked.length,
       failedFindingId: failed?.findingId ?? null,
     };

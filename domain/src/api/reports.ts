@@ -128,6 +128,8 @@ export interface ParetoBar {
   count: number;
 }
 
+export type RecheckOutcome = 'held' | 'failed' | 'waiting';
+
 export type RecheckedFix = Recheck & Pick<Finding, 'number' | 'questionText' | 'areaName'>;
 
 export interface FindingTotals {
@@ -146,8 +148,8 @@ export interface FindingsReport extends ReportQuery, FindingTotals {
   /** As of today, whenever they opened. A band's dates are those on which its findings opened. */
   unclosedByAge: AgeBand[];
   pareto: Record<ParetoKind, ParetoBar[]>;
-  /** Findings closed in the range whose question was to be asked again. */
-  rechecks: Latest<RecheckedFix>;
+  /** Findings closed in the range whose question was to be asked again, and how many came to each outcome. */
+  rechecks: Latest<RecheckedFix> & Record<RecheckOutcome, number>;
 }
 
 export interface FailRate {

@@ -1,5 +1,5 @@
 import type { Recheck } from '../api/findings';
-import type { AgeBand, Latest, ParetoBar } from '../api/reports';
+import type { AgeBand, FindingsReport, ParetoBar, RecheckOutcome } from '../api/reports';
 import { groupBy } from '../collections';
 import { addDays, daysBetween, type PlantDate } from '../time/dates';
 import { counted } from '../words';
@@ -45,17 +45,12 @@ export function formatHours(hours: number | null): string {
   return hours < 48 ? `${Number(hours.toFixed(1))} h` : counted(Number((hours / 24).toFixed(1)), 'day');
 }
 
-export type RecheckOutcome = 'held' | 'failed' | 'waiting';
-
 export function recheckOutcome({ held, wanted, failedFindingId }: Recheck): RecheckOutcome {
   if (failedFindingId) return 'failed';
   return held < wanted ? 'waiting' : 'held';
 }
 
 /** "Of 8 fixes rechecked: 5 held, 1 failed again, 2 still being checked." */
-export function describeRechecks({ count, latest }: Latest<Recheck>): string {
-  const tally = (outcome: RecheckOutcome): number =>
-    latest.filter((fix) => recheckOutcome(fix) === outcome).length;
-  const fixes = `${count > latest.length ? 'the latest ' : ''}${counted(latest.length, 'fix', 'fixes')}`;
-  return `Of ${fixes} rechecked: ${tally('held')} held, ${tally('failed')} failed again, ${tally('waiting')} still being checked.`;
+export function describeRechecks({ count, held, failed, waiting }: FindingsReport['rechecks']): string {
+  return `Of ${counted(count, 'fix', 'fixes')} rechecked: ${held} held, ${failed} failed again, ${waiting} still being checked.`;
 }

@@ -26,6 +26,7 @@ ${plantTable(
   after_photo_id uuid,
   recheck_count integer,
   recheck_pending boolean not null default false,
+  recheck_settled_on date,
   unique (number, plant_id),
   ${refers('audit_id', 'audits')},
   ${refers('answer_id', 'answers')},

@@ -1,6 +1,9 @@
-import { LAYERS, type Recheck } from '@tierwalk/domain';
+import { LAYERS, type PlantDate, type Recheck } from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import { sql } from '../../db/sql';
+
+/** A revised answer shares the finding that its audit opened earlier. */
+const LONGEST_AUDIT_DAYS = 31;
 
 const ANSWERS_SINCE = `answers a where a.question_id = f.question_id and a.answered_on >= f.closed_on
   and a.is_current and a.result <> 'na' and a.answered_at >= f.closed_at and a.audit_id <> f.audit_id
@@ -20,6 +23,15 @@ const PROGRESS = `
         and a.layer = any(:layers) and a.answered_on <= ${SETTLED_BY}
       order by a.answered_at limit f.recheck_count) answered) since
   where f.status = 'closed' and f.recheck_count > 0`;
+
+/**
+ * Over `findings f`, closed with a recheck. Where this is false the fix has held, and its answers need not be read:
+ * it was settled, and no later fail had opened a finding by then. A device's clock may run a little into the next day.
+ */
+export const MAY_NOT_HAVE_HELD = `f.recheck_pending or exists (
+  select from findings again where again.question_id = f.question_id and again.area_id = f.area_id and again.id <> f.id
+    and again.opened_on between f.closed_on - ${LONGEST_AUDIT_DAYS} and f.recheck_settled_on + 1
+    and (select answered_at from answers where id = again.answer_id) >= f.closed_at)`;
 
 type Progress = Omit<Recheck, 'held' | 'failedFindingId'> & {
   results: string[] | null;
@@ -46,10 +58,11 @@ export async function loadRechecks(tx: Knex, findingIds: readonly string[]): Pro
 }
 
 /** Gives the rechecks that still wait for answers, and stops following the rest. */
-export async function settleRechecks(tx: Knex): Promise<Recheck[]> {
+export async function settleRechecks(tx: Knex, today: PlantDate): Promise<Recheck[]> {
   const rechecks = await loadRechecks(tx, await tx('findings').whereRaw('recheck_pending').pluck('id'));
   const waiting = rechecks.filter(({ held, wanted, failedFindingId }) => held < wanted && !failedFindingId);
   const settled = rechecks.filter((recheck) => !waiting.includes(recheck)).map(({ findingId }) => findingId);
-  if (settled.length > 0) await tx('findings').whereIn('id', settled).update({ recheckPending: false });
+  if (settled.length > 0)
+    await tx('findings').whereIn('id', settled).update({ recheckPending: false, recheckSettledOn: today });
   return waiting;
 }

@@ -48,7 +48,7 @@ export async function drawAudits(
     tx,
     live.filter(({ drawId }) => drawId).map(({ id }) => id),
   );
-  const allRechecks = await settleRechecks(tx);
+  const allRechecks = await settleRechecks(tx, today);
   const due = live.filter((audit) => isDueForDraw(audit, now));
 
   const schedules = [...groupBy(due, ({ scheduleId }) => scheduleId)].flatMap(([scheduleId, audits]) => {

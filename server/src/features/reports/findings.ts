@@ -10,13 +10,15 @@ import {
   paretoBars,
   type PlantDate,
   type RecheckedFix,
+  type RecheckOutcome,
+  recheckOutcome,
   type ReportQuery,
   SEVERITIES,
 } from '@tierwalk/domain';
 import type { PlantScope } from '../../db/plantTransaction';
 import { found, sql } from '../../db/sql';
 import { UNCLOSED } from '../findings/filters';
-import { loadRechecks } from '../findings/rechecks';
+import { loadRechecks, MAY_NOT_HAVE_HELD } from '../findings/rechecks';
 import { LATEST_VERSIONS } from '../questions/queries';
 import { bindingsOf, FINDING_IN_REPORT, FINDING_NAMES } from './conditions';
 import { latestOf } from './latestOf';
@@ -77,6 +79,8 @@ async function loadPareto({ tx }: PlantScope, query: ReportQuery): Promise<Findi
   };
 }
 
+const RECHECKED = 'f.recheck_count > 0 and f.closed_on between :from and :to and f.layer = any(:layers)';
+
 async function loadRecheckedFixes(
   { tx }: PlantScope,
   query: ReportQuery,
@@ -85,17 +89,26 @@ async function loadRecheckedFixes(
     Pick<RecheckedFix, 'findingId' | 'number' | 'questionText' | 'areaName'>
   >(
     tx,
-    `select ${FINDING_NAMES} from findings f
-     where f.recheck_count > 0 and f.closed_on between :from and :to and f.layer = any(:layers)
-     order by f.closed_at desc, f.number desc`,
+    `select ${FINDING_NAMES} from findings f where ${RECHECKED} order by f.closed_at desc, f.number desc`,
+    bindingsOf(query),
+  );
+  const doubtful = await sql<{ findingId: string }>(
+    tx,
+    `select f.id as finding_id from findings f where ${RECHECKED} and (${MAY_NOT_HAVE_HELD})`,
     bindingsOf(query),
   );
   const rechecks = await loadRechecks(
     tx,
-    latest.map(({ findingId }) => findingId),
+    [...latest, ...doubtful].map(({ findingId }) => findingId),
   );
+  const tally = (outcome: RecheckOutcome): number =>
+    rechecks.filter((recheck) => recheckOutcome(recheck) === outcome).length;
+  const [failed, waiting] = [tally('failed'), tally('waiting')];
   return {
     count,
+    held: count - failed - waiting,
+    failed,
+    waiting,
     latest: latest.map((fix) => ({
       ...fix,
       ...found(rechecks.find(({ findingId }) => findingId === fix.findingId)),

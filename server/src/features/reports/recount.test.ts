@@ -102,7 +102,13 @@ async function checkFindings(get, counted) {
         ({ count }) => count,
       ),
     ).toEqual(counted.pareto[kind]);
-  expect(report.rechecks.count).toBe(Object.keys(counted.rechecks).length);
+  const fixes: any[] = Object.values(counted.rechecks);
+  expect(report.rechecks).toMatchObject({
+    count: fixes.length,
+    held: fixes.filter(({ held, wanted }) => held === wanted).length,
+    failed: fixes.filter(({ failedFindingId }) => failedFindingId).length,
+    waiting: fixes.filter(({ held, wanted, failedFindingId }) => held < wanted && !failedFindingId).length,
+  });
   for (const fix of report.rechecks.latest) expect(fix).toMatchObject(counted.rechecks[fix.findingId]);
 }
 
