@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { counted, handoverInput, type HandoverInput } from '@tierwalk/domain';
+import { counted, handoverInput, type HandoverInput, lastPlannedDay, type Layer } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { DaysFields } from '@/components/plant/DaysFields';
@@ -12,6 +12,7 @@ import { usePeople } from '@/hooks/usePeople';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import { useToast } from '@/hooks/useToast';
 import { useHandOverDatesMutation } from '@/store/api/handovers';
+import { HandoversCard } from './HandoversCard';
 
 export function HandOverScreen(): ReactElement {
   const { active, nameOf } = usePeople();
@@ -27,14 +28,24 @@ export function HandOverScreen(): ReactElement {
   const handOver = async (input: HandoverInput): Promise<boolean> => {
     const { handed, kept } = await handOverDates(input).unwrap();
     const [giver, receiver] = [nameOf(input.fromUserId), nameOf(input.toUserId)];
-    if (handed > 0) toast.success(`${counted(handed, 'audit')} handed to ${receiver}`);
-    else form.setError('fromUserId', { message: `${giver} has no unstarted audits on these days` });
-    if (kept > 0) {
-      const message = `${giver} still has ${counted(kept, 'audit')} on a layer that ${receiver} does not hold. Choose someone for the rest, or close.`;
-      form.reset(input);
-      form.setError('toUserId', { message });
+    const layersOf = (userId: string): Layer[] => active.find(({ id }) => id === userId)?.layers ?? [];
+    const reachesPastPlan = input.to > lastPlannedDay(today);
+    if (handed === 0 && !reachesPastPlan) {
+      form.setError('fromUserId', { message: `${giver} has no unstarted audits on these days` });
+      return false;
     }
-    return handed > 0 && kept === 0;
+    toast.success(`${reachesPastPlan ? 'Audits' : counted(handed, 'audit')} handed to ${receiver}`);
+
+    const mayKeepLater =
+      reachesPastPlan &&
+      layersOf(input.fromUserId).some((layer) => !layersOf(input.toUserId).includes(layer));
+    if (kept === 0 && !mayKeepLater) return true;
+    const left = kept > 0 ? `still has ${counted(kept, 'audit')}` : 'may still get audits';
+    form.reset(input);
+    form.setError('toUserId', {
+      message: `${giver} ${left} on a layer that ${receiver} does not hold. Choose someone for the rest, or close.`,
+    });
+    return false;
   };
 
   return (
@@ -48,8 +59,9 @@ export function HandOverScreen(): ReactElement {
       </FormProvider>
       <Callout
         icon={Info}
-        message="This moves the unstarted audits whose shift, week or month touches these days. Audits are planned 14 days ahead, so hand over later ones nearer the time, or change the schedule."
+        message="This moves the unstarted audits whose shift, week or month touches these days. The schedules stay as they are, and the one who takes over gets a notice."
       />
+      <HandoversCard />
     </EditorScreen>
   );
 }

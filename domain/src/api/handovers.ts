@@ -1,4 +1,5 @@
 import * as yup from 'yup';
+import type { Instant } from '../time/instants';
 import { field } from './fields';
 
 const receiver = field.id().required('Choose who takes over');
@@ -18,8 +19,15 @@ export const handoverInput = yup.object({
 });
 export type HandoverInput = yup.InferType<typeof handoverInput>;
 
-/** Counts of audits. */
-export interface Handover {
+/** It is kept, so that audits planned later on its dates change hands too. */
+export interface Handover extends HandoverInput {
+  id: string;
+  handedBy: string;
+  handedAt: Instant;
+}
+
+/** Counts of the audits that are planned already. */
+export interface HandoverTally {
   handed: number;
   /** They stay where they were, because the one who takes over does not hold their layer. */
   kept: number;

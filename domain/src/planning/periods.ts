@@ -17,6 +17,9 @@ import type { Layer } from '../vocabulary';
 
 const DAYS_AHEAD = 14;
 
+/** No audit exists yet for a period that starts after this date. */
+export const lastPlannedDay = (today: PlantDate): PlantDate => addDays(today, DAYS_AHEAD);
+
 /** One shift on one date, one ISO week, or one month. */
 export interface Period extends AuditWindow {
   shiftId: string | null;
@@ -80,7 +83,7 @@ export function periodsToPlan(
 ): Period[] {
   const range = {
     from: addDays(zone.wallTimeAt(since).date, -1),
-    to: addDays(zone.wallTimeAt(now).date, DAYS_AHEAD),
+    to: lastPlannedDay(zone.wallTimeAt(now).date),
   };
   return periodsOn(zone, layer, shifts, range).filter(
     ({ windowStart, windowEnd }) => windowEnd > since && windowEnd > windowStart,

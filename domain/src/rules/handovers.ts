@@ -1,4 +1,7 @@
 import type { Audit } from '../api/audits';
+import type { Handover } from '../api/handovers';
+import { isEligible, type PlanningBasis } from '../planning/generate';
+import { type IssuedAudit, reissue } from '../planning/reconcile';
 import type { RefusalCode } from '../refusals';
 import type { Instant } from '../time/instants';
 
@@ -14,4 +17,27 @@ export function handOverObstacle(audit: Handable, now: Instant): RefusalCode | n
 
 export function canHandOver(audit: Handable, now: Instant): boolean {
   return handOverObstacle(audit, now) === null;
+}
+
+/** The `handed` fields tell planning to leave the assignee alone, and tell the record what happened. */
+export function handedOver<A extends IssuedAudit>(
+  audit: A,
+  { toUserId, handedAt, handedBy }: Pick<Handover, 'toUserId' | 'handedAt' | 'handedBy'>,
+): A {
+  return reissue(audit, { assigneeId: toUserId, handedAt, handedBy, handedFrom: audit.assigneeId });
+}
+
+/** A newly planned audit, after the hand-overs that would have moved it, in the order in which they were made. */
+export function withHandovers<A extends IssuedAudit>(
+  basis: Pick<PlanningBasis, 'people'>,
+  planned: A,
+  handovers: readonly Handover[],
+): A {
+  return handovers
+    .filter(({ from, to }) => planned.periodStart <= to && from <= planned.periodEnd)
+    .filter(({ toUserId }) => isEligible(basis, toUserId, planned.layer))
+    .reduce(
+      (audit, handover) => (audit.assigneeId === handover.fromUserId ? handedOver(audit, handover) : audit),
+      planned,
+    );
 }

@@ -1,6 +1,7 @@
 import { answers } from './answers';
 import { audits } from './audits';
 import { findings } from './findings';
+import { handovers } from './handovers';
 import { invites } from './invites';
 import { mails } from './mails';
 import { notices } from './notices';
@@ -21,4 +22,5 @@ export const MIGRATIONS: Record<string, string> = {
   '008_invites': invites,
   '009_mails': mails,
   '010_payments': payments,
+  '011_handovers': handovers,
 };

@@ -4,13 +4,16 @@ import {
   canHandOver,
   counted,
   dayInWords,
+  handedOver,
   type Handover,
   type HandoverInput,
   handOverObstacle,
+  type HandoverTally,
   type IssuedAudit,
+  lastPlannedDay,
   mayAudit,
+  NOT_HANDED,
   Refusal,
-  reissue,
   type User,
 } from '@tierwalk/domain';
 import type { Knex } from 'knex';
@@ -18,21 +21,13 @@ import { found } from '../../db/sql';
 import type { MemberContext } from '../../http/route';
 import { lockAudits, updateAudits } from '../audits/store';
 import { type NewNotice, notify } from '../notices/notify';
-import { lockPlant } from '../planning/replan';
+import { lockLiveAudits } from '../planning/liveAudits';
+import { editPlan, lockPlant } from '../planning/replan';
 import { findPeople, requireEligible } from '../schedules/assignees';
+import { HANDOVER_COLUMNS } from './queries';
 
 async function findPerson(tx: Knex, field: string, id: string): Promise<User> {
   return found((await findPeople(tx, field, [id]))[0]);
-}
-
-/** The `handed` fields tell planning to leave the assignee alone, and tell the record what happened. */
-function handedTo({ actor, now }: MemberContext, receiver: User, audit: IssuedAudit): IssuedAudit {
-  return reissue(audit, {
-    assigneeId: receiver.id,
-    handedAt: now,
-    handedBy: actor.id,
-    handedFrom: audit.assigneeId,
-  });
 }
 
 async function tell(
@@ -61,7 +56,7 @@ export async function handOverAudit(
   requireEligible(receiver, audit.layer, 'toUserId');
   if (audit.assigneeId === receiver.id) return published(audit);
 
-  const handed = handedTo(context, receiver, audit);
+  const handed = handedOver(audit, { toUserId, handedAt: now, handedBy: context.actor.id });
   await updateAudits(tx, [handed]);
   const [area] = await tx('areas').where({ id: audit.areaId }).pluck('name');
   const end = context.zone.wallTimeAt(audit.windowEnd);
@@ -75,9 +70,9 @@ export async function handOverAudit(
   return published(handed);
 }
 
-/** Hands over the unstarted audits whose period touches the dates, on the layers that the receiver holds. */
-export async function handOverDates(context: MemberContext, input: HandoverInput): Promise<Handover> {
-  const { tx, now } = context;
+/** Hands over the unstarted audits whose period touches the dates, planned yet or not, on the receiver's layers. */
+export async function handOverDates(context: MemberContext, input: HandoverInput): Promise<HandoverTally> {
+  const { tx, actor, now, today } = context;
   await lockPlant(tx);
   const giver = await findPerson(tx, 'fromUserId', input.fromUserId);
   const receiver = await findPerson(tx, 'toUserId', input.toUserId);
@@ -89,19 +84,44 @@ export async function handOverDates(context: MemberContext, input: HandoverInput
     .pluck('id');
   const audits = (await lockAudits(tx, ids)).filter((audit) => canHandOver(audit, now));
   const handed = audits.filter(({ layer }) => mayAudit(receiver, layer));
-  if (handed.length === 0) {
-    for (const { layer } of audits) requireEligible(receiver, layer, 'toUserId');
+  const reachesPastPlan = input.to > lastPlannedDay(today);
+  const layers = [...audits.map(({ layer }) => layer), ...(reachesPastPlan ? giver.layers : [])];
+  if (!layers.some((layer) => mayAudit(receiver, layer))) {
+    for (const layer of layers) requireEligible(receiver, layer, 'toUserId');
     return { handed: 0, kept: 0 };
   }
 
+  const handover = { ...input, handedBy: actor.id, handedAt: now };
+  await tx('handovers').insert(handover);
   await updateAudits(
     tx,
-    handed.map((audit) => handedTo(context, receiver, audit)),
+    handed.map((audit) => handedOver(audit, handover)),
   );
   await tell(context, receiver, {
     occasion: `${giver.id} ${input.from} ${now}`,
-    title: `${counted(handed.length, 'audit was', 'audits were')} handed to you`,
+    title: `${reachesPastPlan ? 'Audits were' : counted(handed.length, 'audit was', 'audits were')} handed to you`,
     body: `You are standing in from ${dayInWords(input.from)} to ${dayInWords(input.to)}. Home shows each audit on its day.`,
   });
   return { handed: handed.length, kept: audits.length - handed.length };
+}
+
+/** Its unstarted audits follow their schedules again. */
+export function withdrawHandover(context: MemberContext): Promise<Handover> {
+  const { tx, id, now } = context;
+  return editPlan(context, async () => {
+    const [removed]: Handover[] = await tx('handovers').where({ id }).delete().returning(HANDOVER_COLUMNS);
+    const handover = found(removed);
+    const handed = (await lockLiveAudits(tx, now)).filter(
+      (audit) =>
+        audit.handedAt === handover.handedAt &&
+        audit.handedFrom === handover.fromUserId &&
+        audit.assigneeId === handover.toUserId &&
+        audit.status === 'scheduled',
+    );
+    await updateAudits(
+      tx,
+      handed.map((audit) => ({ ...audit, ...NOT_HANDED })),
+    );
+    return handover;
+  });
 }

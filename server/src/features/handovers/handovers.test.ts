@@ -81,3 +81,26 @@ test('a hand-over to the same person is refused', async () => {
     toUserId: 'Choose someone else',
   });
 });
+
+test('a holiday next month is handed over today, and its audits go to the stand-in once they are planned', async () => {
+  const { admin, away, standIn, handOverDates } = await plantWithStandIn();
+  expect((await handOverDates('2026-11-26', '2026-11-26')).body).toEqual({ handed: 0, kept: 0 });
+
+  server.setTime('2026-11-20T13:00:00.000Z');
+  const handed = { periodStart: '2026-11-26', handedFrom: away.id, handedBy: admin.id, handedAt: START };
+  expect((await standIn.get('/me/audits')).items).toMatchObject([handed, handed, handed]);
+  const kept = (await away.get('/me/audits?from=2026-11-26&to=2026-11-26')).items;
+  expect(kept.map(({ periodKey }: any) => periodKey).sort()).toEqual(['2026-11-25#Night', '2026-W48']);
+});
+
+test('a withdrawn hand-over gives back its audits, and moves no later ones', async () => {
+  const { admin, standIn, handOverDates } = await plantWithStandIn();
+  await handOverDates('2026-11-16', '2026-11-26');
+  const [handover] = (await admin.get('/handovers')).items;
+  expect((await standIn.get('/me/audits')).items).toHaveLength(6);
+
+  expect((await admin.send('DELETE', `/handovers/${handover.id}`)).body).toEqual(handover);
+  server.setTime('2026-11-14T13:00:00.000Z');
+  expect((await standIn.get('/me/audits')).items).toEqual([]);
+  expect((await admin.get('/handovers')).items).toEqual([]);
+});

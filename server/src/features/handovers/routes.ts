@@ -1,6 +1,7 @@
 import { auditHandoverInput, handoverInput } from '@tierwalk/domain';
 import { route } from '../../http/route';
-import { handOverAudit, handOverDates } from './handOver';
+import { handOverAudit, handOverDates, withdrawHandover } from './handOver';
+import { listHandovers } from './queries';
 
 export const handoverRoutes = [
   route({
@@ -17,4 +18,11 @@ export const handoverRoutes = [
     input: handoverInput,
     handler: handOverDates,
   }),
+  route({
+    method: 'get',
+    path: '/handovers',
+    access: 'admin',
+    handler: async ({ tx, today }) => ({ items: await listHandovers(tx, today), next: null }),
+  }),
+  route({ method: 'delete', path: '/handovers/:id', access: 'admin', handler: withdrawHandover }),
 ];

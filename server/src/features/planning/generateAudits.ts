@@ -5,10 +5,12 @@ import {
   type Period,
   type PlanningBasis,
   reconcile,
+  withHandovers,
 } from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import { recordset, sql } from '../../db/sql';
 import { updateAudits } from '../audits/store';
+import { listHandovers } from '../handovers/queries';
 import { listSchedules } from '../schedules/queries';
 import type { Bank } from './bank';
 import { LIVE_AUDIT_COLUMNS, type LiveAudit, lockLiveAudits } from './liveAudits';
@@ -66,14 +68,15 @@ export async function generateAudits(
 
   const existing = await lockLiveAudits(tx, basis.since);
   const taken = new Set(existing.map(slotOf));
-  const stored = existing.concat(
-    await insertAudits(
-      tx,
-      plan.filter((audit) => audit.wanted && !taken.has(slotOf(audit))),
-    ),
+  const added = await insertAudits(
+    tx,
+    plan.filter((audit) => audit.wanted && !taken.has(slotOf(audit))),
   );
+  const handovers = added.length > 0 ? await listHandovers(tx, basis.zone.wallTimeAt(basis.since).date) : [];
+  const stored = existing.concat(added);
+  const assigned = existing.concat(added.map((audit) => withHandovers(basis, audit, handovers)));
 
-  const audits = stored.map((audit) =>
+  const audits = assigned.map((audit) =>
     settle(reconcile(basis, audit, planned.get(slotOf(audit))), basis.now, accessEndsAt),
   );
   await updateAudits(
