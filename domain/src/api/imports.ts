@@ -10,10 +10,14 @@ export type SheetFormat = (typeof SHEET_FORMATS)[number];
 
 export const IMPORT_TOO_LARGE = 'This file is over 5 MB. Remove its pictures and other sheets, or split it.';
 
-/** What a column can hold. `id` ties a row of the bank's own export to its question. */
-export type ImportField = QuestionField | 'id';
-export const IMPORT_FIELDS: ImportField[] = [...QUESTION_FIELDS, 'id'];
-export const IMPORT_LABELS: Record<ImportField, string> = { ...QUESTION_LABELS, id: 'Tierwalk ID' };
+/** What a column can hold. `limits` is Min and Max in one cell. `id` ties a row of the bank's own export to its question. */
+export type ImportField = QuestionField | 'limits' | 'id';
+export const IMPORT_FIELDS: ImportField[] = [...QUESTION_FIELDS, 'limits', 'id'];
+export const IMPORT_LABELS: Record<ImportField, string> = {
+  ...QUESTION_LABELS,
+  limits: 'Min and Max',
+  id: 'Tierwalk ID',
+};
 
 export const DECIMAL_MARKS = ['point', 'comma'] as const;
 export type DecimalMark = (typeof DECIMAL_MARKS)[number];

@@ -12,6 +12,7 @@ const TITLES: Partial<Record<ImportField, string>> = {
   expected: 'expected, expected result, expected response, expected value, correct answer, good answer',
   min: 'minimum, min value, lower limit, low limit, lower spec limit, lower, lsl, mínimo',
   max: 'maximum, max value, upper limit, high limit, upper spec limit, upper, usl, máximo',
+  limits: 'min/max, limits, range, spec limits, spec range, acceptable range, allowed range',
   unit: 'uom, unit of measure, unidad, einheit',
   severity: 'severity level, criticality, risk, risk level, priority, severidad',
   layers: 'audit layer, lpa layer, level, audit level, lpa level, tier, nivel, ebene',

@@ -132,6 +132,20 @@ test('limits under a two-row header are read, and percentages as they are shown'
   expect(await read('Question,Limits,\n,Min,Max\nCoolant strength,7%,8.5 %')).toMatchObject(coolant);
 });
 
+test.each([
+  ['Expected', '5.5–6.5', { min: 5.5, max: 6.5, unit: null }],
+  ['Expected', '5,5 bar - 6,5 bar', { min: 5.5, max: 6.5, unit: 'bar' }],
+  ['Range', '-25 to -18 °C', { min: -25, max: -18, unit: '°C' }],
+  ['Limits', '0.3 ± 0.1mm', { min: 0.2, max: 0.4, unit: 'mm' }],
+  ['Min / Max', '≤ 40%', { min: null, max: 40, unit: '%' }],
+  ['Min', '22-28', { min: 22, max: 28 }],
+  ['Min', '1e-3', { min: 0.001, max: null }],
+])('under %s, "%s" gives a number question its limits', async (title, cell, limits) => {
+  expect(await read(`Question\t${title}\nClamp pressure\t${cell}`)).toMatchObject([
+    { answerType: 'number', ...limits },
+  ]);
+});
+
 test('the admin corrects the columns and sets the defaults', async () => {
   const defaults = { answerType: 'pass_fail', layers: ['L2'], areaIds: [plant.areaId] };
   expect(
@@ -143,6 +157,8 @@ test.each([
   ['Question,Areas\nGuards are on,Press 1; Paint', '"Paint" is not an area of this plant'],
   ['Question,Category\nIs it clean, dry?,Method', 'more cells than the header'],
   ['Question,Areas\nGuards are on,/', '"/" is not an area'],
+  ['Question,Range\nFreezer,< 5', '"< 5" is not a range'],
+  ['Question,Range\nSpindle speed,1.200-1.500', 'could mean 1200 or 1.200'],
   ['Question,Min\nFreezer,(25)', '"(25)" is not a number'],
   ['Question,Severity\n,high', 'text is missing'],
   ['Question,Type,Min\nGuards are on,yes/no,3', 'go only with the answer type Number'],

@@ -8,6 +8,7 @@ import {
 import { exportedCell } from '../questions/exportBank';
 import type { PlantNames } from '../questions/queries';
 import { type CellReaders, Unread } from './cells';
+import { withLimitsSplit } from './limits';
 import { type Cell, visibleText } from './sheet';
 import type { Entry } from './table';
 import { isDash } from './words';
@@ -32,11 +33,12 @@ function isAsExported(cell: Cell, source: Question, field: QuestionField, names:
 }
 
 export function readEntry(
-  { line, cells, overflows }: Entry,
+  { line, cells: written, overflows }: Entry,
   source: Question | undefined,
   readers: CellReaders,
   names: PlantNames,
 ): Statement {
+  const cells = withLimitsSplit(written);
   const given: Partial<Record<QuestionField, unknown>> = {};
   const problems: string[] = [];
   if (overflows)
@@ -44,6 +46,8 @@ export function readEntry(
       'This row has more cells than the header. Put quotation marks around text that holds a separator',
     );
   if (cells.text === '') problems.push('The question’s text is missing');
+  if (cells.limits !== undefined)
+    problems.push(new Unread(cells.limits, 'is not a range. Write it like 5.5–6.5, 6 ± 0.5 or ≤ 40').problem);
   if (Object.values(cells).some((cell) => GARBLED.test(String(cell))) && !source)
     problems.push(
       'Some letters were garbled by a wrong encoding. Type them again, and save as “CSV UTF-8” or .xlsx',
