@@ -23,6 +23,7 @@ import { usePeople } from '@/hooks/usePeople';
 import { usePlant } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import { useScheduleInBulkMutation } from '@/store/api/schedules';
+import { LateStartWarning } from './LateStartWarning';
 import { PlanFields } from './PlanFields';
 import { newPlan } from './plans';
 import { WithSchedules } from './WithSchedules';
@@ -62,6 +63,8 @@ function BulkEditor({ schedules }: { schedules: Schedule[] }): ReactElement {
   const existing = schedules.filter(
     ({ layer, areaId }) => layers.includes(layer) && areaIds.includes(areaId),
   ).length;
+  const areasWithout = (layer: Layer): string[] =>
+    areaIds.filter((id) => !schedules.some((saved) => saved.layer === layer && saved.areaId === id));
 
   const chooseLayers = (chosen: Layer[]): void => {
     const planOf = (layer: Layer) =>
@@ -109,11 +112,8 @@ function BulkEditor({ schedules }: { schedules: Schedule[] }): ReactElement {
         </Card>
         {plans.map(({ id, layer }, index) => (
           <Card key={id} title={layerTitle(layer)} aria-label={layerTitle(layer)}>
-            <PlanFields
-              {...{ layer, people, activeShifts }}
-
-              path={`layers.${index}.`}
-            />
+            <LateStartWarning layer={layer} areaIds={areasWithout(layer)} />
+            <PlanFields {...{ layer, people, activeShifts }} path={`layers.${index}.`} />
           </Card>
         ))}
       </FormProvider>

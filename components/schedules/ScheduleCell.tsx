@@ -40,7 +40,7 @@ function summarise({ schedule, layer, shifts, auditors }: ScheduleCellProps): [R
     const badge = <Badge label={label} {...(warning && { tone: 'warning', icon: TriangleAlert })} />;
     return [badge, label];
   }
-  const who = describeAssignees(schedule, auditors);
+  const who = describeAssignees(schedule, shifts, auditors);
   const covered = shifts.filter(({ id }) => schedule.shiftIds?.includes(id)).map(({ name }) => name);
   const what = [counted(schedule.questionCount, 'question'), covered.join(', ')].filter(Boolean).join(' · ');
   const lines = (

@@ -18,6 +18,7 @@ import { usePeople } from '@/hooks/usePeople';
 import { useRouteFilters } from '@/hooks/useRouteFilters';
 import { usePlant } from '@/hooks/useSession';
 import { useSaveScheduleMutation } from '@/store/api/schedules';
+import { LateStartWarning } from './LateStartWarning';
 import { PlanFields } from './PlanFields';
 import { editablePlan, newPlan } from './plans';
 import { SchedulePreview } from './SchedulePreview';
@@ -62,6 +63,7 @@ function ScheduleEditor({ area, layer, saved }: ScheduleEditorProps): ReactEleme
             />
           )}
         </Card>
+        {!saved?.active && <LateStartWarning layer={layer} areaIds={[area.id]} />}
         <SchedulePreview />
       </FormProvider>
     </EditorScreen>

@@ -1,25 +1,27 @@
 import {
   counted,
   LAYER_CADENCE,
-  unique,
+  rotationsOf,
   type Layer,
   type LayerPlan,
   type ScheduleOutlook,
   type ScheduleWarning,
+  type Shift,
 } from '@tierwalk/domain';
 import type { Option } from '@/components/ui/options';
 
 /** "L1 · every shift" */
 export const layerTitle = (layer: Layer): string => `${layer} · ${LAYER_CADENCE[layer]}`;
 
-/** "By shift · 3 people", "Rotation of 4" or one name, counting only those among `eligible`. */
+/** "By shift · 3 people", "Rotation of 4" or one name, counting only those among `eligible` who get a turn. */
 export function describeAssignees(
-  { assigneeIds, shiftAssignees }: LayerPlan,
+  plan: LayerPlan,
+  shifts: readonly Shift[],
   eligible: readonly Option[],
 ): string {
-  const ids = unique([...assigneeIds, ...shiftAssignees.flatMap((list) => list.assigneeIds)]);
+  const ids = rotationsOf({ shifts }, plan).flat();
   const people = eligible.filter(({ value }) => ids.includes(value));
-  if (shiftAssignees.length > 0) return `By shift · ${counted(people.length, 'person', 'people')}`;
+  if (plan.shiftAssignees.length > 0) return `By shift · ${counted(people.length, 'person', 'people')}`;
   return people.length > 1 ? `Rotation of ${people.length}` : (people[0]?.label ?? 'Unassigned');
 }
 

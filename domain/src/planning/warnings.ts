@@ -6,7 +6,7 @@ import { isEligible, type PlanningBasis } from './generate';
 type Staffing = Pick<PlanningBasis, 'shifts' | 'people'>;
 
 /** The lists of people that a schedule's audits go to: for L1, one for each shift that it covers. */
-function rotationsOf({ shifts }: Staffing, schedule: LayerPlan): string[][] {
+export function rotationsOf({ shifts }: Pick<Staffing, 'shifts'>, schedule: LayerPlan): string[][] {
   if (schedule.layer !== 'L1') return [schedule.assigneeIds];
   return shifts
     .filter(({ id }) => schedule.shiftIds?.includes(id) ?? true)

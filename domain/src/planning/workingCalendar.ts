@@ -1,6 +1,6 @@
 import type { Closure } from '../api/closures';
 import type { Shift } from '../api/plants';
-import { type PlantDate, weekdayOf } from '../time/dates';
+import { datesIn, monthOf, type PlantDate, weekdayOf, weekOf } from '../time/dates';
 
 export interface WorkingCalendar {
   /** Active ones only, in the order in which they start. */
@@ -19,4 +19,16 @@ export function isWorkingDay(
   );
   const weekday = weekdayOf(date);
   return !closed && shifts.some(({ weekdays }) => weekdays.includes(weekday));
+}
+
+/** Whether this week's (L2) or month's (L3) audit would be due although its working days are over. */
+export function isPastWorkingDays(
+  calendar: WorkingCalendar,
+  areaId: string,
+  layer: 'L2' | 'L3',
+  today: PlantDate,
+): boolean {
+  const period = layer === 'L2' ? weekOf(today) : monthOf(today);
+  const worked = datesIn(period).filter((date) => isWorkingDay(calendar, areaId, date));
+  return worked.length > 0 && worked.every((date) => date < today);
 }
