@@ -1,5 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import {
+  activeOnly,
   areaChange,
   counted,
   newAreasInput,
@@ -7,13 +8,13 @@ import {
   type AreaChange,
   type NewAreasInput,
 } from '@tierwalk/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FormProvider, useForm, useFormContext } from 'react-hook-form';
+import { FormProvider, useForm, useFormContext, useWatch } from 'react-hook-form';
 import { Card } from '@/components/ui/Card';
 import { EditorScreen } from '@/components/ui/EditorScreen';
 import { FormSelect, FormSwitch, FormText } from '@/components/ui/Form';
-import { personOptions } from '@/components/ui/options';
+import { namedOptions, personOptions } from '@/components/ui/options';
 import { usePeople } from '@/hooks/usePeople';
 import { usePlant, useUser } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
@@ -34,19 +35,50 @@ function OwnerField(): ReactElement {
   );
 }
 
+function StartingPointCard(): ReactElement {
+  const { control } = useFormContext<NewAreasInput>();
+  const likeAreaId = useWatch({ control, name: 'likeAreaId' });
+  return (
+    <Card title="Questions and schedules">
+      <FormSelect
+        control={control}
+        name="likeAreaId"
+        label="Set up like"
+        hint={
+          likeAreaId
+            ? 'They get its questions, schedules and auditors. Audits begin at once.'
+            : 'Choose a similar area to copy its questions and schedules.'
+        }
+        options={[{ value: '', label: 'No other area' }, ...namedOptions(activeOnly(usePlant().areas))]}
+      />
+      {!likeAreaId && (
+        <FormSwitch
+          control={control}
+          name="askPlantWide"
+          label="Ask the plant-wide questions"
+          hint="Those that every area has now. Add others in the question bank."
+        />
+      )}
+    </Card>
+  );
+}
+
 export function NewAreasScreen(): ReactElement {
   const [addAreas] = useAddAreasMutation();
   const toast = useToast();
   const form = useForm({
     resolver: yupResolver(newAreasInput),
-    defaultValues: { areas: [], ownerUserId: useUser().id },
+    defaultValues: { areas: [], ownerUserId: useUser().id, likeAreaId: null, askPlantWide: true },
   });
   const save = async (input: NewAreasInput): Promise<void> => {
     const { items } = await addAreas(input).unwrap();
     toast.show({
       tone: 'success',
       title: `${counted(items.length, 'area')} added`,
-      message: 'Audits begin once an area has questions and a schedule.',
+      message: input.likeAreaId
+        ? 'Questions and schedules were copied.'
+        : 'Audits begin once an area has a schedule.',
+      action: { label: 'Schedules', onPress: () => router.dismissTo('/schedules') },
     });
   };
   return (
@@ -56,6 +88,7 @@ export function NewAreasScreen(): ReactElement {
           <AreaListField />
           <OwnerField />
         </Card>
+        <StartingPointCard />
       </FormProvider>
     </EditorScreen>
   );

@@ -57,7 +57,7 @@ export const {
       }),
       addAreas: build.mutation<Page<Area>, NewAreasInput>({
         query: (body) => ({ url: '/areas', method: 'POST', body }),
-        invalidatesTags: AFFECTED,
+        invalidatesTags: [...AFFECTED, 'Question'],
       }),
       updateArea: build.mutation<Area, AreaChange & { id: string }>({
         query: ({ id, ...body }) => ({ url: `/areas/${id}`, method: 'PATCH', body }),

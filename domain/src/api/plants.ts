@@ -105,6 +105,10 @@ export const newAreasInput = yup.object({
   areas: areaList,
   /** Whoever adds them, if left out. */
   ownerUserId: field.id(),
+  /** They get this area's questions and schedules. */
+  likeAreaId: field.id().nullable(),
+  /** They get the questions that every active area has. */
+  askPlantWide: yup.boolean(),
 });
 export type NewAreasInput = yup.InferType<typeof newAreasInput>;
 

@@ -12,11 +12,15 @@ import { requireIds } from '../../db/references';
 import { found, onDuplicate } from '../../db/sql';
 import type { MemberContext } from '../../http/route';
 import { editPlan } from '../planning/replan';
+import { extendQuestions } from '../questions/edits';
+import { copySchedules } from '../schedules/editSchedules';
 import { requireActiveCount } from './activeCount';
 import { AREA_COLUMNS, listAreas } from './queries';
 
 const nameTaken = (field: string) =>
   onDuplicate(fieldRefusal('invalid', field, 'Another area has this name'));
+
+const idsOf = (areas: Area[]): string[] => areas.map(({ id }) => id);
 
 async function requireOwner(tx: Knex, id: string): Promise<void> {
   await requireIds(tx, 'users', 'ownerUserId', [id]);
@@ -33,7 +37,7 @@ export function insertAreas(tx: Knex, areas: NewAreasInput['areas'], ownerUserId
 
 export function addAreas(context: MemberContext, input: NewAreasInput): Promise<Page<Area>> {
   const { tx, actor } = context;
-  const { areas, ownerUserId = actor.id } = input;
+  const { areas, ownerUserId = actor.id, likeAreaId, askPlantWide } = input;
   return editPlan(context, async () => {
     const present = activeOnly(await listAreas(tx));
     const repeat = repeatedName([...present, ...areas]);
@@ -42,6 +46,11 @@ export function addAreas(context: MemberContext, input: NewAreasInput): Promise<
     await requireOwner(tx, ownerUserId);
     const items = await insertAreas(tx, areas, ownerUserId);
     await requireActiveCount(tx, 'areas', 'areas');
+    if (likeAreaId) {
+      await requireIds(tx, 'areas', 'likeAreaId', [likeAreaId]);
+      await extendQuestions(context, [likeAreaId], idsOf(items));
+      await copySchedules(context, likeAreaId, idsOf(items));
+    } else if (askPlantWide) await extendQuestions(context, idsOf(present), idsOf(items));
     return { items, next: null };
   });
 }

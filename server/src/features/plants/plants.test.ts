@@ -144,6 +144,32 @@ describe('areas', () => {
     expect(areas.map(({ name }: any) => name)).toEqual(['Press 1', 'Weld cell', 'Paint', 'Assembly']);
   });
 
+  test('a line that is set up like another gets its questions and schedules, and so its audits', async () => {
+    const { plant, admin, audits } = await scheduledPlant();
+    const before = await audits();
+
+    const { items } = await admin.post('/areas', { areas: [{ name: 'Press 2' }], likeAreaId: plant.areaId });
+    const added = (await audits()).filter(({ areaId }: any) => areaId === items[0].id);
+    expect(added).toHaveLength(before.length);
+    expect(added[0].questions).toMatchObject([{ id: before[0].questions[0].id, version: 2 }]);
+
+    const likeAreaId = (await server.newPlant()).areaId;
+    expect((await admin.send('POST', '/areas', { areas: [{ name: 'Paint' }], likeAreaId })).status).toBe(404);
+  });
+
+  test('a new area can join the questions that every area has, and no others', async () => {
+    const plant = await server.newPlant();
+    const everywhere = (await plant.admin.get('/me')).plant.areas.map(({ id }: any) => id);
+    await addQuestion(plant, { areaIds: everywhere });
+    await addQuestion(plant, { areaIds: [plant.areaId] });
+
+    const { items } = await plant.admin.post('/areas', { areas: [{ name: 'Paint' }], askPlantWide: true });
+    expect((await plant.admin.get('/questions')).items).toMatchObject([
+      { version: 2, areaIds: [...everywhere, items[0].id] },
+      { version: 1, areaIds: [plant.areaId] },
+    ]);
+  });
+
   test('a plant cannot grow past the limit', async () => {
     const { admin } = await server.newPlant();
     const areas = Array.from({ length: LIMITS.areas - 1 }, (_, n) => ({ name: `Line ${n}` }));

@@ -54,3 +54,11 @@ export function changeQuestions(scope: ActorScope, change: BulkQuestionChange): 
     return { created: 0, updated: versions.length, unchanged: questions.length - versions.length };
   });
 }
+
+/** The questions that are asked in all of some areas come to be asked in others too. Call it inside `editPlan`. */
+export async function extendQuestions(scope: ActorScope, askedIn: string[], alsoIn: string[]): Promise<void> {
+  const versions = (await loadQuestions(scope.tx))
+    .filter(({ areaIds }) => askedIn.every((id) => areaIds.includes(id)))
+    .map((question) => nextVersion(question, { ...question, areaIds: [...question.areaIds, ...alsoIn] }));
+  await saveVersions(scope, versions);
+}

@@ -67,6 +67,17 @@ function staggered(plan: LayerPlan, place: number): LayerPlan {
   };
 }
 
+/** Gives new areas the schedules of another. Call it inside `editPlan`. */
+export async function copySchedules(scope: PlantScope, fromAreaId: string, areaIds: string[]): Promise<void> {
+  const plans = (await listSchedules(scope.tx)).filter(
+    ({ areaId, active }) => active && areaId === fromAreaId,
+  );
+  const copies = areaIds.flatMap((areaId, place) =>
+    plans.map((plan) => ({ ...staggered(plan, place + 1), areaId, id: randomUUID(), plantId: plan.plantId })),
+  );
+  await saveSchedules(scope, copies);
+}
+
 /** Gives the schedules that it wrote. */
 export function scheduleInBulk(scope: PlantScope, input: BulkScheduleInput): Promise<Page<Schedule>> {
   const { tx, plant } = scope;
