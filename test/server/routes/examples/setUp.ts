@@ -58,8 +58,13 @@ export const setUpExamples: Examples = {
     id: plant.shifts[2]!.id,
     body: { ...aShift(), active: true },
   })),
-  'POST /areas': forAdmins(({ auditor }) => ({
-    body: { areas: [{ name: newName() }], ownerUserId: auditor.id },
+  'POST /areas': forAdmins(({ auditor, plant }) => ({
+    body: {
+      areas: [{ name: newName() }],
+      ownerUserId: auditor.id,
+      likeAreaId: plant.areaId,
+      askPlantWide: true,
+    },
   })),
   'PATCH /areas/:id': forAdmins(async (scene) => ({
     id: await anAreaId(scene),
@@ -119,4 +124,9 @@ export const setUpExamples: Examples = {
   'POST /handovers': forAdmins(async (scene) => ({
     body: { ...NOVEMBER, fromUserId: (await anAudit(scene)).assigneeId, toUserId: scene.admin.id },
   })),
+  'GET /handovers': forAdmins(),
+  'DELETE /handovers/:id': forAdmins(async ({ admin, auditor }) => {
+    await admin.post('/handovers', { ...NOVEMBER, fromUserId: auditor.id, toUserId: admin.id });
+    return { id: (await admin.get('/handovers')).items.at(-1).id };
+  }),
 };
