@@ -10,6 +10,7 @@ import { pathOfRoute, tabs } from '@/config/navigation';
 import { colors } from '@/config/theme';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { useWidth } from '@/hooks/useWidth';
+import { FocusFrame } from './FocusFrame';
 import { menuIcons } from './menuIcons';
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
@@ -55,7 +56,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
 /** A browser keeps the other tabs behind the open one, where the keyboard would still reach them. */
 function TabScene({ children }: { children: ReactNode }): ReactElement {
   const hidden = !useIsFocused() && Platform.OS === 'web';
-  return <View className={hidden ? 'invisible flex-1' : 'flex-1'}>{children}</View>;
+  return <FocusFrame className={hidden ? 'invisible flex-1' : 'flex-1'}>{children}</FocusFrame>;
 }
 
 /** Home, Findings and Reports. At a desk the drawer takes the bar's place. */

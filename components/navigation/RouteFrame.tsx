@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Lock } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/Screen';
 import { mayOpen } from '@/config/navigation';
 import { useWidth } from '@/hooks/useWidth';
+import { FocusFrame } from './FocusFrame';
 import { ShellContext } from './ShellContext';
 import { TopBar } from './TopBar';
 
@@ -34,7 +34,7 @@ export function RouteFrame({ path, inMenu, children }: RouteFrameProps): ReactEl
   const { isDesk } = useWidth();
   const allowed = shell !== null && mayOpen(shell.user.role, path);
   return (
-    <View className="flex-1">
+    <FocusFrame className="flex-1">
       {shell && !isDesk && (inMenu || !allowed) && (
         <>
           <TopBar user={shell.user} unreadCount={shell.unreadCount} onMenu={shell.openMenu} />
@@ -42,6 +42,6 @@ export function RouteFrame({ path, inMenu, children }: RouteFrameProps): ReactEl
         </>
       )}
       {allowed ? children : <ForAdmins />}
-    </View>
+    </FocusFrame>
   );
 }

@@ -10,6 +10,7 @@ import { format } from 'date-fns/format';
 import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { FlatList, View, type ViewStyle } from 'react-native';
 import { dayToDate } from '@/components/ui/dates';
+import { gridCell, gridKeys } from '@/components/ui/gridKeys';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { CellMark } from './CellMark';
@@ -71,11 +72,19 @@ function Heading({ layer, column }: { layer: Layer; column: DateRange }): ReactE
 
 interface RowProps extends PlanLayout {
   row: PlanRow;
+  rowIndex: number;
   columnNames: string[];
   onOpen: (cell: PlanCell, title: string) => void;
 }
 
-const Row = memo(function Row({ row, columnNames, cellSize, labelWidth, onOpen }: RowProps): ReactElement {
+const Row = memo(function Row({
+  row,
+  rowIndex,
+  columnNames,
+  cellSize,
+  labelWidth,
+  onOpen,
+}: RowProps): ReactElement {
   const style = { ...COLUMN, height: cellSize + 2 };
   return (
     <Line label={row.label} labelWidth={labelWidth}>
@@ -86,6 +95,7 @@ const Row = memo(function Row({ row, columnNames, cellSize, labelWidth, onOpen }
             key={place}
             aria-label={`${title}. ${describeCell(cell)}`}
             style={style}
+            {...gridCell(rowIndex, place)}
             onPress={() => onOpen(cell, title)}
           >
             <CellMark state={cell.state} size={Math.min(32, cellSize - 4)} />
@@ -107,11 +117,18 @@ export function PlanRows({ grid: { layer, columns, rows }, layout, firstRows }: 
   const { openCell, cellSheet } = useCellOpener();
   const columnNames = useMemo(() => columns.map((column) => describeColumn(layer, column)), [layer, columns]);
   const keyOf = ({ areaId, shiftId }: PlanRow): string => `${areaId} ${shiftId}`;
-  const renderRow = (row: PlanRow): ReactElement => (
-    <Row key={keyOf(row)} row={row} columnNames={columnNames} onOpen={openCell} {...layout} />
+  const renderRow = (row: PlanRow, rowIndex: number): ReactElement => (
+    <Row
+      key={keyOf(row)}
+      row={row}
+      rowIndex={rowIndex}
+      columnNames={columnNames}
+      onOpen={openCell}
+      {...layout}
+    />
   );
   return (
-    <View className={firstRows ? '' : 'flex-1'}>
+    <View className={firstRows ? '' : 'flex-1'} {...gridKeys}>
       <View aria-hidden className="mb-1 border-b border-divider pb-1">
         <Line labelWidth={layout.labelWidth}>
           {columns.map((column) => (
@@ -125,7 +142,7 @@ export function PlanRows({ grid: { layer, columns, rows }, layout, firstRows }: 
         <FlatList
           data={rows}
           keyExtractor={keyOf}
-          renderItem={({ item }) => renderRow(item)}
+          renderItem={({ item, index }) => renderRow(item, index)}
           initialNumToRender={12}
           maxToRenderPerBatch={2}
           updateCellsBatchingPeriod={16}

@@ -1,8 +1,9 @@
-import { counted, type Area, type Layer, type ListedSchedule, type Shift } from '@tierwalk/domain';
+import { counted, type Area, type Layer, LAYERS, type ListedSchedule, type Shift } from '@tierwalk/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
+import { gridCell } from '@/components/ui/gridKeys';
 import { ChevronRight, Plus, TriangleAlert } from '@/components/ui/icons';
 import type { Option } from '@/components/ui/options';
 import { LayerChip } from '@/components/ui/StatusBadges';
@@ -14,6 +15,8 @@ import { describeAssignees, describeWarning } from './wording';
 
 export interface ScheduleCellProps {
   area: Area;
+  /** The area's place in the list. */
+  row: number;
   layer: Layer;
   schedule: ListedSchedule | undefined;
   shifts: readonly Shift[];
@@ -54,12 +57,13 @@ function summarise({ schedule, layer, shifts, auditors }: ScheduleCellProps): [R
 
 /** One layer in one area: a cell of the matrix, or with `asRow` a row of the area's card. */
 export function ScheduleCell({ asRow, ...cell }: ScheduleCellProps & { asRow?: boolean }): ReactElement {
-  const { area, layer } = cell;
+  const { area, row, layer } = cell;
   const [summary, spoken] = summarise(cell);
   return (
     <Touchable
       aria-label={`${area.name}, ${layer}: ${spoken}`}
       className={`min-h-14 flex-row items-center gap-3 py-2 ${asRow ? 'border-t border-divider' : '-mx-2 -my-2.5 px-2 hover:bg-inset'}`}
+      {...gridCell(row, LAYERS.indexOf(layer))}
       onPress={() => router.push(scheduleHref({ layer, areaId: area.id }))}
     >
       {asRow && (

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DataList } from '@/components/ui/DataList';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { gridKeys } from '@/components/ui/gridKeys';
 import { ArrowLeftRight, CalendarRange, Plus, SearchX } from '@/components/ui/icons';
 import { matchNamed } from '@/components/ui/options';
 import { PageHeader } from '@/components/ui/PageHeader';
@@ -51,10 +52,12 @@ export function SchedulesScreen(): ReactElement {
   useRefetchOnFocus(query);
 
   const areas = activeOnly(plant.areas);
+  const found = matchNamed(areas, filters.q ?? '');
   const byArea = groupBy(query.data ?? [], ({ areaId }) => areaId);
   const scheduled = areas.flatMap(({ id }) => activeOnly(byArea.get(id) ?? [])).length;
   const cellOf = (area: Area, layer: Layer): ScheduleCellProps => ({
     area,
+    row: found.indexOf(area),
     layer,
     schedule: byArea.get(area.id)?.find((schedule) => schedule.layer === layer),
     shifts: activeOnly(plant.shifts),
@@ -62,49 +65,51 @@ export function SchedulesScreen(): ReactElement {
   });
 
   return (
-    <DataList
-      query={query}
-      items={matchNamed(areas, filters.q ?? '')}
-      keyOf={({ id }) => id}
-      header={
-        <>
-          <PageHeader
-            icon={CalendarRange}
-            title="Schedules"
-            subtitle={
-              query.data &&
-              `${scheduled} of ${areas.length * LAYERS.length} area and layer pairs are scheduled`
-            }
-            actions={<Actions />}
+    <View className="flex-1" {...gridKeys}>
+      <DataList
+        query={query}
+        items={found}
+        keyOf={({ id }) => id}
+        header={
+          <>
+            <PageHeader
+              icon={CalendarRange}
+              title="Schedules"
+              subtitle={
+                query.data &&
+                `${scheduled} of ${areas.length * LAYERS.length} area and layer pairs are scheduled`
+              }
+              actions={<Actions />}
+            />
+            {(areas.length >= SEARCHABLE_FROM || filters.q !== undefined) && (
+              <SearchField label="Search areas" value={filters.q ?? ''} onChange={(q) => setFilters({ q })} />
+            )}
+          </>
+        }
+        columns={[
+          { title: 'Area', flex: 0.75, render: ({ name }) => name },
+          ...LAYERS.map((layer) => ({
+            title: layerTitle(layer),
+            render: (area: Area) => <ScheduleCell {...cellOf(area, layer)} />,
+          })),
+        ]}
+        renderCard={(area) => (
+          <Card title={area.name}>
+            <View className="-mb-3">
+              {LAYERS.map((layer) => (
+                <ScheduleCell key={layer} asRow {...cellOf(area, layer)} />
+              ))}
+            </View>
+          </Card>
+        )}
+        empty={
+          <EmptyState
+            icon={SearchX}
+            title="No area has that name"
+            action={{ label: 'Show all areas', onPress: clearFilters }}
           />
-          {(areas.length >= SEARCHABLE_FROM || filters.q !== undefined) && (
-            <SearchField label="Search areas" value={filters.q ?? ''} onChange={(q) => setFilters({ q })} />
-          )}
-        </>
-      }
-      columns={[
-        { title: 'Area', flex: 0.75, render: ({ name }) => name },
-        ...LAYERS.map((layer) => ({
-          title: layerTitle(layer),
-          render: (area: Area) => <ScheduleCell {...cellOf(area, layer)} />,
-        })),
-      ]}
-      renderCard={(area) => (
-        <Card title={area.name}>
-          <View className="-mb-3">
-            {LAYERS.map((layer) => (
-              <ScheduleCell key={layer} asRow {...cellOf(area, layer)} />
-            ))}
-          </View>
-        </Card>
-      )}
-      empty={
-        <EmptyState
-          icon={SearchX}
-          title="No area has that name"
-          action={{ label: 'Show all areas', onPress: clearFilters }}
-        />
-      }
-    />
+        }
+      />
+    </View>
   );
 }

@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { useToast } from '@/hooks/useToast';
 import { useUnsavedChanges, type Leave } from '@/hooks/useUnsavedChanges';
+import { useWidth } from '@/hooks/useWidth';
 import { FormError } from './Callout';
 import { DetailScreen, type DetailScreenProps } from './DetailScreen';
+import { OnEnter } from './Form';
 import { useSubmit } from './useSubmit';
 
 interface EditorScreenProps<Values extends FieldValues, Valid> extends Pick<
@@ -29,6 +32,7 @@ export function EditorScreen<Values extends FieldValues, Valid>({
   ...screen
 }: EditorScreenProps<Values, Valid>): ReactElement {
   const toast = useToast();
+  const { isDesk } = useWidth();
   const { isDirty } = useFormState({ control: form.control });
   const leave = useUnsavedChanges(isDirty, screen.fallback);
   const { submit, busy, error } = useSubmit(
@@ -48,7 +52,10 @@ export function EditorScreen<Values extends FieldValues, Valid>({
       banner={error ? <FormError message={error} /> : null}
       {...screen}
     >
-      {typeof children === 'function' ? children({ leave, submit }) : children}
+      {/* On a touch screen the return key only puts the keyboard away. */}
+      <OnEnter value={isDesk && Platform.OS === 'web' ? submit : undefined}>
+        {typeof children === 'function' ? children({ leave, submit }) : children}
+      </OnEnter>
     </DetailScreen>
   );
 }

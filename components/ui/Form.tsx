@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, use } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { DateField, type DateFieldProps } from './DateField';
 import { MultiSelectField, type MultiSelectFieldProps } from './MultiSelectField';
@@ -22,18 +22,23 @@ export const emailInput = {
   autoCorrect: false,
 } as const;
 
+/** What Enter does in the one-line text fields below. */
+export const OnEnter = createContext<(() => void) | undefined>(undefined);
+
 export function FormText<Values extends FieldValues, Valid>({
   control,
   name,
   ...props
 }: Bound<TextFieldProps, Values, Valid>): ReactElement {
   const { value, onChange, onBlur, ref, error } = useBoundField({ control, name });
+  const onEnter = use(OnEnter);
   return (
     <TextField
       ref={ref}
       value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
+      onSubmitEditing={props.multiline ? undefined : onEnter}
       error={error}
       {...props}
     />

@@ -43,7 +43,9 @@ export function QuestionBankScreen(): ReactElement {
   );
 
   return (
-    <View className="flex-1">
+    // The bar shows at the foot, but Tab reaches it before the list, which may be thousands of rows long.
+    <View className="flex-1 flex-col-reverse">
+      {selected.length > 0 && <SelectionBar {...{ selected, filters, total }} onChange={setSelected} />}
       <DataList
         {...list}
         keyOf={({ id }) => id}
@@ -79,7 +81,6 @@ export function QuestionBankScreen(): ReactElement {
           )
         }
       />
-      {selected.length > 0 && <SelectionBar {...{ selected, filters, total }} onChange={setSelected} />}
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { optionsOf } from '@/components/ui/options';
 import { Pills } from '@/components/ui/Pills';
 import { QueryPending } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
+import { useWidth } from '@/hooks/useWidth';
 import { isRefused } from '@/services/apiError';
 import type { Upload } from '@/services/uploads';
 import { useImportQuestionsMutation } from '@/store/api/imports';
@@ -34,6 +35,7 @@ interface ImportReviewProps {
 }
 
 export function ImportReview({ file, onBack, onImported }: ImportReviewProps): ReactElement {
+  const { isDesk } = useWidth();
   const plan = useImportPlan(file);
   const [send, sending] = useImportQuestionsMutation();
   const [chosenView, setView] = useState<Fate | 'all'>('all');
@@ -71,26 +73,34 @@ export function ImportReview({ file, onBack, onImported }: ImportReviewProps): R
     const { data } = await send({ file, options: plan.finalOptions });
     if (data) onImported(data);
   };
+  const action = {
+    label: count > 0 ? `Import ${counted(count, 'question')}` : 'Nothing to import',
+    disabled: count === 0 || Boolean(query.error),
+    busy: sending.isLoading || query.isFetching,
+    onPress: save,
+  };
+  const leftOut = faulty > 0 && (
+    <Text variant="label" tone="danger" className="text-center">
+      {counted(faulty, 'row')} with a problem will be left out
+    </Text>
+  );
 
   return (
     <DetailScreen
       {...frame}
       scroll={false}
       banner={error ? <FormError message={failureOf(error).message} /> : null}
+      // A keyboard would reach the foot only after every row.
+      action={isDesk ? action : undefined}
       footer={
-        <View className="gap-2 md:flex-row md:items-center md:justify-end md:gap-4">
-          {faulty > 0 && (
-            <Text variant="label" tone="danger" className="text-center">
-              {counted(faulty, 'row')} with a problem will be left out
-            </Text>
-          )}
-          <Button
-            label={count > 0 ? `Import ${counted(count, 'question')}` : 'Nothing to import'}
-            disabled={count === 0 || Boolean(query.error)}
-            busy={sending.isLoading || query.isFetching}
-            onPress={save}
-          />
-        </View>
+        isDesk ? (
+          leftOut
+        ) : (
+          <View className="gap-2 md:flex-row md:items-center md:justify-end md:gap-4">
+            {leftOut}
+            <Button {...action} />
+          </View>
+        )
       }
     >
       <DataList
