@@ -16,7 +16,7 @@ const TITLES: Partial<Record<ImportField, string>> = {
   unit: 'uom, unit of measure, unidad, einheit',
   severity: 'severity level, criticality, risk, risk level, priority, severidad',
   layers: 'audit layer, lpa layer, level, audit level, lpa level, tier, nivel, ebene',
-  areaIds: 'work area, production line, bereich',
+  areaIds: 'work area, production line, bereich, line, cell, work cell',
   alertTeamIds: 'team, alert, notify',
   guidance: 'guidance, look for, how to check, acceptance criteria, criteria, instruction, hint',
   reactionPlan: 'reaction, action if failed, action on fail, if no, plan de reacción, reaktionsplan',
@@ -96,8 +96,10 @@ export function matchColumns(titles: Cell[], rows: SheetRow[]): (ImportField | n
       return known ? { ...known, column } : [];
     })
     .sort((a, b) => a.rank - b.rank);
-  for (const { field, column } of named)
-    if (field !== 'text' && !fields.includes(field)) fields[column] = field;
+  for (const { field, column } of named) {
+    const numbersTheRows = titleKey(titles[column] ?? '') === 'line' && lettersIn(rows, column) === 0;
+    if (field !== 'text' && !numbersTheRows && !fields.includes(field)) fields[column] = field;
+  }
 
   const titled = named.filter(({ field }) => field === 'text').map(({ column }) => column);
   const left = [...titles.keys()]

@@ -36,14 +36,14 @@ function around(nominal: string, tolerance: string): Record<'min' | 'max', numbe
 /** "5.5–6.5 bar", "-25 to -18", "6 ± 0.5" or "≤ 40". */
 function limitsIn(cell: Cell | undefined): Cells | undefined {
   if (typeof cell !== 'string' || cell.length > LIMITS.name) return undefined;
-  const [parts] = SPELLINGS.flatMap((spelling) => spelling.exec(oneLine(cell))?.groups ?? []);
+  const parts = SPELLINGS.map((spelling) => spelling.exec(oneLine(cell))).find(Boolean)?.groups;
   if (!parts) return undefined;
   const { nominal, tolerance = '', ...limits } = parts;
   const bounds = nominal ? around(nominal, tolerance) : {};
   return bounds && { ...(limits as Limits), ...bounds };
 }
 
-const isFilled = (cell: Cell = ''): boolean => cell !== '' && !isDash(cell);
+const isFilled = (cell: Cell = ''): boolean => cell !== '' && !isDash(cell) && !/^n\/a$/i.test(String(cell));
 
 /** Moves limits that were written in one cell to Min, Max and Unit. What stays in `limits` could not be read. */
 export function withLimitsSplit({ limits, ...others }: Cells): Cells {

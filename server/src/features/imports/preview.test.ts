@@ -146,6 +146,11 @@ test.each([
   ]);
 });
 
+test('a column headed Line names areas, unless it only numbers the rows', async () => {
+  expect(await read('Line,Question\nPress 1,Guards are on')).toMatchObject([{ areaIds: [plant.areaId] }]);
+  expect(await read('Line,Question\n1,Guards are on')).toEqual(await read('Question\nGuards are on'));
+});
+
 test('the admin corrects the columns and sets the defaults', async () => {
   const defaults = { answerType: 'pass_fail', layers: ['L2'], areaIds: [plant.areaId] };
   expect(

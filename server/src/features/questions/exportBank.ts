@@ -30,7 +30,7 @@ function listed(known: Named[], ids: string[]): string {
 
 export function exportedCell(
   question: Question,
-  field: ImportField,
+  field: Exclude<ImportField, 'limits'>,
   { areas, teams }: PlantNames,
 ): SheetValue {
   switch (field) {
@@ -61,7 +61,7 @@ export async function exportBank({ tx, today }: PlantScope, format: SheetFormat)
     fileName: `questions-${today}`,
     title: 'Questions',
     batches: [await loadQuestions(tx)],
-    columns: IMPORT_FIELDS.map((field) => ({
+    columns: IMPORT_FIELDS.filter((field) => field !== 'limits').map((field) => ({
       title: IMPORT_LABELS[field],
       width: WIDTHS[field],
       value: (question) => exportedCell(question, field, names),
