@@ -4,6 +4,8 @@ import {
   bulkScheduleInput,
   byId,
   counted,
+  fieldRefusal,
+  isId,
   isStaffed,
   LAYERS,
   type BulkScheduleInput,
@@ -20,12 +22,13 @@ import { MultiSelectField } from '@/components/ui/MultiSelectField';
 import { namedOptions } from '@/components/ui/options';
 import { Text } from '@/components/ui/Text';
 import { usePeople } from '@/hooks/usePeople';
+import { useRouteFilters } from '@/hooks/useRouteFilters';
 import { usePlant } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import { useScheduleInBulkMutation } from '@/store/api/schedules';
 import { LateStartWarning } from './LateStartWarning';
 import { PlanFields } from './PlanFields';
-import { newPlan } from './plans';
+import { areasScheduledLike, editablePlan, newPlan } from './plans';
 import { WithSchedules } from './WithSchedules';
 import { layerTitle } from './wording';
 
@@ -34,6 +37,7 @@ const LAYER_OPTIONS = LAYERS.map((layer) => ({ value: layer, label: layer }));
 function describeOutcome(pairs: number, existing: number, replaceExisting: boolean): string {
   const added = `Adds ${counted(pairs - existing, 'schedule')}`;
   if (existing === 0) return added;
+  if (existing === pairs && replaceExisting) return `Replaces ${counted(existing, 'schedule')}`;
   return `${added} and ${replaceExisting ? `replaces ${existing}` : `leaves ${existing} unchanged`}`;
 }
 
@@ -44,12 +48,16 @@ function BulkEditor({ schedules }: { schedules: Schedule[] }): ReactElement {
   const [scheduleInBulk] = useScheduleInBulkMutation();
   const areas = activeOnly(plant.areas);
   const activeShifts = activeOnly(plant.shifts);
+  const { like } = useRouteFilters({ like: isId }).filters;
+  const pattern = schedules.find(({ id }) => id === like);
   const form = useForm({
     resolver: yupResolver(bulkScheduleInput),
     defaultValues: {
-      areaIds: areas.map(({ id }) => id),
-      layers: LAYERS.map((layer) => newPlan(layer, people)),
-      replaceExisting: false,
+      areaIds: pattern ? areasScheduledLike(pattern, schedules, areas) : areas.map(({ id }) => id),
+      layers: pattern
+        ? [editablePlan(pattern, people, activeShifts)]
+        : LAYERS.map((layer) => newPlan(layer, people)),
+      replaceExisting: Boolean(pattern),
     },
   });
   const { control } = form;
@@ -73,6 +81,12 @@ function BulkEditor({ schedules }: { schedules: Schedule[] }): ReactElement {
   };
   const save = async (input: BulkScheduleInput): Promise<void> => {
     const { items } = await scheduleInBulk(input).unwrap();
+    if (items.length === 0)
+      throw fieldRefusal(
+        'schedule_exists',
+        'replaceExisting',
+        'All of these exist. Switch this on to replace them.',
+      );
     toast.success(`${counted(items.length, 'schedule')} saved`);
   };
 

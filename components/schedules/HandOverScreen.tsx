@@ -1,13 +1,13 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { counted, handoverInput, type HandoverInput, lastPlannedDay, type Layer } from '@tierwalk/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { DaysFields } from '@/components/plant/DaysFields';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { EditorScreen } from '@/components/ui/EditorScreen';
 import { FormSelect } from '@/components/ui/Form';
-import { Info } from '@/components/ui/icons';
+import { Info, TriangleAlert } from '@/components/ui/icons';
 import { usePeople } from '@/hooks/usePeople';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import { useToast } from '@/hooks/useToast';
@@ -20,6 +20,7 @@ export function HandOverScreen(): ReactElement {
   const toast = useToast();
   const [handOverDates] = useHandOverDatesMutation();
   const form = useForm({ resolver: yupResolver(handoverInput), defaultValues: { from: today, to: today } });
+  const [leftOver, setLeftOver] = useState<string>();
   const auditors = active
     .filter(({ layers }) => layers.length > 0)
     .map(({ id, displayName, layers }) => ({ value: id, label: `${displayName} (${layers.join(', ')})` }));
@@ -42,14 +43,15 @@ export function HandOverScreen(): ReactElement {
     if (kept === 0 && !mayKeepLater) return true;
     const left = kept > 0 ? `still has ${counted(kept, 'audit')}` : 'may still get audits';
     form.reset(input);
-    form.setError('toUserId', {
-      message: `${giver} ${left} on a layer that ${receiver} does not hold. Choose someone for the rest, or close.`,
-    });
+    setLeftOver(
+      `${giver} ${left} on a layer that ${receiver} does not hold. Choose someone for the rest, or close.`,
+    );
     return false;
   };
 
   return (
     <EditorScreen title="Hand over audits" fallback="/schedules" form={form} onSave={handOver}>
+      {leftOver && <Callout alert tone="warning" icon={TriangleAlert} message={leftOver} />}
       <FormProvider {...form}>
         <Card>
           <FormSelect control={form.control} name="fromUserId" label="Who is away" options={auditors} />

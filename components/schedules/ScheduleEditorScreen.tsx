@@ -8,19 +8,23 @@ import {
   type Layer,
   type Schedule,
 } from '@tierwalk/domain';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { MissingScreen } from '@/components/plant/MissingScreen';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { EditorScreen } from '@/components/ui/EditorScreen';
 import { FormSwitch } from '@/components/ui/Form';
+import { Info } from '@/components/ui/icons';
 import { usePeople } from '@/hooks/usePeople';
 import { useRouteFilters } from '@/hooks/useRouteFilters';
 import { usePlant } from '@/hooks/useSession';
 import { useSaveScheduleMutation } from '@/store/api/schedules';
 import { LateStartWarning } from './LateStartWarning';
 import { PlanFields } from './PlanFields';
-import { editablePlan, newPlan } from './plans';
+import { areasScheduledLike, editablePlan, newPlan } from './plans';
 import { SchedulePreview } from './SchedulePreview';
 import { WithSchedules } from './WithSchedules';
 import { layerTitle } from './wording';
@@ -28,10 +32,35 @@ import { layerTitle } from './wording';
 interface ScheduleEditorProps {
   area: Area;
   layer: Layer;
-  saved: Schedule | undefined;
+  schedules: Schedule[];
 }
 
-function ScheduleEditor({ area, layer, saved }: ScheduleEditorProps): ReactElement {
+function ChangeAllAlike({
+  saved,
+  schedules,
+}: {
+  saved: Schedule;
+  schedules: Schedule[];
+}): ReactElement | null {
+  const { length } = areasScheduledLike(saved, schedules, usePlant().areas);
+  if (length < 2 || !saved.active) return null;
+  return (
+    <Callout
+      icon={Info}
+      message={`${length} areas have this same ${saved.layer} schedule. Saving here changes only this one.`}
+    >
+      <Button
+        variant="secondary"
+        label={`Change all ${length}`}
+        className="self-start"
+        onPress={() => router.replace({ pathname: '/schedules/several', params: { like: saved.id } })}
+      />
+    </Callout>
+  );
+}
+
+function ScheduleEditor({ area, layer, schedules }: ScheduleEditorProps): ReactElement {
+  const saved = schedules.find((schedule) => schedule.layer === layer && schedule.areaId === area.id);
   const activeShifts = activeOnly(usePlant().shifts);
   const { people } = usePeople();
   const [saveSchedule] = useSaveScheduleMutation();
@@ -51,6 +80,7 @@ function ScheduleEditor({ area, layer, saved }: ScheduleEditorProps): ReactEleme
       savedMessage="Schedule saved"
       onSave={(schedule) => saveSchedule({ ...schedule, id: saved?.id }).unwrap()}
     >
+      {saved && <ChangeAllAlike {...{ saved, schedules }} />}
       <FormProvider {...form}>
         <Card title={layerTitle(layer)}>
           <PlanFields {...{ layer, people, activeShifts }} />
@@ -59,7 +89,7 @@ function ScheduleEditor({ area, layer, saved }: ScheduleEditorProps): ReactEleme
               control={form.control}
               name="active"
               label="Active"
-              hint="Switching it off leaves an audit that is open now."
+              hint="An inactive schedule makes no new audits. One that is open now stays due."
             />
           )}
         </Card>
@@ -76,12 +106,7 @@ export function ScheduleEditorScreen(): ReactElement {
   if (!area || !layer) return <MissingScreen title="Schedule" fallback="/schedules" />;
   return (
     <WithSchedules title="Schedule">
-      {(schedules) => (
-        <ScheduleEditor
-          {...{ area, layer }}
-          saved={schedules.find((saved) => saved.layer === layer && saved.areaId === areaId)}
-        />
-      )}
+      {(schedules) => <ScheduleEditor {...{ area, layer, schedules }} />}
     </WithSchedules>
   );
 }

@@ -1,4 +1,12 @@
-import { mayAudit, type Layer, type LayerPlan, type Shift, type User } from '@tierwalk/domain';
+import {
+  type Area,
+  mayAudit,
+  type Layer,
+  type LayerPlan,
+  type Schedule,
+  type Shift,
+  type User,
+} from '@tierwalk/domain';
 import type { Href } from 'expo-router';
 import { personOptions, type Option } from '@/components/ui/options';
 
@@ -47,4 +55,22 @@ export function editablePlan(
       assigneeIds: stillEligible(saved.shiftAssignees.find(({ shiftId }) => shiftId === id)?.assigneeIds),
     })),
   };
+}
+
+/** Whose turn comes first is left out, since scheduling several areas starts each with someone else. */
+function planKey({ layer, questionCount, active, shiftIds, assigneeIds, shiftAssignees }: LayerPlan): string {
+  const byShift = shiftAssignees.flatMap((list) => list.assigneeIds.map((id) => list.shiftId + id));
+  return [layer, questionCount, active, ...[...(shiftIds ?? []), ...assigneeIds, ...byShift].sort()].join();
+}
+
+/** The active areas that have the same schedule as this one, its own among them. */
+export function areasScheduledLike(
+  plan: LayerPlan,
+  schedules: readonly Schedule[],
+  areas: readonly Area[],
+): string[] {
+  const alike = new Set(
+    schedules.filter((other) => planKey(other) === planKey(plan)).map(({ areaId }) => areaId),
+  );
+  return areas.filter(({ id, active }) => active && alike.has(id)).map(({ id }) => id);
 }

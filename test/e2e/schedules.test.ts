@@ -88,6 +88,53 @@ test('scheduling several areas fills the matrix, and leaves what was there', asy
   await expectAccessible(page);
 });
 
+test('a new manager takes over every line that shares a schedule, in one edit', async ({
+  page,
+  server,
+  plant,
+  openAs,
+}) => {
+  await server.addPerson(plant, { displayName: 'New manager', layers: ['L2'] });
+  await addQuestion(plant);
+  for (const { id } of plant.areas) await addSchedule(plant, { layer: 'L2', areaId: id, questionCount: 7 });
+  await openAs(plant.admin, '/schedules');
+
+  await page.getByRole('button', { name: 'Press 1, L2' }).click();
+  await page.getByRole('button', { name: 'Change all 2' }).click();
+  await expect(page.getByText('Replaces 2 schedules')).toBeVisible();
+  for (const name of ['Quality manager', 'New manager']) await page.getByRole('checkbox', { name }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: 'L2: New manager 7 questions' })).toHaveCount(2);
+});
+
+test('a Monday-to-Friday plant that schedules on a Saturday is warned of that week’s L2', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const plant = await server.newPlant({
+    shifts: [{ name: 'Day', start: '06:00', end: '14:00', weekdays: [1, 2, 3, 4, 5] }],
+  });
+  await server.advanceTo('2026-11-07T15:00:00.000Z');
+  await openAs(plant.admin, '/schedules/several');
+
+  await expect(page.getByText(/^No working day is left/)).toHaveText(['No working day is left this week']);
+});
+
+test('a line added later is set up like another', async ({ page, plant, openAs }) => {
+  await addQuestion(plant);
+  await addSchedule(plant, { questionCount: 7 });
+  await openAs(plant.admin, '/plant/areas/new');
+
+  await page.getByRole('textbox', { name: 'Areas' }).fill('Press 2');
+  await page.getByLabel('Set up like').selectOption({ label: 'Press 1' });
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('status').getByRole('button', { name: 'Schedules' }).click();
+
+  await expect(page.getByRole('button', { name: 'Press 2, L1: Quality manager 7 questions' })).toBeVisible();
+});
+
 test('Home leads an admin to the audits that nobody has', async ({ page, plant, openAs }) => {
   await addQuestion(plant);
   await addSchedule(plant, { layer: 'L2', assigneeIds: [] });
@@ -124,4 +171,23 @@ test('an admin hands two days of someone’s audits to stand-ins', async ({ page
   await expect(page.getByRole('heading', { name: 'Schedules' })).toBeVisible();
   expect((await relief.get('/me/audits')).items).toHaveLength(6);
   expect((await plant.admin.get('/me/audits')).items).toMatchObject([{ layer: 'L2', handedFrom: away.id }]);
+});
+
+test('an admin hands over a holiday next month, and withdraws it', async ({
+  page,
+  server,
+  plant,
+  openAs,
+}) => {
+  const away = await server.addPerson(plant, { displayName: 'Line lead', layers: ['L1'] });
+  await openAs(plant.admin, '/schedules/hand-over');
+  await page.getByLabel('Who is away').selectOption(away.id);
+  await page.getByLabel('First day').fill('2026-12-14');
+  await page.getByLabel('Who takes over').selectOption(plant.admin.id);
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await page.getByRole('button', { name: 'Hand over' }).click();
+  await page.getByRole('button', { name: 'Withdraw: Quality manager for Line lead' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Withdraw' }).click();
+  await expect(page.getByText('Who is standing in')).toBeHidden();
 });
