@@ -34,24 +34,24 @@ function stepsOf({ hasQuestions, hasColleagues, hasSchedules, hasAudits }: Plant
       ],
     },
     {
+      title: 'Invite your auditors',
+      icon: UserPlus,
+      done: hasColleagues,
+      advice: 'Once they join, you can give them audits. Or walk the first ones yourself.',
+      actions: [{ label: 'Invite people', href: '/people/invite' }],
+    },
+    {
       title: 'Schedule the audits',
       icon: CalendarRange,
       done: hasAudits,
       advice: hasSchedules
         ? 'No schedule has made an audit yet. Each needs questions for its layer and area.'
-        : 'Every area and all three layers, in one step.',
+        : 'Every area and all three layers, in one step. Audits are due from then on.',
       actions: [
         hasSchedules
           ? { label: 'Check the schedules', href: '/schedules' }
           : { label: 'Schedule your areas', href: '/schedules/several' },
       ],
-    },
-    {
-      title: 'Invite your auditors',
-      icon: UserPlus,
-      done: hasColleagues,
-      advice: 'This can wait: you can walk the first audits yourself.',
-      actions: [{ label: 'Invite people', href: '/people/invite' }],
     },
   ];
 }

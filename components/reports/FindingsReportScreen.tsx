@@ -55,7 +55,7 @@ function AgeCard({ report: { unclosedByAge, layer } }: { report: FindingsReport 
   return (
     <Card
       title="Not closed, by age"
-      trailing={<Text variant="meta">{total} today, whenever opened</Text>}
+      trailing={<Text variant="meta">{total} as of today</Text>}
       className={IN_CARD_ROW}
     >
       {unclosedByAge.map(({ label, count, from, to }) => (

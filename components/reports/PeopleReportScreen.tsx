@@ -37,9 +37,9 @@ function LastAudit({ at }: { at: string | null }): ReactElement {
 }
 
 const COLUMNS: Column<PersonCounts>[] = [
-  { title: 'Person', flex: 2, render: ({ personName }) => personName },
+  { title: 'Person', flex: 3, render: ({ personName }) => personName },
   { title: 'Layer', width: 44, render: ({ layer }) => <LayerChip layer={layer} /> },
-  { title: 'Last audit', flex: 3, render: ({ lastAuditAt }) => <LastAudit at={lastAuditAt} /> },
+  { title: 'Last audit', flex: 2, render: ({ lastAuditAt }) => <LastAudit at={lastAuditAt} /> },
   { title: 'Done', width: 44, align: 'right', render: ({ done }) => done },
   {
     title: 'Missed',

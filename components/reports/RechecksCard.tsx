@@ -18,11 +18,14 @@ import { ShortList } from './ShortList';
 const TONES: Record<RecheckOutcome, Tone> = { held: 'success', failed: 'danger', waiting: 'neutral' };
 
 export function RechecksCard({ rechecks }: Pick<FindingsReport, 'rechecks'>): ReactElement {
+  const failedFirst = [...rechecks.latest].sort(
+    (a, b) => Number(!a.failedFindingId) - Number(!b.failedFindingId),
+  );
   return (
     <Card title="Did the fix hold?">
       {rechecks.count > 0 && <Text>{describeRechecks(rechecks)}</Text>}
       <ShortList
-        items={rechecks.latest}
+        items={failedFirst}
         count={rechecks.count}
         first={4}
         empty="No finding was closed with a recheck on these dates. When you close one, have its question asked again in the area’s next audits."

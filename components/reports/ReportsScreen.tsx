@@ -1,5 +1,6 @@
 import { type Report, unique } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { ExportButton } from '@/components/exports/ExportButton';
 import { Card } from '@/components/ui/Card';
 import { PageHeader } from '@/components/ui/PageHeader';
@@ -43,6 +44,7 @@ export function ReportsScreen(): ReactElement {
   const filtering = useReportFilters();
   const { query } = filtering;
   const result = useReportQuery(query);
+  const exportButton = <ExportButton onPress={() => openExport(query)} />;
   return (
     <Screen onRefresh={result.refetch}>
       <PageHeader
@@ -51,11 +53,16 @@ export function ReportsScreen(): ReactElement {
           <>
             {!isPhone && <LayerPills {...filtering} />}
             <ReportRange {...filtering} />
-            <ExportButton onPress={() => openExport(query)} />
+            {!isPhone && exportButton}
           </>
         }
       />
-      {isPhone && <LayerPills {...filtering} />}
+      {isPhone && (
+        <View className="flex-row items-center justify-between gap-4">
+          <LayerPills {...filtering} />
+          {exportButton}
+        </View>
+      )}
       <ReportView result={result}>
         {(report) => (
           <>

@@ -57,7 +57,7 @@ export function PlantSetupScreen(): ReactElement {
             {...(isLast
               ? { label: 'Create plant', icon: Check, busy }
               : { label: 'Next', iconAfter: ArrowRight })}
-            className="flex-1"
+            className="flex-1 md:ml-auto md:max-w-56"
             onPress={submit}
           />
         </>

@@ -14,7 +14,7 @@ export async function describeReadiness({ tx, now }: PlantScope): Promise<PlantR
     tx,
     `select schedule_id, layer, area_id, count(*) from audits
      where window_end > :now and assignee_id is null and status = 'scheduled' and cancelled_at is null
-     group by schedule_id, layer, area_id order by min(window_end), area_id`,
+     group by schedule_id, layer, area_id order by min(window_end), (select position from areas where id = area_id)`,
     { now },
   );
   return { ...found(steps), unassigned };
