@@ -50,7 +50,7 @@ test('on every desk screen Tab reaches each control, in sight and marked, and no
     '/questions': question.text,
     [`/questions/${question.id}`]: 'Severity',
     '/questions/import': 'Or paste them',
-    '/schedules': '10 questions',
+    '/schedules': 'Add schedule',
     '/schedules/several': 'Shifts covered',
     '/schedules/hand-over': 'Who is away',
     [`/schedules/edit?layer=L1&area=${plant.areaId}`]: 'Show all',

@@ -46,6 +46,11 @@ const importOf = (name: string, options: object) => async (scene: Scene) => ({
   body: { options: { ...options, defaults: { ...(await placement(scene)), severity: 'low' } } },
 });
 
+/** From someone new, since it also takes the audits that later examples plan. */
+async function aHandover({ server, plant, admin }: Scene) {
+  return { ...NOVEMBER, fromUserId: (await server.addPerson(plant)).id, toUserId: admin.id };
+}
+
 export const setUpExamples: Examples = {
   'GET /health': forPublic(),
   'GET /time-zones': forAccounts(),
@@ -121,12 +126,10 @@ export const setUpExamples: Examples = {
     id: (await anAudit(scene)).id,
     body: { toUserId: scene.admin.id },
   })),
-  'POST /handovers': forAdmins(async (scene) => ({
-    body: { ...NOVEMBER, fromUserId: (await anAudit(scene)).assigneeId, toUserId: scene.admin.id },
-  })),
+  'POST /handovers': forAdmins(async (scene) => ({ body: await aHandover(scene) })),
   'GET /handovers': forAdmins(),
-  'DELETE /handovers/:id': forAdmins(async ({ admin, auditor }) => {
-    await admin.post('/handovers', { ...NOVEMBER, fromUserId: auditor.id, toUserId: admin.id });
-    return { id: (await admin.get('/handovers')).items.at(-1).id };
+  'DELETE /handovers/:id': forAdmins(async (scene) => {
+    await scene.admin.post('/handovers', await aHandover(scene));
+    return { id: (await scene.admin.get('/handovers')).items.at(-1).id };
   }),
 };
