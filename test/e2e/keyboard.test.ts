@@ -94,7 +94,8 @@ test('from the menu, an admin moves through the matrix with arrows, saves a sche
   await tabTo(button(page, 'Schedules'), 'Shift+Tab');
   await press(page, 'Enter');
   await expect(button(page, 'Press 1, L1: Add schedule')).toBeVisible();
-  await press(page, 'Tab');
+  // The first stop is the page itself, for scrolling.
+  await press(page, 'Tab', 'Tab');
   await expect(button(page, 'Schedule several areas')).toBeFocused();
 
   await press(page, 'Tab', 'ArrowDown', 'End', 'ArrowLeft', 'Space');
@@ -122,7 +123,8 @@ test('the grid takes arrows, and Escape closes a cell’s sheet and returns to t
   await expect(button(page, 'Dismiss')).toBeFocused();
   await press(page, 'Escape');
   await expect(cell('Swing, Mon 2 Nov')).toBeFocused();
-  await press(page, 'Tab');
+  // The first stop is the page itself, for scrolling.
+  await press(page, 'Tab', 'Tab');
   await expect(cell('Night, Sun 1 Nov')).toBeFocused();
 });
 
