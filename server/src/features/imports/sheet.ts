@@ -34,7 +34,7 @@ export function visibleText(text: string): string {
   return storableText(stripVTControlCharacters(text))
     .normalize('NFC')
     .replace(/[\u00AD\u200B]/g, '')
-    .replace(/(?:(?!\n)[\s\p{Control}])+/gu, ' ')
+    .replace(/(?! \w)(?:(?!\n)[\s\p{Control}])+/gu, ' ')
     .replace(/ ?\n ?/g, '\n')
     .trim()
     .replace(/^'(?=[=+\-@])/, '');
