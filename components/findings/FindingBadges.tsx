@@ -1,15 +1,24 @@
-import { daysOverdue, type Finding } from '@tierwalk/domain';
+import { daysOverdue, type Finding, type PlantDate } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Clock } from '@/components/ui/icons';
 import { FindingStatusBadge, OverdueBadge, SeverityBadge } from '@/components/ui/StatusBadges';
 import { usePlantTime } from '@/hooks/usePlantTime';
+
+/** The badge of a finding that is due today or overdue. */
+export function dueBadgeOf(finding: Finding, today: PlantDate): ReactElement | null {
+  if (finding.status === 'closed' || finding.dueDate > today) return null;
+  const days = daysOverdue(finding, today);
+  return days > 0 ? <OverdueBadge days={days} /> : <Badge label="Due today" tone="warning" icon={Clock} />;
+}
 
 export function FindingBadges({ finding }: { finding: Finding }): ReactElement {
   // By today's date rather than the server's `overdue`, which goes stale in the cache.
   const { today } = usePlantTime();
   return (
     <View className="flex-row flex-wrap gap-2">
-      <OverdueBadge days={daysOverdue(finding, today)} />
+      {dueBadgeOf(finding, today)}
       <FindingStatusBadge status={finding.status} />
       <SeverityBadge severity={finding.severity} />
     </View>

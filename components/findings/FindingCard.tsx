@@ -1,6 +1,7 @@
 import { type Finding, findingLabel, findingTitle } from '@tierwalk/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { dotted } from '@/components/home/wording';
 import { Card } from '@/components/ui/Card';
 import { formatDay } from '@/components/ui/dates';
 import { Text } from '@/components/ui/Text';
@@ -11,7 +12,7 @@ export function openFinding({ id }: Pick<Finding, 'id'>): void {
   router.push(`/findings/${id}`);
 }
 
-export function FindingCard({ finding }: { finding: Finding }): ReactElement {
+export function FindingCard({ finding, hideOwner }: { finding: Finding; hideOwner?: boolean }): ReactElement {
   const { today, wallTimeOf } = usePlantTime();
   const when = finding.closedAt
     ? `closed ${formatDay(wallTimeOf(finding.closedAt).date, today)}`
@@ -23,7 +24,7 @@ export function FindingCard({ finding }: { finding: Finding }): ReactElement {
         {findingTitle(finding)}
       </Text>
       <Text variant="meta">
-        {[findingLabel(finding.number), finding.areaName, finding.ownerName, when].join(' · ')}
+        {dotted(findingLabel(finding.number), finding.areaName, !hideOwner && finding.ownerName, when)}
       </Text>
     </Card>
   );

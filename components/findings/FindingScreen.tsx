@@ -24,8 +24,7 @@ import { useMoves } from './useMoves';
 const page = { narrow: true, fallback: '/findings' } as const;
 
 function LoadedFinding({ finding, query }: { finding: FindingDetail; query: Query<unknown> }): ReactElement {
-  const { question, ownerId, dueDate } = finding;
-  const closed = finding.status === 'closed';
+  const { question, status, ownerId, dueDate } = finding;
   const assignment = useForm<ReassignInput>({ values: { ownerId, dueDate } });
   const moves = useMoves(finding);
   const movable = moves.allowed.length > 0;
@@ -45,13 +44,13 @@ function LoadedFinding({ finding, query }: { finding: FindingDetail; query: Quer
       }
     >
       <StaleNotice query={query} />
-      <Card stripe={closed ? 'success' : 'danger'}>
+      <Card stripe={status === 'closed' ? 'success' : 'danger'}>
         <FindingBadges finding={finding} />
         <Text variant="section" heading={2}>
           {question.text}
         </Text>
         <AnswerGiven question={question} answer={finding.answer} />
-        {question.reactionPlan && !closed ? (
+        {question.reactionPlan && status === 'open' ? (
           <Callout title="Reaction plan" message={question.reactionPlan} />
         ) : null}
         <Assignment finding={finding} form={assignment} />

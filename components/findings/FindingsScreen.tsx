@@ -1,11 +1,4 @@
-import {
-  daysOverdue,
-  type Finding,
-  findingLabel,
-  findingTitle,
-  isOverdue,
-  type PlantDate,
-} from '@tierwalk/domain';
+import { type Finding, findingLabel, findingTitle, type PlantDate } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { ListExport } from '@/components/exports/ListExport';
 import { DataList } from '@/components/ui/DataList';
@@ -13,12 +6,13 @@ import { formatDay } from '@/components/ui/dates';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchX, ShieldCheck, TriangleAlert } from '@/components/ui/icons';
 import { PageHeader } from '@/components/ui/PageHeader';
-import { FindingStatusBadge, OverdueBadge, SeverityBadge } from '@/components/ui/StatusBadges';
+import { FindingStatusBadge, SeverityBadge } from '@/components/ui/StatusBadges';
 import type { Column } from '@/components/ui/Table';
 import { Text } from '@/components/ui/Text';
 import { usePagedList } from '@/hooks/usePagedList';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import { useFindingsInfiniteQuery } from '@/store/api/findings';
+import { dueBadgeOf } from './FindingBadges';
 import { FindingCard, openFinding } from './FindingCard';
 import { FindingFilterBar } from './FindingFilterBar';
 import { type FindingFiltering, useFindingFilters } from './useFindingFilters';
@@ -44,12 +38,7 @@ const columns = (today: PlantDate): Column<Finding>[] => [
   {
     title: 'Due',
     width: 144,
-    render: (finding) =>
-      isOverdue(finding, today) ? (
-        <OverdueBadge days={daysOverdue(finding, today)} />
-      ) : (
-        formatDay(finding.dueDate, today)
-      ),
+    render: (finding) => dueBadgeOf(finding, today) ?? formatDay(finding.dueDate, today),
   },
 ];
 

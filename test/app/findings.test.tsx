@@ -80,6 +80,25 @@ test('an owner opens a finding from the list and contains it, with a note', asyn
   ]);
 });
 
+test('an owner closes a finding that is due today, and has its fix checked', async () => {
+  const dueToday = { ...finding, dueDate: '2026-11-03' };
+  const app = await renderApp(`/findings/${finding.id}`, {
+    replies: { 'GET /findings/:id': dueToday, 'POST /findings/:id/transition': dueToday },
+  });
+  expect(await screen.findByText('Due today')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: /On closing/ }));
+  fireEvent.press(screen.getByRole('switch', { name: 'Check that the fix holds' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  fireEvent.changeText(screen.getByLabelText('Note (required)'), 'New lock fitted.');
+  await pass(50);
+  fireEvent.press(screen.getByRole('button', { name: 'Close finding' }));
+  await pass(50);
+
+  expect(app.callsTo(`POST /findings/${finding.id}/transition`)).toMatchObject([
+    { body: { to: 'closed', recheckCount: 3 } },
+  ]);
+});
+
 test('an audit in the list opens its record', async () => {
   const record = {
     ...anAudit({
