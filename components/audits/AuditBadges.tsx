@@ -7,7 +7,7 @@ import { AuditStatusBadge, LayerChip } from '@/components/ui/StatusBadges';
 
 export function AuditBadges({ audit, withLayer }: { audit: ListedAudit; withLayer?: boolean }): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="max-w-full flex-row flex-wrap gap-2">
       {withLayer && <LayerChip layer={audit.layer} />}
       {audit.cancelledAt ? (
         <Badge label="Cancelled" icon={Ban} />

@@ -1,6 +1,7 @@
 import { describePeriod, type ListedAudit } from '@tierwalk/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { ListExport } from '@/components/exports/ListExport';
 import { Card } from '@/components/ui/Card';
 import { DataList } from '@/components/ui/DataList';
@@ -31,10 +32,13 @@ const columns: Column<ListedAudit>[] = [
 function renderCard(audit: ListedAudit): ReactElement {
   return (
     <Card onPress={() => open(audit)}>
-      <AuditBadges withLayer audit={audit} />
-      <Text variant="cardTitle" weight="semibold">
-        {audit.areaName}
-      </Text>
+      <View className="flex-row flex-wrap items-center gap-2">
+        <LayerChip layer={audit.layer} />
+        <Text variant="cardTitle" className="grow basis-24">
+          {audit.areaName}
+        </Text>
+        <AuditBadges audit={audit} />
+      </View>
       <Text variant="meta">
         {describePeriod(audit)} · {personOf(audit)}
       </Text>
