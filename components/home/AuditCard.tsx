@@ -11,6 +11,7 @@ import { AuditStatusBadge, LayerChip } from '@/components/ui/StatusBadges';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors } from '@/config/theme';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useHeldAudit } from '@/hooks/useHeldAudit';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import { useAreaName, useExpired, usePlant, useUser } from '@/hooks/useSession';
@@ -19,7 +20,12 @@ import { useSubscribePrompt } from './useSubscribePrompt';
 import { dotted, headlineOf, progressOf, windowOf } from './wording';
 
 function BlockedStart(): ReactElement {
-  return <Button variant="secondary" icon={Lock} label="Start" onPress={useSubscribePrompt()} />;
+  const confirm = useConfirm();
+  const { title, message, label, href } = useSubscribePrompt();
+  const explain = async (): Promise<void> => {
+    if (await confirm({ title, message, confirmLabel: label, cancelLabel: 'Not now' })) router.navigate(href);
+  };
+  return <Button variant="secondary" icon={Lock} label="Start" onPress={explain} />;
 }
 
 function AuditAction({ audit, isNext }: { audit: HeldAudit; isNext: boolean }): ReactElement | null {

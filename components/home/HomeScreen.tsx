@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import { UnsentCritical } from '@/components/outbox/UnsentCritical';
 import { SetupSteps } from '@/components/plant/SetupSteps';
 import { UnassignedAudits } from '@/components/schedules/UnassignedAudits';
-import { Callout } from '@/components/ui/Callout';
 import { formatWeekday } from '@/components/ui/dates';
-import { AlarmClock, CircleCheck, ClipboardCheck, House } from '@/components/ui/icons';
+import { AlarmClock, ClipboardCheck, House } from '@/components/ui/icons';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { QueryPending, StaleNotice } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -24,6 +23,7 @@ import { selectHeldAudits } from '@/store/outbox/selectors';
 import { MyAudits } from './MyAudits';
 import { MyFindings } from './MyFindings';
 import { NoAudits } from './NoAudits';
+import { NothingLeft } from './NothingLeft';
 import { PastAudits } from './PastAudits';
 import { isPast, todaysAudits } from './todaysAudits';
 import { dotted, runningShift } from './wording';
@@ -88,9 +88,7 @@ export function HomeScreen(): ReactElement {
       <View className="gap-4 md:flex-row md:items-start">
         <Section title="My audits">
           <MyAudits auditIds={current} />
-          {current.length === 0 && past.length > 0 && (
-            <Callout tone="success" icon={CircleCheck} title="Nothing left to walk today" />
-          )}
+          {current.length === 0 && past.length > 0 && <NothingLeft audits={audits} />}
           {!isPhone && <PastAudits auditIds={past} />}
           {auditsQuery.data ? (
             audits.length === 0 && <SetupSteps otherwise={<NoAudits />} />

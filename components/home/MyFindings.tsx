@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FindingCard } from '@/components/findings/FindingCard';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyCard } from '@/components/ui/EmptyState';
 import { CircleCheck } from '@/components/ui/icons';
 import { type Query, QueryPending } from '@/components/ui/QueryView';
 import { useUser } from '@/hooks/useSession';
@@ -23,7 +23,7 @@ export function MyFindings({ query }: { query: Query<Finding[]> }): ReactElement
         <WaitingFindingCard key={finding.id} finding={finding} />
       ))}
       {findings.slice(0, SHOWN).map((finding) => (
-        <FindingCard key={finding.id} finding={finding} />
+        <FindingCard hideOwner key={finding.id} finding={finding} />
       ))}
       {findings.length > SHOWN && (
         <Button
@@ -34,7 +34,7 @@ export function MyFindings({ query }: { query: Query<Finding[]> }): ReactElement
       )}
       {!query.data && <QueryPending query={query} />}
       {query.data && findings.length + waiting.length === 0 && (
-        <EmptyState
+        <EmptyCard
           icon={CircleCheck}
           title="No open findings"
           message="A failed check that you own shows here until it is closed."

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { formatWeekday } from '@/components/ui/dates';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyCard } from '@/components/ui/EmptyState';
 import { Calendar } from '@/components/ui/icons';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import { useUser } from '@/hooks/useSession';
@@ -10,7 +10,7 @@ import { selectHeldAudits } from '@/store/outbox/selectors';
 
 function ForAdmin(): ReactElement {
   return (
-    <EmptyState
+    <EmptyCard
       icon={Calendar}
       title="No audits scheduled for you"
       action={{ label: 'Open schedules', onPress: () => router.navigate('/schedules') }}
@@ -27,7 +27,7 @@ export function NoAudits(): ReactElement {
   if (next) {
     const { date, time } = wallTimeOf(next.windowStart);
     return (
-      <EmptyState
+      <EmptyCard
         icon={Calendar}
         title="No audits today"
         message={`Your next one opens on ${formatWeekday(date)} at ${time}.`}
@@ -37,6 +37,6 @@ export function NoAudits(): ReactElement {
   return role === 'admin' ? (
     <ForAdmin />
   ) : (
-    <EmptyState icon={Calendar} title="No audits scheduled — ask your admin to add a schedule" />
+    <EmptyCard icon={Calendar} title="No audits scheduled — ask your admin to add a schedule" />
   );
 }

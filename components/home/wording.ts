@@ -20,9 +20,11 @@ function isRunning({ start, end, weekdays }: Shift, { date, time }: WallTime): b
 }
 
 /** "Day shift" */
+export const shiftTitle = ({ name }: Shift): string => (/shift/i.test(name) ? name : `${name} shift`);
+
 export function runningShift(shifts: Shift[], at: WallTime): string | undefined {
-  const name = shifts.find((shift) => shift.active && isRunning(shift, at))?.name;
-  return name && (/shift/i.test(name) ? name : `${name} shift`);
+  const running = shifts.find((shift) => shift.active && isRunning(shift, at));
+  return running && shiftTitle(running);
 }
 
 function timeLeft(milliseconds: number): string {

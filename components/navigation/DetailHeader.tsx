@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View, type ViewStyle } from 'react-native';
 import { Button, type Action } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -12,7 +12,7 @@ type HeaderAction = Action & { busy?: boolean; disabled?: boolean };
 
 export interface DetailHeaderProps {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   /** Shows a cross in place of the arrow. */
   close?: boolean;
   /** A short text at the right, such as "7 / 12". */

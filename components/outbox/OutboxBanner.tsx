@@ -3,10 +3,12 @@ import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { CircleAlert, CloudUpload, WifiOff } from '@/components/ui/icons';
+import { useIsWalking } from '@/hooks/useIsWalking';
 import { useOnline } from '@/hooks/useOnline';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUnsent } from '@/hooks/useUnsent';
 import { selectPhotosStalled } from '@/store/photos/slice';
+import { useSlowSending } from './useSlowSending';
 
 /** It stays away while sending goes well, or it would shift the walk's tiles after every answer. */
 export function OutboxBanner(): ReactElement {
@@ -16,6 +18,9 @@ export function OutboxBanner(): ReactElement {
     refused,
   } = useUnsent();
   const stalled = useAppSelector((state) => state.outbox.stalled || selectPhotosStalled(state));
+  const slow = useSlowSending();
+  const walking = useIsWalking();
+  const progress = stalled && waiting ? `Retrying — ${waiting} waiting` : !walking && slow;
   const partlyRead = useAppSelector(({ outbox }) => outbox.partlyRead);
   const onPress = usePathname() === '/outbox' ? undefined : (): void => router.navigate('/outbox');
   const trouble =
@@ -29,9 +34,7 @@ export function OutboxBanner(): ReactElement {
           onPress={onPress}
         />
       )}
-      {online && stalled && waiting && (
-        <Banner icon={CloudUpload} message={`Retrying — ${waiting} waiting`} onPress={onPress} />
-      )}
+      {online && progress && <Banner icon={CloudUpload} message={progress} onPress={onPress} />}
       {(refused > 0 || partlyRead) && (
         <Banner tone="danger" icon={CircleAlert} message={trouble} onPress={onPress} />
       )}

@@ -48,6 +48,7 @@ export function OutboxScreen(): ReactElement {
   const allSent = waiting.length + refused === 0 && !partlyRead;
   return (
     <DetailScreen
+      narrow
       title="Unsent work"
       fallback="/"
       scroll={false}

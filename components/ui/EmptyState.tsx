@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/config/theme';
 import { Button, type Action } from './Button';
+import { Card } from './Card';
 import type { Icon } from './icons';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -34,5 +35,26 @@ export function EmptyState({ icon, title, message, tone, action, children }: Emp
         </View>
       ) : null}
     </View>
+  );
+}
+
+/** The empty state of one section, which leaves room for the rest of the page. */
+export function EmptyCard({
+  icon,
+  title,
+  message,
+  action,
+}: Omit<EmptyStateProps, 'tone' | 'children'>): ReactElement {
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <IconTile icon={icon} />
+        <View className="flex-1">
+          <Text variant="strong">{title}</Text>
+          {message ? <Text>{message}</Text> : null}
+        </View>
+      </View>
+      {action && <Button variant="secondary" {...action} />}
+    </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
+import { useSubscribePrompt } from '@/components/home/useSubscribePrompt';
 import { UnsentCritical } from '@/components/outbox/UnsentCritical';
 import { Button } from '@/components/ui/Button';
 import { formatWallTime } from '@/components/ui/dates';
@@ -7,11 +8,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Clock, Lock, RefreshCw, WifiOff } from '@/components/ui/icons';
 import { auditLooks } from '@/components/ui/StatusBadges';
 import { usePlantTime } from '@/hooks/usePlantTime';
-import { useExpired, useUser } from '@/hooks/useSession';
+import { useExpired } from '@/hooks/useSession';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { api } from '@/store/api/base';
 import type { HeldAudit } from '@/store/outbox/types';
 import { AnswerList } from './AnswerList';
+import { useNextWalk } from './useNextWalk';
 import { WalkFrame } from './WalkFrame';
 
 type Reason = 'completed' | 'missed' | 'excused' | 'excusedForNow' | 'expired' | 'notOpen' | 'notDrawn';
@@ -48,14 +50,20 @@ const syncWords: Record<HeldAudit['sync'], string> = {
 function useNotice({ audit, reason, onWalkAnyway }: ClosedWalkProps): ComponentProps<typeof EmptyState> {
   const dispatch = useAppDispatch();
   const { wallTimeOf, today } = usePlantTime();
-  const isAdmin = useUser().role === 'admin';
+  const { label, href, ...prompt } = useSubscribePrompt();
+  const nextWalk = useNextWalk(audit);
   const excused = {
     ...auditLooks.excused,
     title: 'This audit was excused',
     message: audit.excuseReason ?? undefined,
   };
   const notices: Record<Reason, ComponentProps<typeof EmptyState>> = {
-    completed: { ...auditLooks.completed, title: 'Audit submitted', message: syncWords[audit.sync] },
+    completed: {
+      ...auditLooks.completed,
+      title: 'Audit submitted',
+      message: syncWords[audit.sync],
+      action: nextWalk,
+    },
     missed: {
       ...auditLooks.missed,
       title: 'This audit was missed',
@@ -66,9 +74,8 @@ function useNotice({ audit, reason, onWalkAnyway }: ClosedWalkProps): ComponentP
     expired: {
       icon: Lock,
       tone: 'warning',
-      title: 'Subscribe to start audits',
-      message: `This plant’s access has ended. Findings stay readable.${isAdmin ? '' : ' Ask your admin to subscribe.'}`,
-      action: isAdmin ? { label: 'Subscribe', onPress: () => router.replace('/subscription') } : undefined,
+      ...prompt,
+      action: { label, onPress: () => router.dismissTo(href) },
     },
     notOpen: {
       icon: Clock,
@@ -95,6 +102,7 @@ export function ClosedWalk(props: ClosedWalkProps): ReactElement {
   const notice = useNotice(props);
   return (
     <WalkFrame audit={audit}>
+      <UnsentCritical auditId={audit.id} />
       <EmptyState {...notice}>
         <Button
           variant={notice.action ? 'secondary' : 'primary'}
@@ -102,7 +110,6 @@ export function ClosedWalk(props: ClosedWalkProps): ReactElement {
           onPress={() => router.dismissTo('/')}
         />
       </EmptyState>
-      <UnsentCritical auditId={audit.id} />
       {audit.answers.length > 0 && <AnswerList audit={audit} />}
     </WalkFrame>
   );

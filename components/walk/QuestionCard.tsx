@@ -9,9 +9,13 @@ import { Flag, Pin } from '@/components/ui/icons';
 import { SeverityBadge } from '@/components/ui/StatusBadges';
 import { Text } from '@/components/ui/Text';
 import { tones } from '@/config/theme';
+import { useWidth } from '@/hooks/useWidth';
 import { AnswerInput } from './AnswerInput';
 import { resultLooks } from './resultLooks';
 import type { StepProps } from './stepProps';
+
+/** In large type, a longer question would push the tiles off a phone's screen. */
+const LONG_QUESTION = 140;
 
 function AlreadyFound({ findings }: { findings: KnownFinding[] }): ReactElement | null {
   const [oldest, ...others] = findings;
@@ -31,6 +35,7 @@ function AlreadyFound({ findings }: { findings: KnownFinding[] }): ReactElement 
 export function QuestionCard(props: StepProps): ReactElement {
   const { result, step } = props;
   const { id, text, severity, category, alwaysAsk, reference, guidance, reactionPlan } = step.question;
+  const { isPhone } = useWidth();
   const reaction = result === 'fail' ? reactionPlan : null;
   const findings = step.audit.unclosedFindings.filter(
     ({ questionId, auditId }) => questionId === id && auditId !== step.audit.id,
@@ -42,7 +47,7 @@ export function QuestionCard(props: StepProps): ReactElement {
         {category ? <Badge label={category} /> : null}
         {alwaysAsk && reference ? <Badge tone="info" icon={Pin} label={reference} /> : null}
       </View>
-      <Text variant="section" heading={2}>
+      <Text variant={isPhone && text.length > LONG_QUESTION ? 'cardTitle' : 'section'} heading={2}>
         {text}
       </Text>
       <AnswerInput {...props} />

@@ -33,7 +33,7 @@ export function QuestionStep({ step, errors, detailsRef }: QuestionStepProps): R
         <Callout
           tone="danger"
           icon={CircleAlert}
-          title="This answer was refused"
+          title="This answer was not accepted"
           message={answer.refusal.message}
         />
       )}

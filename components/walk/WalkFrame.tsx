@@ -1,5 +1,7 @@
 import { type Audit, type Plant, wallTime } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
+import { shiftTitle } from '@/components/home/wording';
+import { useSlowSending } from '@/components/outbox/useSlowSending';
 import { formatWeekday } from '@/components/ui/dates';
 import { DetailScreen, type DetailScreenProps } from '@/components/ui/DetailScreen';
 import { useAreaName, usePlant } from '@/hooks/useSession';
@@ -7,8 +9,12 @@ import { useAreaName, usePlant } from '@/hooks/useSession';
 function deadlineOf({ shiftId, windowEnd, periodEnd }: Audit, { shifts, utcOffsets }: Plant): string {
   const shift = shifts.find(({ id }) => id === shiftId);
   if (!shift) return `Until ${formatWeekday(periodEnd)}`;
-  const name = /shift/i.test(shift.name) ? shift.name : `${shift.name} shift`;
-  return `${name} · until ${wallTime(utcOffsets, windowEnd).time}`;
+  return `${shiftTitle(shift)} · until ${wallTime(utcOffsets, windowEnd).time}`;
+}
+
+/** Slow sending is told here, where it moves no tile. */
+function Subtitle({ deadline }: { deadline: string }): string {
+  return useSlowSending() ?? deadline;
 }
 
 type WalkFrameProps = { audit: Audit } & Pick<
@@ -26,7 +32,7 @@ export function WalkFrame({ audit, ...screen }: WalkFrameProps): ReactElement {
       ground="floor"
       fallback="/"
       title={`${areaName} · ${audit.layer}`}
-      subtitle={deadlineOf(audit, plant)}
+      subtitle={<Subtitle deadline={deadlineOf(audit, plant)} />}
       {...screen}
     />
   );

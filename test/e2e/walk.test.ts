@@ -1,5 +1,5 @@
 import { addTime, MINUTE } from '@tierwalk/domain';
-import { answerTo, nextAudit, START } from '@/test/server/stories';
+import { addSchedule, answerTo, nextAudit, START } from '@/test/server/stories';
 import { expect, expectAccessible, test } from './harness';
 import { auditOf, button, tile } from './walking';
 
@@ -69,6 +69,45 @@ test('a walk resumes after a reload, carries the part number on, and is submitte
   });
 });
 
+test('a supervisor goes from one line to the next, and Home then lists both as done', async ({
+  page,
+  plant,
+  openAs,
+}) => {
+  await auditOf(plant, {});
+  await addSchedule(plant, { areaId: plant.areas[1]!.id });
+  await openAs(plant.admin);
+  await button(page, 'Start').first().click();
+
+  for (const wayOn of ['Walk Weld cell', 'Back to Home']) {
+    await tile(page, 'Yes').click();
+    for (const name of ['Next', 'Submit', wayOn]) await button(page, name).click();
+  }
+
+  const done = page.getByRole('button', { name: 'Completed' });
+  await expect(done).toHaveText([/Press 1/, /Weld cell/]);
+  await done.last().click();
+  await expect(page.getByRole('heading', { name: 'L1 audit · Weld cell' })).toBeVisible();
+});
+
+test('a slow server holds nobody up, and the wait shows', async ({ page, plant, server, openAs }) => {
+  const audit = await auditOf(plant, {}, {});
+  let letThrough = () => {};
+  const held = new Promise<void>((resolve) => (letThrough = resolve));
+  await page.route(`${server.url}/sync`, (route) => held.then(() => route.continue()));
+  await openAs(plant.admin, `/walk/${audit.id}`);
+  await tile(page, 'Yes').click();
+  await button(page, 'Next').click();
+
+  await expect(page.getByText('2 / 2')).toBeVisible();
+  await expect(page.getByText('Sending 1 answer…')).toBeVisible();
+  await button(page, 'Close').click();
+  const banner = page.getByRole('button', { name: '1 answer' });
+  await expect(banner).toBeVisible();
+  letThrough();
+  await expect(banner).toBeHidden();
+});
+
 test('a check that already has a finding in this area says so', async ({ page, plant, server, openAs }) => {
   const first = await auditOf(plant, {});
   await plant.admin.post('/answers', answerTo(first, 0, 'no', START));
@@ -81,6 +120,7 @@ test('a check that already has a finding in this area says so', async ({ page, p
 
 test.describe('on a small touch screen', () => {
   test.use({ hasTouch: true, viewport: { width: 360, height: 640 } });
+  const longPlan = { reactionPlan: 'Hold the parts and call Quality. '.repeat(8) };
 
   test('a pass needs no scrolling, tiles stay in place, and a swipe goes on', async ({
     page,
@@ -115,10 +155,23 @@ test.describe('on a small touch screen', () => {
     plant,
     openAs,
   }) => {
-    const audit = await auditOf(plant, { reactionPlan: 'Hold the parts and call Quality. '.repeat(8) });
+    const audit = await auditOf(plant, longPlan);
     await openAs(plant.admin, `/walk/${audit.id}`);
     await tile(page, 'No').tap();
     await button(page, 'Evidence and finding').tap();
     await expect(button(page, 'Take photo')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('the pointer to the evidence prompt goes once the prompt is scrolled to', async ({
+    page,
+    plant,
+    openAs,
+  }) => {
+    const audit = await auditOf(plant, longPlan);
+    await openAs(plant.admin, `/walk/${audit.id}`);
+    await tile(page, 'No').tap();
+    await expect(button(page, 'Evidence and finding')).toBeVisible();
+    await button(page, 'Take photo').scrollIntoViewIfNeeded();
+    await expect(button(page, 'Evidence and finding')).toBeHidden();
   });
 });
