@@ -1,11 +1,7 @@
-import { field, type Instant, toInstant } from '@tierwalk/domain';
-import { object } from 'yup';
-import { type Route, route } from '../../server/src/http/route';
-import { tick } from '../../server/src/jobs/tick';
-import type { Services } from '../../server/src/services';
+import { type Instant, toInstant } from '@tierwalk/domain';
 import type { Clock } from '../../server/src/time/clock';
 
-interface DevClock extends Clock {
+export interface DevClock extends Clock {
   set(now: Instant): void;
 }
 
@@ -18,18 +14,4 @@ export function devClock(): DevClock {
       offset = Date.parse(now) - Date.now();
     },
   };
-}
-
-export function clockRoute(clock: DevClock, services: Services): Route {
-  return route({
-    method: 'put',
-    path: '/dev/clock',
-    access: 'public',
-    input: object({ now: field.instant().required() }),
-    handler: async (_context, { now }) => {
-      clock.set(now);
-      await tick(services);
-      return { now: clock.now() };
-    },
-  });
 }

@@ -6,12 +6,11 @@ import { createLog } from '../../server/src/runtime/log';
 import { WEB_APP_PATH } from '../../server/src/runtime/webApp';
 import { startServer } from '../../server/src/start';
 import { seedDemo } from '../demo/seedDemo';
-import { clockRoute, devClock } from './clock';
+import { devClock } from './clock';
 import { ensureDatabase } from './databases';
 import { devGate } from './gate';
-import { mailRoute } from './mailRoute';
-import { paymentRoute } from './paymentRoute';
 import { DEV_PRICES, startPaymentStandIn } from './paymentStandIn';
+import { devRoutes } from './routes';
 import { readDevSettings } from './settings';
 import { printMail, startSmtpStandIn } from './smtpStandIn';
 import { type TestLogin, welcome } from './welcome';
@@ -38,13 +37,7 @@ runUntilSignal(async () => {
     },
     app: async (services) => {
       if (settings.DEMO) logins.push(...(await seedDemo(services)));
-      // prettier-ignore
-      const devRoutes = [
-        clockRoute(clock, services),
-        mailRoute(smtp, services),
-        paymentRoute(cards),
-      ];
-      const gate = devGate(services, devRoutes, settings.LAN_HOST);
+      const gate = devGate(services, devRoutes(services, { clock, smtp, cards }), settings.LAN_HOST);
       return createApp(services, { gate, webDir: settings.WEB_DIR });
     },
   });

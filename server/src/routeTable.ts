@@ -1,14 +1,13 @@
 import { accountRoutes } from './features/accounts/routes';
-import { myAuditRoutes } from './features/audits/myAudits';
+import { auditRoutes } from './features/audits/routes';
 import { billingRoutes } from './features/billing/routes';
 import { closureRoutes } from './features/closures/routes';
-import { handoverRoutes } from './features/handovers/routes';
-import { auditRoutes } from './features/audits/routes';
 import { exportRoutes } from './features/exports/routes';
 import { findingRoutes } from './features/findings/routes';
+import { handoverRoutes } from './features/handovers/routes';
 import { healthRoutes } from './features/health/routes';
-import { inviteRoutes } from './features/invites/routes';
 import { importRoutes } from './features/imports/routes';
+import { inviteRoutes } from './features/invites/routes';
 import { noticeRoutes } from './features/notices/routes';
 import { photoRoutes } from './features/photos/routes';
 import { plantRoutes } from './features/plants/routes';
@@ -26,7 +25,6 @@ export function routeTable(services: Services): Route[] {
     ...healthRoutes,
     ...syncRoutes,
     ...photoRoutes(services),
-    ...myAuditRoutes,
     ...auditRoutes,
     ...findingRoutes,
     ...accountRoutes(services),

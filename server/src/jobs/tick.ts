@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { allPlants } from '../db/acrossPlants';
 import { inPlant, type TickedPlant, type TickScope } from '../db/plantTransaction';
-import { pruneCodes } from '../features/accounts/pruneCodes';
+import { pruneCodes, pruneSessions } from '../features/accounts/prune';
 import { warnOfEnd } from '../features/billing/notices';
 import { lookUpPayments } from '../features/billing/settle';
 import { sendWaitingMail } from '../features/mail/sendWaitingMail';
@@ -12,22 +12,15 @@ import { remindOfShiftAudits } from '../features/notices/reminders';
 import { catchUp } from '../features/planning/replan';
 import { announceDeletions } from '../features/users/deletionNotices';
 import type { Services } from '../services';
-import { pruneSessions } from './pruneSessions';
 
 // Every step works from what the database holds. It may be repeated, or run by two processes at once.
-type PlantStep = (scope: TickScope, services: Services) => Promise<unknown>;
+type PlantStep = (scope: TickScope) => Promise<unknown>;
 type Step = (services: Services) => Promise<unknown>;
 
 /** These come first, since a payment may change what a plant is due. */
-// prettier-ignore
-const STEPS_ACROSS_PLANTS: Step[] = [
-  pruneSessions,
-  pruneCodes,
-  lookUpPayments,
-];
+const STEPS_ACROSS_PLANTS: Step[] = [pruneSessions, pruneCodes, lookUpPayments];
 
 /** These run in each plant's transaction, once its audits are up to date. */
-// prettier-ignore
 const PLANT_STEPS: PlantStep[] = [
   announceDeletions,
   announceDueFindings,
@@ -38,11 +31,7 @@ const PLANT_STEPS: PlantStep[] = [
 ];
 
 /** These end each tick, and also run on `sendMailSoon`. What they cannot send waits for the next tick. */
-// prettier-ignore
-const MAIL_STEPS: Step[] = [
-  mailNotices,
-  sendWaitingMail,
-];
+const MAIL_STEPS: Step[] = [mailNotices, sendWaitingMail];
 
 /** Leaves most of the pool's connections to requests. */
 const PLANTS_AT_ONCE = 3;
@@ -52,13 +41,12 @@ async function runSteps(steps: readonly Step[], services: Services): Promise<voi
     await step(services).catch((err: unknown) => services.log.error({ err, step: step.name }, 'job failed'));
 }
 
-async function tickPlant(plant: TickedPlant, services: Services): Promise<void> {
-  const { db, clock, log } = services;
+async function tickPlant(plant: TickedPlant, { db, clock, log }: Services): Promise<void> {
   const now = clock.now();
   try {
     await catchUp(db, plant, now);
     await inPlant(db, plant, now, async (scope) => {
-      for (const step of PLANT_STEPS) await step({ ...scope, plant }, services);
+      for (const step of PLANT_STEPS) await step({ ...scope, plant });
     });
   } catch (err) {
     log.error({ err, plantId: plant.id }, 'tick failed for a plant');

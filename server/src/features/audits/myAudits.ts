@@ -1,6 +1,13 @@
-import { addDays, type Audit, field, myAuditsQuery, type Page, type WalkableAudit } from '@tierwalk/domain';
+import {
+  addDays,
+  type Audit,
+  field,
+  type MyAuditsQuery,
+  type Page,
+  type WalkableAudit,
+} from '@tierwalk/domain';
 import { type Order, pageOf } from '../../db/paging';
-import { route } from '../../http/route';
+import type { ActorScope } from '../../http/route';
 import { withQuestionsAndAnswers } from './queries';
 import { AUDIT_COLUMNS } from './store';
 
@@ -12,22 +19,18 @@ const BY_WINDOW: Order<Audit> = {
   ],
 };
 
-export const myAuditRoutes = [
-  route({
-    method: 'get',
-    path: '/me/audits',
-    access: 'member',
-    input: myAuditsQuery,
-    handler: async ({ tx, actor, zone, today }, { from, to, ...paging }): Promise<Page<WalkableAudit>> => {
-      const mine = tx('audits as a')
-        .select(tx.raw(AUDIT_COLUMNS))
-        // Whoever began a walk keeps it, even if the audit was given to another while they were offline.
-        .whereRaw('? in (a.assignee_id, a.started_by)', [actor.id])
-        .whereNull('a.cancelledAt')
-        .where('a.windowEnd', '>', zone.instantAt(from ?? today, '00:00'));
-      if (to) mine.where('a.windowStart', '<', zone.instantAt(addDays(to, 1), '00:00'));
-      const { items, next } = await pageOf(mine, BY_WINDOW, paging);
-      return { items: await withQuestionsAndAnswers(tx, items), next };
-    },
-  }),
-];
+/** What a device holds for its user: their audits from today on, unless other dates are asked for. */
+export async function listMyAudits(
+  { tx, actor, zone, today }: ActorScope,
+  { from, to, ...paging }: MyAuditsQuery,
+): Promise<Page<WalkableAudit>> {
+  const mine = tx('audits as a')
+    .select(tx.raw(AUDIT_COLUMNS))
+    // Whoever began a walk keeps it, even if the audit was given to another while they were offline.
+    .whereRaw('? in (a.assignee_id, a.started_by)', [actor.id])
+    .whereNull('a.cancelledAt')
+    .where('a.windowEnd', '>', zone.instantAt(from ?? today, '00:00'));
+  if (to) mine.where('a.windowStart', '<', zone.instantAt(addDays(to, 1), '00:00'));
+  const { items, next } = await pageOf(mine, BY_WINDOW, paging);
+  return { items: await withQuestionsAndAnswers(tx, items), next };
+}

@@ -1,12 +1,14 @@
-import { auditsQuery, eraseOperatorInput } from '@tierwalk/domain';
+import { auditsQuery, eraseOperatorInput, myAuditsQuery } from '@tierwalk/domain';
 import { route } from '../../http/route';
 import { listAudits } from './list';
+import { listMyAudits } from './myAudits';
 import { loadAuditRecord } from './record';
 
 /** SQL for a name whatever its letter case and spacing, since each auditor types it anew. */
 const spelling = (name: string): string => `lower(regexp_replace(${name}, '\\s+', ' ', 'g'))`;
 
 export const auditRoutes = [
+  route({ method: 'get', path: '/me/audits', access: 'member', input: myAuditsQuery, handler: listMyAudits }),
   route({
     method: 'get',
     path: '/audits',

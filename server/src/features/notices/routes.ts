@@ -1,8 +1,8 @@
 import { deviceInput, noticesQuery, readAllInput } from '@tierwalk/domain';
-import { type Route, route } from '../../http/route';
+import { route } from '../../http/route';
 import { countUnread, listNotices, markAllRead, markRead } from './inbox';
 
-export const noticeRoutes: Route[] = [
+export const noticeRoutes = [
   route({ method: 'get', path: '/notices', access: 'member', input: noticesQuery, handler: listNotices }),
   route({ method: 'get', path: '/notices/unread', access: 'member', handler: countUnread }),
   route({
