@@ -5,20 +5,32 @@ import {
   datesIn,
   monthKey,
   monthOf,
+  periodsIn,
   type PlantDate,
   weekdayOf,
   weekKey,
   weekOf,
 } from '../time/dates';
-import type { Instant } from '../time/instants';
+import { earlier, type Instant } from '../time/instants';
 import type { AuditWindow } from '../time/windows';
-import type { Zone } from '../time/zone';
+import { dayEnd, dayStart, type Zone } from '../time/zone';
 import type { Layer } from '../vocabulary';
 
 const DAYS_AHEAD = 14;
 
 /** No audit exists yet for a period that starts after this date. */
 export const lastPlannedDay = (today: PlantDate): PlantDate => addDays(today, DAYS_AHEAD);
+
+/** The dates of the period that holds a date. */
+export const PERIOD_OF: Record<Layer, (date: PlantDate) => DateRange> = {
+  L1: (date) => ({ from: date, to: date }),
+  L2: weekOf,
+  L3: monthOf,
+};
+
+/** No period that reaches a date starts before this. It lets a search by dates use the indexes, which are by start. */
+export const earliestPeriodStart = (date: PlantDate): PlantDate =>
+  earlier(weekOf(date).from, monthOf(date).from);
 
 /** One shift on one date, one ISO week, or one month. */
 export interface Period extends AuditWindow {
@@ -45,14 +57,14 @@ export function shiftPeriod(
 
 /** The week (L2) or month (L3) that holds a date. */
 export function calendarPeriod(zone: Zone, layer: 'L2' | 'L3', date: PlantDate): Period {
-  const { from, to } = layer === 'L2' ? weekOf(date) : monthOf(date);
+  const { from, to } = PERIOD_OF[layer](date);
   return {
     shiftId: null,
     periodKey: layer === 'L2' ? weekKey(date) : monthKey(date),
     periodStart: from,
     periodEnd: to,
-    windowStart: zone.instantAt(from, '00:00'),
-    windowEnd: zone.instantAt(addDays(to, 1), '00:00'),
+    windowStart: dayStart(zone, from),
+    windowEnd: dayEnd(zone, to),
   };
 }
 
@@ -64,13 +76,7 @@ function periodsOn(zone: Zone, layer: Layer, shifts: readonly Shift[], range: Da
         .map((shift) => shiftPeriod(zone, shift, date)),
     );
   }
-  const periods: Period[] = [];
-  for (let date = range.from; date <= range.to;) {
-    const period = calendarPeriod(zone, layer, date);
-    periods.push(period);
-    date = addDays(period.periodEnd, 1);
-  }
-  return periods;
+  return periodsIn(range, PERIOD_OF[layer]).map(({ from }) => calendarPeriod(zone, layer, from));
 }
 
 /** The periods that had not ended at `since` and start within 14 days of `now`, by date and then in the shifts' order. */

@@ -1,6 +1,7 @@
 import type { Closure } from '../api/closures';
 import type { Shift } from '../api/plants';
-import { datesIn, monthOf, type PlantDate, weekdayOf, weekOf } from '../time/dates';
+import { datesIn, type PlantDate, weekdayOf } from '../time/dates';
+import { PERIOD_OF } from './periods';
 
 export interface WorkingCalendar {
   /** Active ones only, in the order in which they start. */
@@ -28,7 +29,6 @@ export function isPastWorkingDays(
   layer: 'L2' | 'L3',
   today: PlantDate,
 ): boolean {
-  const period = layer === 'L2' ? weekOf(today) : monthOf(today);
-  const worked = datesIn(period).filter((date) => isWorkingDay(calendar, areaId, date));
+  const worked = datesIn(PERIOD_OF[layer](today)).filter((date) => isWorkingDay(calendar, areaId, date));
   return worked.length > 0 && worked.every((date) => date < today);
 }

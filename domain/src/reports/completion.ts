@@ -1,10 +1,9 @@
 import type { AuditCounts, Report, WeekCounts } from '../api/reports';
-import { groupBy } from '../collections';
-import { type DateRange, weekKey, weekOf } from '../time/dates';
+import { groupBy, sumOf } from '../collections';
+import { type DateRange, periodsIn, weekKey, weekOf } from '../time/dates';
 import { earlier, later } from '../time/instants';
 import type { Layer } from '../vocabulary';
-import { periodsIn } from './range';
-import { formatShare, sumOf } from './shares';
+import { formatShare } from './shares';
 
 export function totalCounts(rows: readonly AuditCounts[]): AuditCounts {
   return {

@@ -1,9 +1,9 @@
 import type { Recheck } from '../api/findings';
 import type { AgeBand, FindingsReport, ParetoBar, RecheckOutcome } from '../api/reports';
-import { groupBy } from '../collections';
+import { groupBy, sumOf } from '../collections';
 import { addDays, daysBetween, type PlantDate } from '../time/dates';
 import { counted } from '../words';
-import { NO_FIGURE, sumOf } from './shares';
+import { NO_FIGURE } from './shares';
 
 const AGE_BANDS = [
   { label: 'Up to 7 days', youngest: -Infinity, oldest: 7 },

@@ -3,9 +3,10 @@ import type { Audit } from '../api/audits';
 import type { Area, Shift } from '../api/plants';
 import type { CellState, PlanCell, PlanGrid, PlanRow } from '../api/reports';
 import { groupBy, unique } from '../collections';
+import { PERIOD_OF } from '../planning/periods';
 import { isWorkingDay } from '../planning/workingCalendar';
 import { mayReadAudit } from '../rules/auditRecords';
-import { type DateRange, datesIn, monthOf, type PlantDate, weekOf } from '../time/dates';
+import { type DateRange, datesIn, periodsIn, type PlantDate } from '../time/dates';
 import type { Layer } from '../vocabulary';
 import {
   GAP_REASON_LABELS,
@@ -15,7 +16,6 @@ import {
   shiftsCovered,
   whyUnplanned,
 } from './gaps';
-import { periodsIn } from './range';
 
 export const CELL_STATE_LABELS: Record<CellState, string> = {
   done: 'Done',
@@ -39,12 +39,6 @@ export type GridAudit = Pick<
   | 'startedBy'
   | 'completedBy'
 > & { hasFindings: boolean };
-
-const PERIOD_OF: Record<Layer, (date: PlantDate) => DateRange> = {
-  L1: (date) => ({ from: date, to: date }),
-  L2: weekOf,
-  L3: monthOf,
-};
 
 export function planColumns(range: DateRange, layer: Layer): DateRange[] {
   return periodsIn(range, PERIOD_OF[layer]);

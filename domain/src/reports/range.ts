@@ -26,11 +26,3 @@ export function reportQuery(filters: ReportFilters, today: PlantDate, days?: num
 export function layersOf({ layer }: Pick<ReportQuery, 'layer'>): readonly Layer[] {
   return layer ? [layer] : LAYERS;
 }
-
-/** The whole days, weeks or months that a range touches. */
-export function periodsIn({ from, to }: DateRange, periodOf: (date: PlantDate) => DateRange): DateRange[] {
-  const periods: DateRange[] = [];
-  for (let period = periodOf(from); period.from <= to; period = periodOf(addDays(period.to, 1)))
-    periods.push(period);
-  return periods;
-}

@@ -7,7 +7,3 @@ export function formatShare(part: number, whole: number, decimals = 0): string {
   const [lowest, highest] = [part > 0 ? step : 0, part < whole ? 100 - step : 100];
   return `${Math.min(highest, Math.max(lowest, (100 * part) / whole)).toFixed(decimals)}%`;
 }
-
-export function sumOf<T>(items: readonly T[], countOf: (item: T) => number): number {
-  return items.reduce((sum, item) => sum + countOf(item), 0);
-}

@@ -1,8 +1,7 @@
-import type { DateRange, PlantDate } from './dates';
+import { type DateRange, type PlantDate, weekdayOf } from './dates';
 import type { WallTime } from './zone';
 
-// Records and printed pages are read long afterwards, so these always give the year.
-
+const DAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
 /** "Nov 2026" */
@@ -23,4 +22,14 @@ export function describeDates({ from, to }: DateRange): string {
 /** "3 Nov 2026 07:42" */
 export function describeWallTime({ date, time }: WallTime): string {
   return `${describeDate(date)} ${time}`;
+}
+
+/** "Fri 6 Nov 2026" */
+export function describeDayAndYear(date: PlantDate): string {
+  return `${DAYS[weekdayOf(date) - 1]} ${describeDate(date)}`;
+}
+
+/** "Fri 6 Nov", for notices. What is read long afterwards needs the year. */
+export function describeDay(date: PlantDate): string {
+  return describeDayAndYear(date).slice(0, -5);
 }

@@ -62,3 +62,11 @@ export function weekKey(date: PlantDate): string {
 export function monthKey(date: PlantDate): string {
   return date.slice(0, 7);
 }
+
+/** The whole days, weeks or months that a range touches. */
+export function periodsIn({ from, to }: DateRange, periodOf: (date: PlantDate) => DateRange): DateRange[] {
+  const periods: DateRange[] = [];
+  for (let period = periodOf(from); period.from <= to; period = periodOf(addDays(period.to, 1)))
+    periods.push(period);
+  return periods;
+}

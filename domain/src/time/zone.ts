@@ -1,4 +1,4 @@
-import type { PlantDate } from './dates';
+import { addDays, type PlantDate } from './dates';
 import { type Instant, MINUTE } from './instants';
 
 /** `HH:mm` on the plant's wall clock. */
@@ -20,6 +20,11 @@ export interface Zone {
   instantAt(date: PlantDate, time: TimeOfDay): Instant;
   wallTimeAt(instant: Instant): WallTime;
 }
+
+export const dayStart = (zone: Zone, date: PlantDate): Instant => zone.instantAt(date, '00:00');
+
+/** The first instant that is no longer on this date. */
+export const dayEnd = (zone: Zone, date: PlantDate): Instant => dayStart(zone, addDays(date, 1));
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 

@@ -1,13 +1,11 @@
 import {
   type AuditFilters,
   type AuditsQuery,
-  earlier,
+  earliestPeriodStart,
   field,
   type ListedAudit,
-  monthOf,
   type Page,
   type User,
-  weekOf,
 } from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import { pageOf, type SortKey } from '../../db/paging';
@@ -43,11 +41,7 @@ export function auditConditions(
     if (area) query.where('a.areaId', area);
     if (status) query.where('a.status', status);
     if (to) query.where('a.periodStart', '<=', to);
-    if (!from) return;
-    // The indexes are by start, and no period that reaches `from` starts before its week or its month.
-    query
-      .where('a.periodEnd', '>=', from)
-      .where('a.periodStart', '>=', earlier(weekOf(from).from, monthOf(from).from));
+    if (from) query.where('a.periodEnd', '>=', from).where('a.periodStart', '>=', earliestPeriodStart(from));
   };
 }
 

@@ -1,6 +1,7 @@
 import {
-  addDays,
   type Audit,
+  dayEnd,
+  dayStart,
   field,
   type MyAuditsQuery,
   type Page,
@@ -29,8 +30,8 @@ export async function listMyAudits(
     // Whoever began a walk keeps it, even if the audit was given to another while they were offline.
     .whereRaw('? in (a.assignee_id, a.started_by)', [actor.id])
     .whereNull('a.cancelledAt')
-    .where('a.windowEnd', '>', zone.instantAt(from ?? today, '00:00'));
-  if (to) mine.where('a.windowStart', '<', zone.instantAt(addDays(to, 1), '00:00'));
+    .where('a.windowEnd', '>', dayStart(zone, from ?? today));
+  if (to) mine.where('a.windowStart', '<', dayEnd(zone, to));
   const { items, next } = await pageOf(mine, BY_WINDOW, paging);
   return { items: await withQuestionsAndAnswers(tx, items), next };
 }

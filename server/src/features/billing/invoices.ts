@@ -1,5 +1,5 @@
 import {
-  dateInWords,
+  describeDayAndYear,
   formatMoney,
   type Instant,
   type Money,
@@ -39,6 +39,6 @@ export async function recordInvoice(
       .returning('*')
       .catch(onDuplicate(repeated));
     const { date } = scope.zone.wallTimeAt(await markPaid(scope, found(payment)));
-    return `Recorded ${formatMoney(bought)}. ${scope.plant.name} is paid through ${dateInWords(date)}.`;
+    return `Recorded ${formatMoney(bought)}. ${scope.plant.name} is paid through ${describeDayAndYear(date)}.`;
   });
 }

@@ -2,8 +2,8 @@ import {
   accessEndsAt,
   counted,
   coveredUntil,
-  dateInWords,
   daysUntil,
+  describeDayAndYear,
   formatMoney,
   type Instant,
   latestWarningAt,
@@ -14,7 +14,7 @@ import { notifyAdmins } from '../notices/notify';
 
 function inWords({ zone }: PlantScope, instant: Instant): string {
   const { date, time } = zone.wallTimeAt(instant);
-  return `${dateInWords(date)} at ${time}`;
+  return `${describeDayAndYear(date)} at ${time}`;
 }
 
 function payBy(scope: PlantScope): string {

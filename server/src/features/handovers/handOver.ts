@@ -3,7 +3,7 @@ import {
   type AuditHandoverInput,
   canHandOver,
   counted,
-  dayInWords,
+  describeDay,
   handedOver,
   type Handover,
   type HandoverInput,
@@ -60,7 +60,7 @@ export async function handOverAudit(
   await updateAudits(tx, [handed]);
   const [area] = await tx('areas').where({ id: audit.areaId }).pluck('name');
   const end = context.zone.wallTimeAt(audit.windowEnd);
-  const due = audit.shiftId ? `${dayInWords(end.date)} at ${end.time}` : dayInWords(audit.periodEnd);
+  const due = audit.shiftId ? `${describeDay(end.date)} at ${end.time}` : describeDay(audit.periodEnd);
   await tell(context, receiver, {
     occasion: `${id} ${now}`,
     auditId: id,
@@ -100,7 +100,7 @@ export async function handOverDates(context: MemberContext, input: HandoverInput
   await tell(context, receiver, {
     occasion: `${giver.id} ${input.from} ${now}`,
     title: `${reachesPastPlan ? 'Audits were' : counted(handed.length, 'audit was', 'audits were')} handed to you`,
-    body: `You are standing in from ${dayInWords(input.from)} to ${dayInWords(input.to)}. Home shows each audit on its day.`,
+    body: `You are standing in from ${describeDay(input.from)} to ${describeDay(input.to)}. Home shows each audit on its day.`,
   });
   return { handed: handed.length, kept: audits.length - handed.length };
 }

@@ -1,7 +1,7 @@
 import {
   type Audit,
   counted,
-  dayInWords,
+  describeDay,
   earlier,
   type Finding,
   findingLabel,
@@ -64,7 +64,7 @@ export async function sendDigest(scope: PlantScope, since: Instant): Promise<voi
   await notifyAdmins(scope, {
     kind: 'digest',
     occasion: scope.today,
-    title: `Morning digest for ${dayInWords(scope.today)}`,
+    title: `Morning digest for ${describeDay(scope.today)}`,
     body: parts.map(({ title }) => title).join(', '),
     parts,
   });

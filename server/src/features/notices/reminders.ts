@@ -1,7 +1,7 @@
 import {
   addTime,
   type Audit,
-  dayInWords,
+  describeDay,
   firstFew,
   groupBy,
   isReminderDay,
@@ -49,7 +49,7 @@ async function claim(tx: Knex, audits: OpenAudit[]): Promise<OpenAudit[]> {
 
 function noticeOf({ zone }: PlantScope, audits: [OpenAudit, ...OpenAudit[]]): NewNotice {
   const [{ auditId, userId, layer, areaName, periodEnd, windowEnd }] = audits;
-  const deadline = layer === 'L1' ? zone.wallTimeAt(windowEnd).time : dayInWords(periodEnd);
+  const deadline = layer === 'L1' ? zone.wallTimeAt(windowEnd).time : describeDay(periodEnd);
   const reminder = { userId, kind: 'reminder', occasion: auditId } as const;
   if (audits.length === 1) {
     const title = `Your ${layer} audit of ${areaName} is due by ${deadline}`;

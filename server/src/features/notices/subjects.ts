@@ -1,4 +1,4 @@
-import { dayInWords, type Finding, findingLabel, SEVERITY_LABELS } from '@tierwalk/domain';
+import { describeDay, type Finding, findingLabel, SEVERITY_LABELS } from '@tierwalk/domain';
 import { lookUp, prepared } from '../../db/sql';
 
 /** A finding, as notices tell of it: without its answer, which may name an operator. */
@@ -25,5 +25,5 @@ export const loadSubjects = prepared<Subject>(
 );
 
 export function describeSubject({ questionText, number, areaName, severity, dueDate }: Subject): string {
-  return `${questionText}\n${findingLabel(number)} · ${areaName} · ${SEVERITY_LABELS[severity]} · due ${dayInWords(dueDate)}`;
+  return `${questionText}\n${findingLabel(number)} · ${areaName} · ${SEVERITY_LABELS[severity]} · due ${describeDay(dueDate)}`;
 }

@@ -1,7 +1,7 @@
 import {
   accessEndsAt,
-  addDays,
   addTime,
+  dayEnd,
   DRAW_AHEAD,
   earlier,
   type Instant,
@@ -30,7 +30,7 @@ function nextDue(audits: LiveAudit[], zone: Zone, now: Instant, today: PlantDate
   return audits
     .flatMap(({ windowStart, windowEnd }) => [addTime(windowStart, -DRAW_AHEAD), windowEnd])
     .filter((instant) => instant > now)
-    .reduce((first, instant) => earlier(first, instant), zone.instantAt(addDays(today, 1), '00:00'));
+    .reduce((first, instant) => earlier(first, instant), dayEnd(zone, today));
 }
 
 async function replan(tx: Knex, plant: LockedPlant, now: Instant): Promise<void> {

@@ -1,11 +1,9 @@
-import { earlier, layersOf, monthOf, type ReportQuery, weekOf } from '@tierwalk/domain';
+import { earliestPeriodStart, layersOf, type ReportQuery } from '@tierwalk/domain';
 
 /** What the SQL below binds. */
 export function bindingsOf(query: ReportQuery): Record<string, unknown> {
   const { from, to } = query;
-  // The indexes are by start, and no period that reaches `from` starts before its week or its month.
-  const firstStart = earlier(weekOf(from).from, monthOf(from).from);
-  return { from, to, firstStart, layers: layersOf(query) };
+  return { from, to, firstStart: earliestPeriodStart(from), layers: layersOf(query) };
 }
 
 /** Over `audits a`: those that a report counts. */

@@ -1,7 +1,7 @@
 import {
-  addDays,
   type AreaGap,
   datesIn,
+  dayEnd,
   gapReason,
   gravestFirst,
   type QuestionGap,
@@ -49,7 +49,7 @@ function loadQuestionGaps({ tx, zone }: PlantScope, query: ReportQuery): Promise
        select 1 from answers where question_id = q.id and layer = any(:layers)
          and answered_on between :from and :to and is_current and result <> 'na' limit 1) is null
      order by q.position`,
-    { ...bindingsOf(query), end: zone.instantAt(addDays(query.to, 1), '00:00') },
+    { ...bindingsOf(query), end: dayEnd(zone, query.to) },
   );
 }
 

@@ -1,8 +1,8 @@
 import {
-  dateInWords,
   DELETION_DAYS,
   deletionDeadline,
   deletionReminder,
+  describeDayAndYear,
   type Instant,
 } from '@tierwalk/domain';
 import type { Knex } from 'knex';
@@ -27,7 +27,7 @@ function noticeOf({ zone, today }: PlantScope, request: DeletionRequest): Omit<N
     kind: 'deletion',
     occasion: `${request.id} ${reminder}`,
     title: titleAt(reminder),
-    body: `The deadline is ${dateInWords(deadline)}. Confirm the deletion in People & teams.`,
+    body: `The deadline is ${describeDayAndYear(deadline)}. Confirm the deletion in People & teams.`,
   };
 }
 

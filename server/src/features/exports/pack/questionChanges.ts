@@ -1,6 +1,7 @@
 import {
-  addDays,
   changedFields,
+  dayEnd,
+  dayStart,
   groupBy,
   layersOf,
   type Question,
@@ -22,8 +23,8 @@ export interface QuestionChange extends QuestionVersion {
 /** A query for the versions `v` written in the range, of questions that are or just were in its layers. */
 export function versionsWritten({ tx, zone }: PlantScope, query: ReportQuery): Knex.QueryBuilder {
   return tx('question_versions as v')
-    .where('v.createdAt', '>=', zone.instantAt(query.from, '00:00'))
-    .where('v.createdAt', '<', zone.instantAt(addDays(query.to, 1), '00:00'))
+    .where('v.createdAt', '>=', dayStart(zone, query.from))
+    .where('v.createdAt', '<', dayEnd(zone, query.to))
     .whereRaw(
       `v.layers || (select layers from question_versions where question_id = v.question_id and version = v.version - 1)
          && ?`,
