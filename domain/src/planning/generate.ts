@@ -8,7 +8,7 @@ import type { Zone } from '../time/zone';
 import type { Layer } from '../vocabulary';
 import { type Period, periodsToPlan } from './periods';
 import { turnNumber } from './rotation';
-import { isWorkingDay, type WorkingCalendar } from './workingCalendar';
+import { coversShift, isWorkingDay, type WorkingCalendar } from './workingCalendar';
 
 export interface PlanningBasis extends WorkingCalendar {
   zone: Zone;
@@ -60,7 +60,7 @@ export function auditPlanner(basis: PlanningBasis): (schedule: DatedSchedule) =>
   const periods = { L1: periodsOf('L1'), L2: periodsOf('L2'), L3: periodsOf('L3') };
 
   return (schedule) => {
-    const covered = basis.shifts.filter(({ id }) => schedule.shiftIds?.includes(id) ?? true);
+    const covered = basis.shifts.filter(({ id }) => coversShift(schedule, id));
     const byShift = new Map<string | null, ReturnType<typeof rotation>>(
       schedule.shiftAssignees
         .filter(({ assigneeIds }) => assigneeIds.length > 0)

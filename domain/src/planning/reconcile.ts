@@ -13,6 +13,9 @@ export interface IssuedAudit extends Audit {
   earlierIssues: Issue[];
 }
 
+/** What the API shows of it. */
+export const shownAudit = ({ questionCount, earlierIssues, ...audit }: IssuedAudit): Audit => audit;
+
 export const NOT_HANDED = { handedAt: null, handedBy: null, handedFrom: null };
 
 /** The present issue first. */

@@ -2,6 +2,7 @@ import type { LayerPlan, ScheduleOutlook, ScheduleWarning } from '../api/schedul
 import type { PlantDate } from '../time/dates';
 import { type DrawableQuestion, isAlwaysAsked } from './draw';
 import { isEligible, type PlanningBasis } from './generate';
+import { coversShift } from './workingCalendar';
 
 type Staffing = Pick<PlanningBasis, 'shifts' | 'people'>;
 
@@ -9,7 +10,7 @@ type Staffing = Pick<PlanningBasis, 'shifts' | 'people'>;
 export function rotationsOf({ shifts }: Pick<Staffing, 'shifts'>, schedule: LayerPlan): string[][] {
   if (schedule.layer !== 'L1') return [schedule.assigneeIds];
   return shifts
-    .filter(({ id }) => schedule.shiftIds?.includes(id) ?? true)
+    .filter(({ id }) => coversShift(schedule, id))
     .map(({ id }) => {
       const own = schedule.shiftAssignees.find(({ shiftId }) => shiftId === id)?.assigneeIds;
       return own?.length ? own : schedule.assigneeIds;

@@ -1,5 +1,6 @@
 import type { Closure } from '../api/closures';
 import type { Shift } from '../api/plants';
+import type { Schedule } from '../api/schedules';
 import { datesIn, type PlantDate, weekdayOf } from '../time/dates';
 import { PERIOD_OF } from './periods';
 
@@ -7,6 +8,10 @@ export interface WorkingCalendar {
   /** Active ones only, in the order in which they start. */
   shifts: readonly Shift[];
   closures: readonly Pick<Closure, 'from' | 'to' | 'areaIds'>[];
+}
+
+export function coversShift({ shiftIds }: Pick<Schedule, 'shiftIds'>, shiftId: string): boolean {
+  return shiftIds?.includes(shiftId) ?? true;
 }
 
 export function isWorkingDay(

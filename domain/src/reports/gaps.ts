@@ -2,7 +2,7 @@ import type { Closure } from '../api/closures';
 import type { Area, Shift } from '../api/plants';
 import type { AreaGap, GapReason } from '../api/reports';
 import type { Schedule } from '../api/schedules';
-import { isWorkingDay } from '../planning/workingCalendar';
+import { coversShift, isWorkingDay } from '../planning/workingCalendar';
 import type { PlantDate } from '../time/dates';
 import type { Layer } from '../vocabulary';
 import { counted } from '../words';
@@ -46,7 +46,7 @@ export function scheduleOf(setup: PlantSetup, areaId: string, layer: Layer): Sch
 
 export function shiftsCovered(setup: PlantSetup, schedule: ScheduleHistory | undefined): Shift[] {
   if (!schedule?.active) return [];
-  return setup.shifts.filter(({ id, active }) => active && (schedule.shiftIds?.includes(id) ?? true));
+  return setup.shifts.filter(({ id, active }) => active && coversShift(schedule, id));
 }
 
 /** Why a schedule made no audit on some dates. */

@@ -22,8 +22,12 @@ export function accessEndsAt({ trialEndsAt, paidThrough, paymentFailedAt }: Subs
   return paymentFailedAt ? later(end, addTime(paymentFailedAt, GRACE)) : end;
 }
 
+export function hasExpired(dates: SubscriptionDates, now: Instant): boolean {
+  return now >= accessEndsAt(dates);
+}
+
 export function subscriptionStatus(dates: SubscriptionDates, now: Instant): SubscriptionStatus {
-  if (now >= accessEndsAt(dates)) return 'expired';
+  if (hasExpired(dates, now)) return 'expired';
   if (dates.paymentFailedAt) return 'past_due';
   if (!dates.paidThrough) return 'trial';
   return now < dates.paidThrough ? 'active' : 'past_due';

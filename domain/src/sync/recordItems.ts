@@ -2,6 +2,7 @@ import type { Answer } from '../api/answers';
 import type { Audit } from '../api/audits';
 import { type SyncItem, syncItemParser, type SyncResult } from '../api/sync';
 import { LIMITS } from '../limits';
+import { shownAudit } from '../planning/reconcile';
 import { fieldRefusal, Refusal } from '../refusals';
 import type { SyncBatch } from './batch';
 import { recordAnswer } from './recordAnswer';
@@ -32,9 +33,7 @@ export function recordItem(batch: SyncBatch, item: SyncItem): Answer | Audit {
     const { answeredOn, isCurrent, fingerprint, ...answer } = recordAnswer(batch, item);
     return answer;
   }
-  const { questionCount, earlierIssues, ...audit } =
-    item.kind === 'completion' ? recordCompletion(batch, item) : recordExcuse(batch, item);
-  return audit;
+  return shownAudit(item.kind === 'completion' ? recordCompletion(batch, item) : recordExcuse(batch, item));
 }
 
 export function recordItems(batch: SyncBatch, items: readonly (SyncItem | Refusal)[]): SyncResult[] {

@@ -1,4 +1,4 @@
-import { accessEndsAt, type Instant, isId, Refusal } from '@tierwalk/domain';
+import { hasExpired, type Instant, isId, Refusal } from '@tierwalk/domain';
 import { type Request, type RequestHandler, type Response, Router } from 'express';
 import type { Knex } from 'knex';
 import { againAfterClash } from '../db/clashes';
@@ -26,7 +26,7 @@ function admit(
 ): PlantRow {
   if (!plant) throw new Refusal('no_plant');
   if (route.access === 'admin' && actor.role !== 'admin') throw new Refusal('admin_only');
-  if (route.method !== 'get' && !route.openWhenExpired && now >= accessEndsAt(plant))
+  if (route.method !== 'get' && !route.openWhenExpired && hasExpired(plant, now))
     throw new Refusal('plant_expired');
   return plant;
 }

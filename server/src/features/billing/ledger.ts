@@ -1,4 +1,4 @@
-import { accessEndsAt, type Instant, type Payment, periodBought } from '@tierwalk/domain';
+import { hasExpired, type Instant, type Payment, periodBought } from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import { findPlant } from '../../db/acrossPlants';
 import { inPlant, type PlantScope } from '../../db/plantTransaction';
@@ -47,7 +47,7 @@ async function isMadeGood(tx: Knex, id: string): Promise<boolean> {
 export async function markFailed(scope: PlantScope, payment: Payment): Promise<void> {
   const { tx, plant, now } = scope;
   await tx('payments').where({ id: payment.id }).update({ status: 'failed' });
-  if (plant.paymentFailedAt || now >= accessEndsAt(plant) || (await isMadeGood(tx, payment.id))) return;
+  if (plant.paymentFailedAt || hasExpired(plant, now) || (await isMadeGood(tx, payment.id))) return;
   await tx('plants').update({ paymentFailedAt: now });
   await announceFailed({ ...scope, plant: { ...plant, paymentFailedAt: now } }, payment);
 }

@@ -9,11 +9,11 @@ import {
   type HandoverInput,
   handOverObstacle,
   type HandoverTally,
-  type IssuedAudit,
   lastPlannedDay,
   mayAudit,
   NOT_HANDED,
   Refusal,
+  shownAudit,
   type User,
 } from '@tierwalk/domain';
 import type { Knex } from 'knex';
@@ -40,8 +40,6 @@ async function tell(
   context.sendMailSoon();
 }
 
-const published = ({ questionCount, earlierIssues, ...audit }: IssuedAudit): Audit => audit;
-
 export async function handOverAudit(
   context: MemberContext,
   { toUserId }: AuditHandoverInput,
@@ -54,7 +52,7 @@ export async function handOverAudit(
   const obstacle = handOverObstacle(audit, now);
   if (obstacle) throw new Refusal(obstacle);
   requireEligible(receiver, audit.layer, 'toUserId');
-  if (audit.assigneeId === receiver.id) return published(audit);
+  if (audit.assigneeId === receiver.id) return shownAudit(audit);
 
   const handed = handedOver(audit, { toUserId, handedAt: now, handedBy: context.actor.id });
   await updateAudits(tx, [handed]);
@@ -67,7 +65,7 @@ export async function handOverAudit(
     title: 'An audit was handed to you',
     body: `${audit.layer} in ${area}, due by ${due}.`,
   });
-  return published(handed);
+  return shownAudit(handed);
 }
 
 /** Hands over the unstarted audits whose period touches the dates, planned yet or not, on the receiver's layers. */

@@ -9,6 +9,7 @@ import {
   groupBy,
   type Instant,
   type NoticePart,
+  sumOf,
 } from '@tierwalk/domain';
 import type { PlantScope } from '../../db/plantTransaction';
 import { sql } from '../../db/sql';
@@ -25,7 +26,7 @@ async function missedAudits({ tx, now, today }: PlantScope, since: Instant): Pro
     { since, now },
   );
   if (misses.length === 0) return [];
-  const total = misses.reduce((sum, { count }) => sum + count, 0);
+  const total = sumOf(misses, ({ count }) => count);
   const from = misses.reduce((first, { periodEnd }) => earlier(first, periodEnd), today);
   const places = misses.map(
     ({ layer, areaName, count }) => `${layer} ${areaName}${count > 1 ? ` (${count})` : ''}`,

@@ -1,9 +1,9 @@
-import { accessEndsAt, type Instant, MORNING } from '@tierwalk/domain';
+import { hasExpired, type Instant, MORNING } from '@tierwalk/domain';
 import type { PlantScope } from '../../db/plantTransaction';
 
 /** An expired plant is read-only, so nobody there is chased for work that they cannot do. */
 export function isRunning({ plant, now }: PlantScope): boolean {
-  return now < accessEndsAt(plant);
+  return !hasExpired(plant, now);
 }
 
 export function morningOf({ zone, today }: PlantScope): Instant {

@@ -1,4 +1,5 @@
 import {
+  activeOnly,
   addDays,
   byId,
   type Instant,
@@ -12,9 +13,8 @@ import type { Knex } from 'knex';
 import { listShifts } from '../plants/queries';
 
 export async function loadCalendar(tx: Knex, from: PlantDate): Promise<WorkingCalendar> {
-  const shifts = await listShifts(tx);
   return {
-    shifts: shifts.filter(({ active }) => active),
+    shifts: activeOnly(await listShifts(tx)),
     closures: await tx('closures').where('to', '>=', from),
   };
 }

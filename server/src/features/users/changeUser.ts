@@ -1,10 +1,4 @@
-import {
-  accessEndsAt,
-  Refusal,
-  type SuccessorInput,
-  type User,
-  type UserChangeInput,
-} from '@tierwalk/domain';
+import { hasExpired, Refusal, type SuccessorInput, type User, type UserChangeInput } from '@tierwalk/domain';
 import type { MemberContext } from '../../http/route';
 import { editPlan } from '../planning/replan';
 import { passOnWork } from './passOnWork';
@@ -33,7 +27,7 @@ export function changeUser(context: MemberContext, change: UserChangeInput): Pro
   const { tx, id, plant, now } = context;
   const { role, layers, active } = change;
   const onlyDeactivates = active === false && !role && !layers;
-  if (now >= accessEndsAt(plant) && !onlyDeactivates) throw new Refusal('plant_expired');
+  if (hasExpired(plant, now) && !onlyDeactivates) throw new Refusal('plant_expired');
 
   return editPlan(context, async () => {
     const user = await getUser(tx, id);

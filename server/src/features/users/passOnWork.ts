@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fieldRefusal, type Finding, mayAudit, reissue, type User } from '@tierwalk/domain';
+import { fieldRefusal, type Finding, handedOver, mayAudit, type User } from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import { requireIds } from '../../db/references';
 import { sql } from '../../db/sql';
@@ -27,13 +27,13 @@ async function passOnHandedAudits(
   // Locked even with no successor, because sync takes audits before findings and so must this.
   const audits = await lockLiveAudits(tx, now);
   if (!successor) return;
-  const handOver = { assigneeId: successor.id, handedAt: now, handedBy: actor.id, handedFrom: leaverId };
+  const handover = { toUserId: successor.id, handedAt: now, handedBy: actor.id };
   const handed = audits
     .filter(
       ({ assigneeId, handedAt, status }) => assigneeId === leaverId && handedAt && status === 'scheduled',
     )
     .filter(({ layer }) => mayAudit(successor, layer))
-    .map((audit) => reissue(audit, handOver));
+    .map((audit) => handedOver(audit, handover));
   await updateAudits(tx, handed);
 }
 
