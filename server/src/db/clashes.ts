@@ -1,3 +1,4 @@
+import type { Refusal } from '@tierwalk/domain';
 import { DatabaseError } from 'pg';
 
 const DEADLOCK = '40P01';
@@ -10,4 +11,11 @@ export function againAfterClash<T>(transaction: () => Promise<T>): Promise<T> {
       return transaction();
     throw error;
   });
+}
+
+/** For `.catch()`: answers a clash on a unique index with a refusal. */
+export function onDuplicate(refusal: Refusal): (error: unknown) => never {
+  return (error) => {
+    throw error instanceof DatabaseError && error.code === DUPLICATE ? refusal : error;
+  };
 }

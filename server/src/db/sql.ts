@@ -1,6 +1,5 @@
 import { Refusal } from '@tierwalk/domain';
 import type { Knex } from 'knex';
-import { DatabaseError } from 'pg';
 import { camelKeys, snakeKeys } from './names';
 
 type Bindings = Record<string, unknown>;
@@ -47,11 +46,4 @@ export function recordset(rows: Iterable<object>): string {
 export function found<Row>(row: Row | undefined): Row {
   if (row === undefined) throw new Refusal('not_found');
   return row;
-}
-
-/** For `.catch()`: answers a clash on a unique index with a refusal. */
-export function onDuplicate(refusal: Refusal): (error: unknown) => never {
-  return (error) => {
-    throw error instanceof DatabaseError && error.code === '23505' ? refusal : error;
-  };
 }

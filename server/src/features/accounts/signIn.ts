@@ -10,7 +10,8 @@ import {
 } from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import { findAccount } from '../../db/acrossPlants';
-import { found, onDuplicate } from '../../db/sql';
+import { onDuplicate } from '../../db/clashes';
+import { found } from '../../db/sql';
 import { USER_COLUMNS } from '../../db/userColumns';
 import type { PublicContext } from '../../http/route';
 import { hashPassword, isPassword } from './passwords';

@@ -9,7 +9,7 @@ import {
 } from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import { pageOf, type SortKey } from '../../db/paging';
-import { nameById } from './nameById';
+import { areaNameOf, personNameOf } from '../../db/subselects';
 import { AUDIT_COLUMNS } from './store';
 
 type Reader = Pick<User, 'id' | 'role'>;
@@ -18,8 +18,8 @@ type Reader = Pick<User, 'id' | 'role'>;
 export const AUDIT_PERSON = 'a.person_id';
 const UNASSIGNED = '(a.assignee_id is null and a.started_by is null)';
 
-const LISTED_COLUMNS = `${AUDIT_COLUMNS}, ${AUDIT_PERSON} as person_id, ${nameById(AUDIT_PERSON)} as person_name,
-  (select name from areas where id = a.area_id) as area_name,
+const LISTED_COLUMNS = `${AUDIT_COLUMNS}, ${AUDIT_PERSON} as person_id, ${personNameOf(AUDIT_PERSON)} as person_name,
+  ${areaNameOf('a.area_id')} as area_name,
   (select count(*) from findings where audit_id = a.id) as finding_count`;
 
 /** A query for the API's ListedAudits, over `audits a`. */

@@ -9,13 +9,13 @@ import {
 } from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import { sql } from '../../db/sql';
+import { questionTextOf } from '../../db/subselects';
 import { QUESTION_COLUMNS } from '../questions/queries';
 
 /** SQL for the API's Answer, from `answers`. */
 export const ANSWER_COLUMNS = `
   answers.id, answers.id as client_id, answers.audit_id, answers.question_id, answers.question_version,
-  (select text from question_versions where question_id = answers.question_id and version = answers.question_version)
-    as question_text,
+  ${questionTextOf('answers')} as question_text,
   answers.value, answers.result, answers.part_number, answers.operator_name, answers.note, answers.photo_ids,
   answers.answered_at, answers.answered_by, answers.received_at, answers.finding_id`;
 

@@ -1,31 +1,12 @@
-import {
-  type Answer,
-  type AuditRecord,
-  isAnswerTo,
-  mayReadAudit,
-  type Question,
-  Refusal,
-} from '@tierwalk/domain';
+import { type Answer, type AuditRecord, isAnswerTo, mayReadAudit, Refusal } from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import { found, sql } from '../../db/sql';
 import { nameOf } from '../../db/userColumns';
 import type { ActorScope } from '../../http/route';
 import { selectFindings } from '../findings/queries';
-import { QUESTION_COLUMNS } from '../questions/queries';
+import { loadAnsweredVersions } from '../questions/queries';
 import { selectAudits } from './list';
 import { ANSWER_COLUMNS, withQuestionsAndAnswers } from './queries';
-
-/** Questions as they were worded for some answers. */
-export async function loadAnsweredVersions(
-  tx: Knex,
-  answers: readonly Pick<Answer, 'questionId' | 'questionVersion'>[],
-): Promise<Question[]> {
-  if (answers.length === 0) return [];
-  const versions = answers.map(({ questionId, questionVersion }) => [questionId, questionVersion]);
-  return tx('question_versions as v')
-    .select(tx.raw(QUESTION_COLUMNS))
-    .whereIn(['v.questionId', 'v.version'], versions);
-}
 
 async function loadNames(tx: Knex, ids: (string | null)[]): Promise<Record<string, string>> {
   const people = await sql<{ id: string; name: string }>(

@@ -9,7 +9,8 @@ import {
 } from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import { findAccount } from '../../db/acrossPlants';
-import { found, onDuplicate } from '../../db/sql';
+import { onDuplicate } from '../../db/clashes';
+import { found } from '../../db/sql';
 import { changeSubscription, markPaid } from './ledger';
 
 export interface Invoice extends Money {

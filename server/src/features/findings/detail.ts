@@ -1,22 +1,22 @@
 import { type Answer, type FindingDetail, mayReadAudit, type NamedEvent } from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import { found, sql } from '../../db/sql';
-import { nameById } from '../audits/nameById';
+import { personNameOf } from '../../db/subselects';
 import type { ActorScope } from '../../http/route';
 import { ANSWER_COLUMNS } from '../audits/queries';
-import { loadAnsweredVersions } from '../audits/record';
+import { loadAnsweredVersions } from '../questions/queries';
 import { loadFinding } from './queries';
 import { loadRechecks } from './rechecks';
 
 const ownerIn = (column: string): string =>
-  `case when e.kind = 'owner' then ${nameById(`${column}::uuid`)} end`;
+  `case when e.kind = 'owner' then ${personNameOf(`${column}::uuid`)} end`;
 
 /** The events of some findings, in the order in which they were recorded. */
 export function loadHistory(tx: Knex, findingIds: readonly string[]): Promise<NamedEvent[]> {
   return sql(
     tx,
     `select e.id, e.finding_id, e.kind, e."from", e."to", e.old_value, e.new_value, e.note, e.by_user_id, e.at,
-       ${nameById('e.by_user_id')} as by_name, ${ownerIn('e.old_value')} as old_name, ${ownerIn('e.new_value')} as new_name
+       ${personNameOf('e.by_user_id')} as by_name, ${ownerIn('e.old_value')} as old_name, ${ownerIn('e.new_value')} as new_name
      from finding_events e where e.finding_id = any(:findingIds) order by e.position`,
     { findingIds },
   );

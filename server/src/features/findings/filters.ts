@@ -3,11 +3,16 @@ import type { Knex } from 'knex';
 import type { PlantScope } from '../../db/plantTransaction';
 import { found, sql } from '../../db/sql';
 import { LATEST_VERSIONS } from '../questions/queries';
-import { FAIL_STANDS } from '../reports/conditions';
 
 /** SQL over `findings f`. `OVERDUE` binds today's date. */
 export const UNCLOSED = `f.status <> 'closed'`;
 export const OVERDUE = `(${UNCLOSED} and f.due_date < ?)`;
+
+/**
+ * Over `findings f`: its fail is still the audit's answer. Such findings are the current fails, one for one,
+ * and far fewer to read than the answers.
+ */
+export const FAIL_STANDS = 'not exists (select from answers where id = f.answer_id and not is_current)';
 
 type Condition = (query: Knex.QueryBuilder) => void;
 

@@ -11,19 +11,17 @@ import * as yup from 'yup';
 import { type Order, pageOf, type SortKey } from '../../db/paging';
 import type { PlantScope } from '../../db/plantTransaction';
 import { found } from '../../db/sql';
-import { nameById } from '../audits/nameById';
+import { areaNameOf, personNameOf, questionTextOf } from '../../db/subselects';
 import { findingConditions, OVERDUE, UNCLOSED } from './filters';
 
 type Scope = Pick<PlantScope, 'tx' | 'today'>;
 
-// Sub-selects, not joins: they run only for the rows of the page.
 const FINDING_COLUMNS = `
   f.id, f.plant_id, f.number, f.audit_id, f.answer_id, f.question_id, f.question_version, f.area_id, f.layer,
   f.severity, f.owner_id, f.due_date, f.status, f.opened_at, f.opened_on, f.contained_at, f.closed_at, f.cause,
-  f.after_photo_id, ${OVERDUE} as overdue, ${nameById('f.owner_id')} as owner_name,
-  (select name from areas where id = f.area_id) as area_name,
-  (select text from question_versions where question_id = f.question_id and version = f.question_version)
-    as question_text,
+  f.after_photo_id, ${OVERDUE} as overdue, ${personNameOf('f.owner_id')} as owner_name,
+  ${areaNameOf('f.area_id')} as area_name,
+  ${questionTextOf('f')} as question_text,
   (select concat_ws(' ', (select value from answers where id = f.answer_id), unit) from question_versions
     where question_id = f.question_id and version = f.question_version and answer_type = 'number') as reading`;
 

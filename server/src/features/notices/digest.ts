@@ -13,6 +13,7 @@ import {
 } from '@tierwalk/domain';
 import type { PlantScope } from '../../db/plantTransaction';
 import { sql } from '../../db/sql';
+import { areaNameOf } from '../../db/subselects';
 import { notifyAdmins } from './notify';
 
 type Misses = Pick<Audit, 'layer' | 'periodEnd'> & { areaName: string; count: number };
@@ -20,7 +21,7 @@ type Misses = Pick<Audit, 'layer' | 'periodEnd'> & { areaName: string; count: nu
 async function missedAudits({ tx, now, today }: PlantScope, since: Instant): Promise<NoticePart[]> {
   const misses = await sql<Misses>(
     tx,
-    `select layer, (select name from areas where id = area_id) as area_name, count(*), min(period_end) as period_end
+    `select layer, ${areaNameOf('area_id')} as area_name, count(*), min(period_end) as period_end
      from audits where status = 'missed' and cancelled_at is null and window_end > :since and window_end <= :now
      group by layer, area_id order by layer desc, count desc, area_name`,
     { since, now },
@@ -43,7 +44,7 @@ async function missedAudits({ tx, now, today }: PlantScope, since: Instant): Pro
 async function overdueFindings({ tx, today }: PlantScope): Promise<NoticePart[]> {
   const overdue = await sql<Pick<Finding, 'number' | 'severity' | 'areaName'>>(
     tx,
-    `select number, severity, (select name from areas where id = area_id) as area_name from findings
+    `select number, severity, ${areaNameOf('area_id')} as area_name from findings
      where status <> 'closed' and due_date < :today and severity in ('critical', 'high')
      order by severity, due_date, number`,
     { today },

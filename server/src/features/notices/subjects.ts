@@ -1,5 +1,6 @@
 import { describeDay, type Finding, findingLabel, SEVERITY_LABELS } from '@tierwalk/domain';
 import { lookUp, prepared } from '../../db/sql';
+import { areaNameOf, questionTextOf } from '../../db/subselects';
 
 /** A finding, as notices tell of it: without its answer, which may name an operator. */
 export interface Subject extends Pick<
@@ -13,9 +14,8 @@ export interface Subject extends Pick<
 export const loadSubjects = prepared<Subject>(
   'notice_subjects',
   `select f.id, f.number, f.severity, f.owner_id, f.due_date,
-     (select name from areas where id = f.area_id) as area_name,
-     (select text from question_versions where question_id = f.question_id and version = f.question_version)
-       as question_text,
+     ${areaNameOf('f.area_id')} as area_name,
+     ${questionTextOf('f')} as question_text,
      array(
        select m.user_id from team_members m join users u on u.id = m.user_id
        where u.active and m.team_id = any((

@@ -8,8 +8,9 @@ import {
   repeatedName,
 } from '@tierwalk/domain';
 import type { Knex } from 'knex';
+import { onDuplicate } from '../../db/clashes';
 import { requireIds } from '../../db/references';
-import { found, onDuplicate } from '../../db/sql';
+import { found } from '../../db/sql';
 import type { MemberContext } from '../../http/route';
 import { editPlan } from '../planning/replan';
 import { extendQuestions } from '../questions/edits';

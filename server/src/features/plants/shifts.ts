@@ -6,7 +6,8 @@ import {
   type ShiftInput,
 } from '@tierwalk/domain';
 import type { Knex } from 'knex';
-import { found, onDuplicate } from '../../db/sql';
+import { onDuplicate } from '../../db/clashes';
+import { found } from '../../db/sql';
 import type { MemberContext } from '../../http/route';
 import { editPlan } from '../planning/replan';
 import { requireActiveCount } from './activeCount';

@@ -1,15 +1,18 @@
-import type { Question, QuestionPage, QuestionsQuery, QuestionVersion } from '@tierwalk/domain';
+import type { Answer, Question, QuestionPage, QuestionsQuery, QuestionVersion } from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import * as yup from 'yup';
 import { type Order, pageOf } from '../../db/paging';
 import { found, sql } from '../../db/sql';
-import { nameOf } from '../../db/userColumns';
+import { personNameOf } from '../../db/subselects';
 
 /** SQL for the API's Question, from `question_versions v`. */
 export const QUESTION_COLUMNS = `
   v.question_id as id, v.plant_id, v.version, v.text, v.answer_type, v.expected, v.min, v.max, v.unit, v.severity,
   v.alert_team_ids, v.area_ids, v.layers, v.active, v.category, v.guidance, v.reaction_plan, v.allow_na,
   v.always_ask, v.always_ask_until, v.reference`;
+
+/** The same for the API's QuestionVersion. */
+export const VERSION_COLUMNS = `${QUESTION_COLUMNS}, v.created_at, ${personNameOf('v.created_by')} as created_by_name`;
 
 /** SQL for each question `q` at its latest version `v`. */
 export const LATEST_VERSIONS =
@@ -64,13 +67,23 @@ export async function loadQuestion(tx: Knex, id: string): Promise<Question> {
 export async function loadVersions(tx: Knex, id: string): Promise<QuestionVersion[]> {
   const versions = await sql<QuestionVersion>(
     tx,
-    `select ${QUESTION_COLUMNS}, v.created_at, ${nameOf('u')} as created_by_name
-     from question_versions v join users u on u.id = v.created_by
-     where v.question_id = :id order by v.version desc`,
+    `select ${VERSION_COLUMNS} from question_versions v where v.question_id = :id order by v.version desc`,
     { id },
   );
   found(versions[0]);
   return versions;
+}
+
+/** Questions as they were worded for some answers. */
+export async function loadAnsweredVersions(
+  tx: Knex,
+  answers: readonly Pick<Answer, 'questionId' | 'questionVersion'>[],
+): Promise<Question[]> {
+  if (answers.length === 0) return [];
+  const versions = answers.map(({ questionId, questionVersion }) => [questionId, questionVersion]);
+  return tx('question_versions as v')
+    .select(tx.raw(QUESTION_COLUMNS))
+    .whereIn(['v.questionId', 'v.version'], versions);
 }
 
 export interface Named {

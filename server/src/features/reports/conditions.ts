@@ -1,4 +1,5 @@
 import { earliestPeriodStart, layersOf, type ReportQuery } from '@tierwalk/domain';
+import { areaNameOf, questionTextOf } from '../../db/subselects';
 
 /** What the SQL below binds. */
 export function bindingsOf(query: ReportQuery): Record<string, unknown> {
@@ -19,13 +20,6 @@ export const AUDIT_COUNTS = `count(*) filter (where a.status = 'completed') as d
 /** Over `findings f`: those that opened in the range. */
 export const FINDING_IN_REPORT = 'f.opened_on between :from and :to and f.layer = any(:layers)';
 
-/**
- * Over `findings f`: its fail is still the audit's answer. Such findings are the current fails, one for one,
- * and far fewer to read than the answers.
- */
-export const FAIL_STANDS = 'not exists (select from answers where id = f.answer_id and not is_current)';
-
 /** Over `findings f`: what a report's row calls it. */
-export const FINDING_NAMES = `f.id as finding_id, f.number, (select name from areas where id = f.area_id) as area_name,
-  (select text from question_versions where question_id = f.question_id and version = f.question_version)
-    as question_text`;
+export const FINDING_NAMES = `f.id as finding_id, f.number, ${areaNameOf('f.area_id')} as area_name,
+  ${questionTextOf('f')} as question_text`;

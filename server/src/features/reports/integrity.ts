@@ -10,8 +10,9 @@ import {
 } from '@tierwalk/domain';
 import type { PlantScope } from '../../db/plantTransaction';
 import { sql } from '../../db/sql';
-import { nameById } from '../audits/nameById';
-import { AUDIT_IN_REPORT, bindingsOf, FAIL_STANDS, FINDING_IN_REPORT, FINDING_NAMES } from './conditions';
+import { areaNameOf, personNameOf } from '../../db/subselects';
+import { FAIL_STANDS } from '../findings/filters';
+import { AUDIT_IN_REPORT, bindingsOf, FINDING_IN_REPORT, FINDING_NAMES } from './conditions';
 import { latestOf } from './latestOf';
 
 const COMPLETED = `a.status = 'completed' and ${AUDIT_IN_REPORT}`;
@@ -49,8 +50,8 @@ const SECONDS_TAKEN = `date_part('epoch', a.completed_at - a.started_at)`;
 
 const FAST_AUDITS = `
   select a.id as audit_id, a.layer, a.completed_at, a.question_count,
-    greatest(0, round(${SECONDS_TAKEN})) as seconds, ${nameById('a.completed_by')} as person_name,
-    (select name from areas where id = a.area_id) as area_name
+    greatest(0, round(${SECONDS_TAKEN})) as seconds, ${personNameOf('a.completed_by')} as person_name,
+    ${areaNameOf('a.area_id')} as area_name
   from audits a
   where ${COMPLETED} and a.question_count >= ${TOO_FAST.questions}
     and ${SECONDS_TAKEN} < ${TOO_FAST.secondsPerQuestion} * a.question_count

@@ -1,8 +1,8 @@
 import type { PeopleReport, PersonCounts, ReportQuery } from '@tierwalk/domain';
 import { sql } from '../../db/sql';
+import { personNameOf } from '../../db/subselects';
 import type { ActorScope } from '../../http/route';
 import { AUDIT_PERSON } from '../audits/list';
-import { nameById } from '../audits/nameById';
 import { AUDIT_COUNTS, AUDIT_IN_REPORT, bindingsOf } from './conditions';
 
 // Whoever holds a layer has a row, so that a leader who never audits is not left off the page.
@@ -16,7 +16,7 @@ const PEOPLE = `
     select person_id, layer, sum(done) as done, sum(missed) as missed, sum(excused) as excused,
       sum(synced_late) as synced_late
     from counts where layer = any(:layers) and (:everyone or person_id = :actorId) group by 1, 2)
-  select p.*, coalesce(${nameById('p.person_id')}, 'Unassigned') as person_name, latest.*
+  select p.*, coalesce(${personNameOf('p.person_id')}, 'Unassigned') as person_name, latest.*
   from people p left join lateral (
     select a.id as last_audit_id, a.completed_at as last_audit_at from audits a
     where ${AUDIT_PERSON} = p.person_id and a.layer = p.layer and a.status = 'completed'

@@ -1,8 +1,9 @@
 import { addDays, RECURRING, type RecurringIssue, type ReportQuery } from '@tierwalk/domain';
 import type { PlantScope } from '../../db/plantTransaction';
 import { sql } from '../../db/sql';
+import { FAIL_STANDS } from '../findings/filters';
 import { LATEST_VERSIONS } from '../questions/queries';
-import { bindingsOf, FAIL_STANDS } from './conditions';
+import { bindingsOf } from './conditions';
 
 const RECURRING_ISSUES = `
   with fails as (

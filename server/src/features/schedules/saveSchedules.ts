@@ -1,6 +1,7 @@
 import { fieldRefusal, type Schedule } from '@tierwalk/domain';
+import { onDuplicate } from '../../db/clashes';
 import type { PlantScope } from '../../db/plantTransaction';
-import { onDuplicate, recordset, sql } from '../../db/sql';
+import { recordset, sql } from '../../db/sql';
 
 function assigneeRows({ id, assigneeIds, shiftAssignees }: Schedule) {
   return [{ shiftId: null, assigneeIds }, ...shiftAssignees]

@@ -8,9 +8,10 @@ import {
   type TeamInput,
 } from '@tierwalk/domain';
 import type { Knex } from 'knex';
+import { onDuplicate } from '../../db/clashes';
 import { type Order, pageOf } from '../../db/paging';
 import { requireIds } from '../../db/references';
-import { found, onDuplicate } from '../../db/sql';
+import { found } from '../../db/sql';
 
 const MEMBER_IDS = `array(
   select user_id from team_members join users on users.id = user_id

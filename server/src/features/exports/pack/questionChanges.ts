@@ -11,9 +11,8 @@ import {
 } from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import type { PlantScope } from '../../../db/plantTransaction';
-import { nameById } from '../../audits/nameById';
 import { exportedCell } from '../../questions/exportBank';
-import { type PlantNames, QUESTION_COLUMNS } from '../../questions/queries';
+import { type PlantNames, QUESTION_COLUMNS, VERSION_COLUMNS } from '../../questions/queries';
 
 export interface QuestionChange extends QuestionVersion {
   /** A line for each thing that this version changed. */
@@ -48,7 +47,7 @@ export async function loadQuestionChanges(scope: PlantScope, query: ReportQuery)
   const { tx } = scope;
   const versions: QuestionVersion[] = await versionsWritten(scope, query)
     .join('questions as q', 'q.id', 'v.questionId')
-    .select(tx.raw(`${QUESTION_COLUMNS}, v.created_at, ${nameById('v.created_by')} as created_by_name`))
+    .select(tx.raw(VERSION_COLUMNS))
     .orderBy(['v.createdAt', 'q.position', 'v.version']);
   const replaced: Question[] = await tx('question_versions as v')
     .select(tx.raw(QUESTION_COLUMNS))

@@ -11,6 +11,7 @@ import {
 import type { Knex } from 'knex';
 import { inBatches } from '../../../db/batches';
 import { found, sql } from '../../../db/sql';
+import { areaNameOf } from '../../../db/subselects';
 import { nameOf } from '../../../db/userColumns';
 import type { SheetColumn, SheetValue } from '../../../sheets/sheetDownload';
 import type { PlantZone } from '../../../time/zone';
@@ -40,7 +41,7 @@ const AUDITS_PER_BATCH = 40;
 
 // A year has half a million answers. So an audit's arrive as one JSON value, and names and wordings are read once.
 const ANSWERED_AUDIT = `a.id, a.layer, a.period_key, a.period_start,
-  (select name from areas where id = a.area_id) as area_name,
+  ${areaNameOf('a.area_id')} as area_name,
   (select json_agg(given) from (
     select question_id as "questionId", question_version as "questionVersion", value, result, note,
       part_number as "partNumber", operator_name as "operatorName", cardinality(photo_ids) as photos,
