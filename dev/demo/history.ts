@@ -20,11 +20,12 @@ import type { PhotoStore } from '../../server/src/features/photos/photoStore';
 import { savePhoto } from '../../server/src/features/photos/savePhoto';
 import { editPlan } from '../../server/src/features/planning/replan';
 import { syncItem, syncItems } from '../../server/src/features/sync/syncItems';
+import type { ChangeScope } from '../../server/src/http/route';
 import { type Chance, seededChance } from './chance';
 import { notesOn } from './notes';
 import { RED_BIN } from './questions';
 import { redBinPhoto } from './redBinPhoto';
-import type { DemoScope, Stage } from './setUp';
+import type { Stage } from './setUp';
 
 interface Play {
   stage: Stage;
@@ -48,7 +49,7 @@ function valueFor(chance: Chance, { answerType, expected, min, max }: Question, 
 
 async function photoOf(
   play: Play,
-  scope: DemoScope,
+  scope: ChangeScope,
   question: Question,
   state: 'open' | 'locked',
 ): Promise<string[]> {

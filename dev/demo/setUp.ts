@@ -10,13 +10,12 @@ import { createPlant } from '../../server/src/features/plants/createPlant';
 import { firstVersion } from '../../server/src/features/questions/edits';
 import { saveVersions } from '../../server/src/features/questions/saveVersions';
 import { saveSchedules } from '../../server/src/features/schedules/saveSchedules';
-import type { ActorScope, RequestFacts } from '../../server/src/http/route';
+import type { ChangeScope } from '../../server/src/http/route';
 import { AREAS, DEMO_PASSWORD, emailOf, type Part, PARTS, PEOPLE, SHIFTS, SUPERVISORS, TEAMS } from './cast';
 import { QUESTIONS } from './questions';
 
-export type DemoScope = ActorScope & Pick<RequestFacts, 'sendMailSoon'>;
 /** The plant at a moment of its history, with one of its people acting: by default the admin. */
-export type Stage = (now: Instant, userId?: string | null) => DemoScope;
+export type Stage = (now: Instant, userId?: string | null) => ChangeScope;
 type IdOf = (part: Part) => string;
 
 export const trialEndFrom = (now: Instant): Instant => addTime(now, 21 * DAY);
@@ -30,7 +29,7 @@ async function addPeople(tx: Knex, parts: Part[], createdAt: Instant): Promise<U
   return tx('users').insert(rows).returning(tx.raw(USER_COLUMNS));
 }
 
-async function addBank(scope: DemoScope, plant: Plant, idOf: IdOf): Promise<void> {
+async function addBank(scope: ChangeScope, plant: Plant, idOf: IdOf): Promise<void> {
   const teamIds = { Quality: randomUUID(), Maintenance: randomUUID(), Safety: randomUUID() };
   for (const name of Object.keys(TEAMS) as (keyof typeof TEAMS)[]) {
     await scope.tx('teams').insert({ id: teamIds[name], name });

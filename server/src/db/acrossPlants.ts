@@ -5,11 +5,10 @@ import type { PlantRow, TickedPlant } from './plantTransaction';
 import { prepared, sql } from './sql';
 import { USER_COLUMNS } from './userColumns';
 
-export async function findAccount(
-  db: Knex,
-  email: string,
-): Promise<(User & { passwordHash: string }) | undefined> {
-  const [account] = await sql<User & { passwordHash: string }>(
+export type Account = User & { passwordHash: string };
+
+export async function findAccount(db: Knex, email: string): Promise<Account | undefined> {
+  const [account] = await sql<Account>(
     db,
     `select ${USER_COLUMNS}, password_hash from users where lower(email) = lower(:email)`,
     { email },

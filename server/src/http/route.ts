@@ -34,6 +34,9 @@ export interface ActorScope extends PlantScope {
   actor: User;
 }
 
+/** For a change that someone may have to be told of. */
+export type ChangeScope = ActorScope & Pick<RequestFacts, 'sendMailSoon'>;
+
 export interface MemberContext extends RequestFacts, ActorScope {
   tokenHash: string;
 }

@@ -9,7 +9,7 @@ import {
   type User,
 } from '@tierwalk/domain';
 import type { Knex } from 'knex';
-import { findAccount } from '../../db/acrossPlants';
+import { type Account, findAccount } from '../../db/acrossPlants';
 import { onDuplicate } from '../../db/clashes';
 import { found } from '../../db/sql';
 import { USER_COLUMNS } from '../../db/userColumns';
@@ -18,7 +18,6 @@ import { hashPassword, isPassword } from './passwords';
 import { describeSession, issueToken } from './sessions';
 import { guess, type Throttles } from './throttles';
 
-type Account = User & { passwordHash: string };
 type NewAccount = Pick<Account, 'plantId' | 'displayName' | 'email' | 'passwordHash' | 'role' | 'layers'>;
 
 export async function createAccount(db: Knex, account: NewAccount, now: Instant): Promise<User> {

@@ -1,49 +1,40 @@
-import { randomUUID } from 'node:crypto';
 import {
   fieldRefusal,
   type Finding,
-  type FindingEvent,
   type MoveInput,
   moveRefusal,
   type ReassignInput,
   reassignRefusal,
 } from '@tierwalk/domain';
 import type { Knex } from 'knex';
-import { requireIds } from '../../db/references';
 import { found } from '../../db/sql';
-import type { ActorScope, RequestFacts } from '../../http/route';
+import type { ChangeScope } from '../../http/route';
 import { lockLiveAudits } from '../planning/liveAudits';
 import { editPlan, lockPlant } from '../planning/replan';
-import { recordEvents } from './events';
+import { findPerson } from '../users/queries';
+import { type EventDetails, newEvent, recordEvents } from './events';
 
-type Scope = ActorScope & Pick<RequestFacts, 'sendMailSoon'>;
 type Locked = Pick<Finding, 'id' | 'areaId' | 'status' | 'ownerId' | 'dueDate' | 'containedAt'>;
 
 async function lockFinding(tx: Knex, id: string): Promise<Locked> {
   return found(await tx<Locked>('findings').where({ id }).forNoKeyUpdate().first());
 }
 
-function logEvent(
-  scope: Scope,
-  finding: Locked,
-  event: Partial<FindingEvent> & Pick<FindingEvent, 'kind'>,
-): Promise<void> {
-  const unchanged = { from: finding.status, to: finding.status, oldValue: null, newValue: null, note: '' };
-  const stamp = { id: randomUUID(), findingId: finding.id, byUserId: scope.actor.id, at: scope.now };
-  return recordEvents(scope, [{ ...unchanged, ...stamp, ...event }]);
+function logEvent(scope: ChangeScope, finding: Locked, event: EventDetails): Promise<void> {
+  return recordEvents(scope, [newEvent(scope, finding, event)]);
 }
 
 async function isActive(tx: Knex, id: string): Promise<boolean> {
   return Boolean(await tx('users').where({ id, active: true }).first('id'));
 }
 
-async function changeOwner(scope: Scope, finding: Locked, ownerId: string): Promise<void> {
+async function changeOwner(scope: ChangeScope, finding: Locked, ownerId: string): Promise<void> {
   await scope.tx('findings').where('id', finding.id).update({ ownerId });
   await logEvent(scope, finding, { kind: 'owner', oldValue: finding.ownerId, newValue: ownerId });
   scope.sendMailSoon();
 }
 
-export async function reassignFinding(scope: Scope, id: string, input: ReassignInput): Promise<void> {
+export async function reassignFinding(scope: ChangeScope, id: string, input: ReassignInput): Promise<void> {
   const { tx, actor } = scope;
   // The new owner cannot be deactivated while this lock is held.
   await lockPlant(tx);
@@ -58,13 +49,13 @@ export async function reassignFinding(scope: Scope, id: string, input: ReassignI
     await logEvent(scope, finding, { kind: 'due_date', oldValue: finding.dueDate, newValue: dueDate });
   }
   if (ownerId === finding.ownerId) return;
-  await requireIds(tx, 'users', 'ownerId', [ownerId]);
-  if (!(await isActive(tx, ownerId)))
+  const owner = await findPerson(tx, 'ownerId', ownerId);
+  if (!owner.active)
     throw fieldRefusal('invalid', 'ownerId', 'This person has been deactivated. Choose someone else.');
   await changeOwner(scope, finding, ownerId);
 }
 
-function columnsAfter({ now, today }: Scope, finding: Locked, move: MoveInput): object {
+function columnsAfter({ now, today }: ChangeScope, finding: Locked, move: MoveInput): object {
   if (move.to === 'contained') return { containedAt: finding.containedAt ?? now };
   const closing = move.to === 'closed' ? move : undefined;
   return {
@@ -78,14 +69,14 @@ function columnsAfter({ now, today }: Scope, finding: Locked, move: MoveInput): 
 }
 
 /** Closed findings stay with people who leave, so a reopened one may need an owner: its area's, else the admin. */
-async function replaceLeaver(scope: Scope, finding: Locked): Promise<void> {
+async function replaceLeaver(scope: ChangeScope, finding: Locked): Promise<void> {
   const { tx, actor } = scope;
   if (await isActive(tx, finding.ownerId)) return;
   const { ownerUserId } = await tx('areas').where('id', finding.areaId).first('ownerUserId');
   await changeOwner(scope, finding, (await isActive(tx, ownerUserId)) ? ownerUserId : actor.id);
 }
 
-async function applyMove(scope: Scope, id: string, move: MoveInput): Promise<void> {
+async function applyMove(scope: ChangeScope, id: string, move: MoveInput): Promise<void> {
   const finding = await lockFinding(scope.tx, id);
   const refusal = moveRefusal(scope.actor, finding, move);
   if (refusal) throw refusal;
@@ -99,7 +90,7 @@ async function applyMove(scope: Scope, id: string, move: MoveInput): Promise<voi
   if (to === 'open') await replaceLeaver(scope, { ...finding, status: to });
 }
 
-export function moveFinding(scope: Scope, id: string, move: MoveInput): Promise<void> {
+export function moveFinding(scope: ChangeScope, id: string, move: MoveInput): Promise<void> {
   const changesRechecks = move.to === 'open' || (move.to === 'closed' && Boolean(move.recheckCount));
   if (!changesRechecks) return applyMove(scope, id, move);
   return editPlan(scope, async () => {

@@ -16,19 +16,15 @@ import {
   shownAudit,
   type User,
 } from '@tierwalk/domain';
-import type { Knex } from 'knex';
 import { found } from '../../db/sql';
 import type { MemberContext } from '../../http/route';
 import { lockAudits, updateAudits } from '../audits/store';
 import { type NewNotice, notify } from '../notices/notify';
 import { lockLiveAudits } from '../planning/liveAudits';
 import { editPlan, lockPlant } from '../planning/replan';
-import { findPeople, requireEligible } from '../schedules/assignees';
+import { requireEligible } from '../schedules/assignees';
+import { findPerson } from '../users/queries';
 import { HANDOVER_COLUMNS } from './queries';
-
-async function findPerson(tx: Knex, field: string, id: string): Promise<User> {
-  return found((await findPeople(tx, field, [id]))[0]);
-}
 
 async function tell(
   context: MemberContext,

@@ -15,6 +15,7 @@ import type { MemberContext } from '../../http/route';
 import { editPlan } from '../planning/replan';
 import { extendQuestions } from '../questions/edits';
 import { copySchedules } from '../schedules/editSchedules';
+import { findPerson } from '../users/queries';
 import { requireActiveCount } from './activeCount';
 import { AREA_COLUMNS, listAreas } from './queries';
 
@@ -24,8 +25,8 @@ const nameTaken = (field: string) =>
 const idsOf = (areas: Area[]): string[] => areas.map(({ id }) => id);
 
 async function requireOwner(tx: Knex, id: string): Promise<void> {
-  await requireIds(tx, 'users', 'ownerUserId', [id]);
-  if (!(await tx('users').where({ id, active: true }).first('id')))
+  const owner = await findPerson(tx, 'ownerUserId', id);
+  if (!owner.active)
     throw fieldRefusal('invalid', 'ownerUserId', 'This person has been deactivated. Choose another owner.');
 }
 

@@ -1,13 +1,7 @@
 import { fieldRefusal, type Layer, mayAudit, type ScheduleChange, type User } from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import { requireIds } from '../../db/references';
-import { sql } from '../../db/sql';
-import { USER_COLUMNS } from '../../db/userColumns';
-
-export async function findPeople(tx: Knex, field: string, ids: readonly string[]): Promise<User[]> {
-  await requireIds(tx, 'users', field, ids);
-  return sql(tx, `select ${USER_COLUMNS} from users where id = any(:ids)`, { ids });
-}
+import { findPeople } from '../users/queries';
 
 export function requireEligible(person: User, layer: Layer, field: string): void {
   if (mayAudit(person, layer)) return;

@@ -8,13 +8,15 @@ import {
   type SyncItem,
   type SyncResult,
 } from '@tierwalk/domain';
-import type { ActorScope, RequestFacts } from '../../http/route';
+import type { ChangeScope } from '../../http/route';
 import { loadBatch } from './loadBatch';
 import { saveChanges } from './saveChanges';
 
-type SyncScope = ActorScope & Pick<RequestFacts, 'sendMailSoon'>;
-
-async function inBatch<T>(scope: SyncScope, items: SyncItem[], record: (batch: SyncBatch) => T): Promise<T> {
+async function inBatch<T>(
+  scope: ChangeScope,
+  items: SyncItem[],
+  record: (batch: SyncBatch) => T,
+): Promise<T> {
   const batch = await loadBatch(scope, items);
   const result = record(batch);
   await saveChanges(scope, batch.changes);
@@ -23,11 +25,11 @@ async function inBatch<T>(scope: SyncScope, items: SyncItem[], record: (batch: S
 }
 
 /** Records items in order. One that is refused does not undo the others. */
-export function syncItems(scope: SyncScope, items: (SyncItem | Refusal)[]): Promise<SyncResult[]> {
+export function syncItems(scope: ChangeScope, items: (SyncItem | Refusal)[]): Promise<SyncResult[]> {
   const readable = items.filter((item): item is SyncItem => !(item instanceof Refusal));
   return inBatch(scope, readable, (batch) => recordItems(batch, items));
 }
 
-export function syncItem(scope: SyncScope, item: SyncItem): Promise<Answer | Audit> {
+export function syncItem(scope: ChangeScope, item: SyncItem): Promise<Answer | Audit> {
   return inBatch(scope, [item], (batch) => recordItem(batch, item));
 }

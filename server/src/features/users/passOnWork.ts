@@ -1,17 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { fieldRefusal, type Finding, handedOver, mayAudit, type User } from '@tierwalk/domain';
 import type { Knex } from 'knex';
-import { requireIds } from '../../db/references';
 import { sql } from '../../db/sql';
 import type { ActorScope } from '../../http/route';
 import { updateAudits } from '../audits/store';
-import { recordEvents } from '../findings/events';
+import { newEvent, recordEvents } from '../findings/events';
 import { lockLiveAudits } from '../planning/liveAudits';
-import { getUser } from './queries';
+import { findPerson } from './queries';
 
 async function requireSuccessor(tx: Knex, successorId: string, leaverId: string): Promise<User> {
-  await requireIds(tx, 'users', 'successorId', [successorId]);
-  const successor = await getUser(tx, successorId);
+  const successor = await findPerson(tx, 'successorId', successorId);
   if (!successor.active || successorId === leaverId)
     throw fieldRefusal('invalid', 'successorId', 'Choose someone else who is active');
   return successor;
@@ -62,18 +59,14 @@ async function passOnFindings(scope: ActorScope, leaverId: string, successor: Us
   );
   await recordEvents(
     scope,
-    findings.map(({ id, status, ownerId }) => ({
-      id: randomUUID(),
-      findingId: id,
-      kind: 'owner',
-      from: status,
-      to: status,
-      oldValue: leaverId,
-      newValue: ownerId,
-      note: 'Handed over when its owner was deactivated',
-      byUserId: scope.actor.id,
-      at: scope.now,
-    })),
+    findings.map((finding) =>
+      newEvent(scope, finding, {
+        kind: 'owner',
+        oldValue: leaverId,
+        newValue: finding.ownerId,
+        note: 'Handed over when its owner was deactivated',
+      }),
+    ),
   );
 }
 

@@ -1,6 +1,7 @@
 import { field, LIMITS, type Page, type PageQuery, type User, type Workload } from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import { type Order, pageOf } from '../../db/paging';
+import { requireIds } from '../../db/references';
 import { found, sql } from '../../db/sql';
 import { nameOf, USER_COLUMNS } from '../../db/userColumns';
 import type { ActorScope } from '../../http/route';
@@ -28,6 +29,16 @@ export async function listUsers({ tx, actor }: ActorScope, page: PageQuery): Pro
 export async function getUser(tx: Knex, id: string): Promise<User> {
   const [user] = await sql<User>(tx, `select ${USER_COLUMNS} from users where id = :id`, { id });
   return found(user);
+}
+
+/** The people that a field of the input names. An id that is nobody in this plant is refused under that field. */
+export async function findPeople(tx: Knex, field: string, ids: readonly string[]): Promise<User[]> {
+  await requireIds(tx, 'users', field, ids);
+  return sql(tx, `select ${USER_COLUMNS} from users where id = any(:ids)`, { ids });
+}
+
+export async function findPerson(tx: Knex, field: string, id: string): Promise<User> {
+  return found((await findPeople(tx, field, [id]))[0]);
 }
 
 /** Sets the columns that are given. Nothing is ever written to someone who was erased. */
