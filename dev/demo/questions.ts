@@ -2,7 +2,7 @@ import { BLANK_QUESTION, type QuestionInput } from '@tierwalk/domain';
 import { STARTER_SET } from '../../server/src/features/questions/starter';
 
 /** Asked in the areas named, or in all. */
-export type DemoQuestion = QuestionInput & { areas?: string[] };
+type DemoQuestion = QuestionInput & { areas?: string[] };
 
 /** It keeps failing on Press 2, which makes it the recurring issue. */
 export const RED_BIN = 'Is the red bin locked and tagged?';

@@ -21,7 +21,7 @@ function localDatabaseUrl({
 }
 
 /** DATABASE_URL, or else the dev database on this machine's PostgreSQL. */
-export function configuredDatabaseUrl(): string {
+function configuredDatabaseUrl(): string {
   return process.env.DATABASE_URL || localDatabaseUrl(process.env);
 }
 

@@ -10,7 +10,7 @@ import { refusePlainHttp, securityHeaders } from './runtime/transport';
 import { webApp } from './runtime/webApp';
 import type { Services } from './services';
 
-export interface AppOptions {
+interface AppOptions {
   /** The folder of the web app's build. */
   webDir?: string;
   /** The proxies whose word is taken for a client's address and protocol. */

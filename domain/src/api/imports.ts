@@ -19,7 +19,7 @@ export const IMPORT_LABELS: Record<ImportField, string> = {
   id: 'Tierwalk ID',
 };
 
-export const DECIMAL_MARKS = ['point', 'comma'] as const;
+const DECIMAL_MARKS = ['point', 'comma'] as const;
 export type DecimalMark = (typeof DECIMAL_MARKS)[number];
 
 /** For what a row leaves blank. Areas, layers and teams chosen here are also added to a question already in the bank. */

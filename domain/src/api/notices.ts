@@ -27,7 +27,7 @@ export interface Notice {
   readAt: Instant | null;
 }
 
-export const noticeFilters = yup.object({ unread: yup.boolean() });
+const noticeFilters = yup.object({ unread: yup.boolean() });
 export type NoticeFilters = yup.InferType<typeof noticeFilters>;
 
 export const noticesQuery = pageQuery.concat(noticeFilters);

@@ -116,7 +116,7 @@ export interface QuestionPage extends Page<Question> {
   total: number;
 }
 
-export const LIST_CHANGES = ['add', 'remove', 'replace'] as const;
+const LIST_CHANGES = ['add', 'remove', 'replace'] as const;
 export type ListChange = (typeof LIST_CHANGES)[number];
 
 export const bulkQuestionChange = yup.object({

@@ -3,7 +3,7 @@ import { type AuditWindow, isInside } from '../time/windows';
 import { isEligible, type PlannedAudit, type PlanningBasis } from './generate';
 
 /** To whom, and for which window, an audit was given out. A device may still hold an earlier issue. */
-export interface Issue extends AuditWindow {
+interface Issue extends AuditWindow {
   assigneeId: string | null;
 }
 

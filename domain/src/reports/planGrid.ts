@@ -119,7 +119,7 @@ export function describeCell({ state, reason }: PlanCell): string {
   return reason ? `${CELL_STATE_LABELS[state]}: ${reason}` : CELL_STATE_LABELS[state];
 }
 
-export interface PlacedCell {
+interface PlacedCell {
   row: PlanRow;
   column: DateRange;
   cell: PlanCell;

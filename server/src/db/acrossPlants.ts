@@ -24,7 +24,7 @@ const sessionByToken = prepared<User & Omit<PlantRow, 'id'> & { lastUsedAt: Inst
    where s.token_hash = :tokenHash and users.active`,
 );
 
-export interface SessionRow {
+interface SessionRow {
   user: User;
   plant: PlantRow | null;
   lastUsedAt: Instant;
@@ -108,7 +108,7 @@ export async function findInvite(db: Knex, codeHash: string): Promise<InviteRow 
   return invite;
 }
 
-export interface ResetRow {
+interface ResetRow {
   id: string;
   userId: string;
   email: string;

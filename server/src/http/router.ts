@@ -9,7 +9,7 @@ import { inputReader } from './body';
 import { Download } from './download';
 import type { AccountContext, RequestFacts, Route } from './route';
 
-export interface RouterServices {
+interface RouterServices {
   db: Knex;
   clock: Clock;
   /** Does the planning that has fallen due, so that no reply depends on a job having run. */

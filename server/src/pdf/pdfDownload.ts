@@ -8,7 +8,7 @@ import { row } from './rows';
 import { stack, text, write } from './text';
 import { BODY, colors, PAGE, TYPE } from './theme';
 
-export interface PdfContent {
+interface PdfContent {
   /** The file's name, without its extension. */
   fileName: string;
   /** At the head of each page. */

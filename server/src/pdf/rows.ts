@@ -62,7 +62,7 @@ export function* table<Item>(
   }
 }
 
-export interface Figure {
+interface Figure {
   value: string | number;
   label: string;
   note: string;

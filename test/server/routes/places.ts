@@ -1,4 +1,4 @@
-export type Place = string[];
+type Place = string[];
 
 /** The path to every value inside an object, with that value. */
 export function placesIn(value: unknown, place: Place = []): [Place, unknown][] {

@@ -13,7 +13,7 @@ const RULES = {
   signUpsFromAddress: { tries: 500, per: HOUR },
 };
 
-export interface Throttle {
+interface Throttle {
   /** Counts a try, and refuses it if it is one too many. */
   count(): Promise<void>;
   /** Refuses if no try is left. */

@@ -3,9 +3,7 @@ import { recordset, sql } from '../../db/sql';
 import type { MailContent } from './layout';
 
 /** With `inviteId` or `resetId`, the mail gets that invite's or reset's code when it is sent. */
-export type NewMail = { content: MailContent } & (
-  { userId: string } | { resetId: string } | { inviteId: string }
-);
+type NewMail = { content: MailContent } & ({ userId: string } | { resetId: string } | { inviteId: string });
 
 const COLUMNS = 'user_id, invite_id, reset_id, content';
 

@@ -61,6 +61,7 @@ export function changeArea(context: MemberContext, change: AreaChange): Promise<
   const { tx, id } = context;
   return editPlan(context, async () => {
     if (change.ownerUserId) await requireOwner(tx, change.ownerUserId);
+    // Setting the id keeps an empty change from being an empty update.
     const [area]: Area[] = await tx('areas')
       .where({ id })
       .update({ id, ...change })

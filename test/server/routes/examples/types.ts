@@ -13,7 +13,7 @@ export interface ExampleRequest {
   token?: string;
 }
 
-export interface Example {
+interface Example {
   /** The least that a caller must be. `account` is anyone signed in, with or without a plant. */
   who: 'public' | 'account' | 'auditor' | 'admin';
   /** Makes a request that the route accepts. */
