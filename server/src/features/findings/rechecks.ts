@@ -5,22 +5,18 @@ import { sql } from '../../db/sql';
 /** A revised answer shares the finding that its audit opened earlier. */
 const LONGEST_AUDIT_DAYS = 31;
 
-const ANSWERS_SINCE = `answers a where a.question_id = f.question_id and a.answered_on >= f.closed_on
-  and a.is_current and a.result <> 'na' and a.answered_at >= f.closed_at and a.audit_id <> f.audit_id
-  and (select area_id from audits where id = a.audit_id) = f.area_id`;
-
-// By this date L1 alone had asked often enough. Without it, an old finding reads every later answer to its question.
-// Under row-level security, `coalesce` bounds an index scan only from inside a sub-select.
-const SETTLED_BY = `(select coalesce((select a.answered_on from ${ANSWERS_SINCE} and a.layer = 'L1'
-  order by a.answered_on offset f.recheck_count - 1 limit 1), 'infinity'))`;
-
+// Layer by layer, the index gives answers by date, so the search stops on the day that completes the count.
 const PROGRESS = `
   select f.id as finding_id, f.question_id, f.area_id, f.recheck_count as wanted, since.results, since.finding_ids
   from findings f, lateral (
     select array_agg(result order by answered_at) as results, array_agg(finding_id order by answered_at) as finding_ids
     from (
-      select a.result, a.finding_id, a.answered_at from ${ANSWERS_SINCE}
-        and a.layer = any(:layers) and a.answered_on <= ${SETTLED_BY}
+      select a.* from unnest(cast(:layers as text[])) asked_in, lateral (
+        select result, finding_id, answered_at from answers
+        where question_id = f.question_id and layer = asked_in and answered_on >= f.closed_on
+          and is_current and result <> 'na' and answered_at >= f.closed_at
+          and audit_id <> f.audit_id and (select area_id from audits where id = answers.audit_id) = f.area_id
+        order by answered_on fetch first (f.recheck_count) rows with ties) a
       order by a.answered_at limit f.recheck_count) answered) since
   where f.status = 'closed' and f.recheck_count > 0`;
 
