@@ -25,27 +25,29 @@ export async function withQuestionsAndAnswers<A extends Audit>(
   audits: readonly A[],
 ): Promise<(A & WalkableAudit)[]> {
   const drawn = audits.filter(({ drawId }) => drawId);
-  const questions = await sql<Question & { auditId: string }>(
-    tx,
-    `select d.audit_id, ${QUESTION_COLUMNS}
+  const [questions, answers, findings] = await Promise.all([
+    sql<Question & { auditId: string }>(
+      tx,
+      `select d.audit_id, ${QUESTION_COLUMNS}
      from draws d, unnest(d.question_ids, d.versions) with ordinality as asked (question_id, version, place)
      join question_versions v using (question_id, version)
      where d.id = any(:drawIds) order by asked.place`,
-    { drawIds: drawn.map(({ drawId }) => drawId) },
-  );
-  const answers = await sql<Answer>(
-    tx,
-    `select ${ANSWER_COLUMNS} from answers where audit_id = any(:auditIds) and is_current order by answered_at`,
-    { auditIds: drawn.map(({ id }) => id) },
-  );
-  const findings = await sql<KnownFinding & { askedIn: string }>(
-    tx,
-    `select d.audit_id as asked_in, f.id, f.number, f.audit_id, f.question_id, f.status, f.owner_id, f.due_date
+      { drawIds: drawn.map(({ drawId }) => drawId) },
+    ),
+    sql<Answer>(
+      tx,
+      `select ${ANSWER_COLUMNS} from answers where audit_id = any(:auditIds) and is_current order by answered_at`,
+      { auditIds: drawn.map(({ id }) => id) },
+    ),
+    sql<KnownFinding & { askedIn: string }>(
+      tx,
+      `select d.audit_id as asked_in, f.id, f.number, f.audit_id, f.question_id, f.status, f.owner_id, f.due_date
      from draws d join audits a on a.id = d.audit_id
      join findings f on f.area_id = a.area_id and f.question_id = any(d.question_ids) and f.status <> 'closed'
      where d.id = any(:drawIds) order by f.number`,
-    { drawIds: drawn.filter(({ status }) => isUnfinished(status)).map(({ drawId }) => drawId) },
-  );
+      { drawIds: drawn.filter(({ status }) => isUnfinished(status)).map(({ drawId }) => drawId) },
+    ),
+  ]);
   const findingsOf = groupBy(findings, ({ askedIn }) => askedIn);
   const questionsOf = groupBy(questions, ({ auditId }) => auditId);
   const answersOf = groupBy(answers, ({ auditId }) => auditId);
