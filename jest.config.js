@@ -6,7 +6,7 @@ const nodeProject = {
       {
         configFile: false,
         presets: ['@babel/preset-typescript'],
-        plugins: [require.resolve('./test/importAsRequire'), '@babel/plugin-transform-modules-commonjs'],
+        plugins: ['@babel/plugin-transform-dynamic-import', '@babel/plugin-transform-modules-commonjs'],
       },
     ],
   },

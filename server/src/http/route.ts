@@ -1,9 +1,9 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import { type Instant, parseInput, type User } from '@tierwalk/domain';
 import type { Knex } from 'knex';
+import type { Limit } from 'p-limit';
 import type { AnySchema, InferType } from 'yup';
 import type { PlantRow, PlantScope } from '../db/plantTransaction';
-import type { Lane } from './lane';
 
 export interface RequestFacts {
   /** The path's `:id`, known to be a UUID. Empty on a route without one. */
@@ -64,7 +64,7 @@ interface Options<A extends Access> {
   /** Reads from one read-only snapshot, so that figures from several queries agree. */
   snapshot?: boolean;
   /** Holds its transaction for long, so it waits here for its turn before it takes a connection. */
-  lane?: Lane;
+  lane?: Limit;
   /** Takes multipart form data with one file, and says this of a larger one. */
   upload?: { maxBytes: number; tooLarge: string };
 }

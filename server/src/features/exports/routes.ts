@@ -10,8 +10,8 @@ import {
   type SheetKind,
   workbookTooLarge,
 } from '@tierwalk/domain';
+import pLimit, { type Limit } from 'p-limit';
 import type { Schema } from 'yup';
-import { createLane, type Lane } from '../../http/lane';
 import { type Route, route } from '../../http/route';
 import type { Services } from '../../services';
 import { sheetDownload } from '../../sheets/sheetDownload';
@@ -22,9 +22,9 @@ import type { Sheet } from './sheets/sheet';
 
 interface Lanes {
   /** For files that hold a connection for as long as their reader takes. */
-  streamed: Lane;
+  streamed: Limit;
   /** For files that are built in memory. */
-  built: Lane;
+  built: Limit;
 }
 
 const READ = { method: 'get', snapshot: true } as const;
@@ -58,7 +58,7 @@ function sheetRoutes<Filters extends ReportFilters, Row>(
 /** The PDF code, with its library and fonts, loads on first use: most processes never need its memory. */
 export function exportRoutes({ photos }: Services): Route[] {
   // Together they leave half of the pool's connections to the floor's work.
-  const lanes = { streamed: createLane(3), built: createLane(2) };
+  const lanes = { streamed: pLimit(3), built: pLimit(2) };
   return [
     ...sheetRoutes('findings', findingFilters, findingsSheet, lanes),
     ...sheetRoutes('audits', auditFilters, auditsSheet, lanes),
