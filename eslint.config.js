@@ -4,22 +4,34 @@ const typescript = require('typescript-eslint');
 
 const appLayers = ['app', 'components', 'hooks', 'store', 'services', 'config'];
 const tests = ['test/**', '**/*.test.{ts,tsx}'];
+const unshipped = ['dev', 'test', 'bench'];
 
-/** Bans imports of root folders, whether by the alias, a relative path or a workspace name. */
-const ban = (folders, packages = []) => ({
+/** The files in `target` may import nothing from the folders in `from`. */
+const directions = [
+  { target: ['index.tsx', ...appLayers, 'domain'], from: ['server', ...unshipped] },
+  ...appLayers.slice(1).map((layer, index) => ({ target: layer, from: appLayers.slice(0, index + 1) })),
+  { target: 'domain', from: appLayers },
+  { target: 'server', from: [...appLayers.filter((layer) => layer !== 'config'), ...unshipped] },
+  // PDFs and mail take their colours from the app's theme.
+  { target: 'server', from: 'config', except: ['theme.ts'] },
+  { target: ['server/src/http', 'server/src/db'], from: ['server/src/features', 'server/src/adapters'] },
+].map((zone) => ({ ...zone, message: 'It runs against the direction in docs/architecture.md.' }));
+
+/** Of the workspaces, only domain is ever imported by its name. */
+const banPackages = (...patterns) => ({
   'no-restricted-imports': [
     'error',
     {
-      patterns: [
-        {
-          regex: `^(@/|@tierwalk/|(\\.\\./)+)(${[...folders, 'dev', 'test', 'bench'].join('|')})(/|$)`,
-          message: 'This import runs against the direction in docs/architecture.md.',
-        },
-        ...packages.map((regex) => ({ regex, message: 'This layer does not use that package.' })),
-      ],
+      patterns: ['^@tierwalk/(?!domain$)', ...patterns].map((regex) => ({
+        regex,
+        message: 'This layer does not use that package.',
+      })),
     },
   ],
 });
+
+// Its index would put every icon in the bundle.
+const allIcons = '^lucide-react-native$';
 
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'dev/.data/', 'test-results/', 'playwright-report/'] },
@@ -49,17 +61,17 @@ module.exports = defineConfig([
       'no-restricted-globals': ['error', { name: '__DEV__', message: 'Hand stand-ins in from a dev entry.' }],
     },
   },
-  { files: ['index.tsx'], rules: ban(['server'], ['^\\./(dev|test)/']) },
-  ...appLayers.map((layer, index) => ({
-    files: [`${layer}/**`],
-    rules: ban(
-      [...appLayers.slice(0, index), 'server'],
-      ['^lucide-react-native$', ...(layer === 'services' ? ['^react$'] : [])],
-    ),
-  })),
-  { files: ['server/**'], ignores: tests, rules: ban(['components', 'hooks'], ['^@/']) },
-  { files: ['server/src/{http,db}/**'], ignores: tests, rules: ban(['features', 'adapters'], ['^@/']) },
-  { files: ['domain/**'], ignores: tests, rules: ban([...appLayers, 'server'], ['^(?!\\.|yup$)']) },
+  {
+    files: ['index.tsx', `{${appLayers},domain,server}/**`],
+    ignores: tests,
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: directions }],
+      ...banPackages(allIcons),
+    },
+  },
+  { files: ['services/**'], rules: banPackages(allIcons, '^react$') },
+  { files: ['server/**'], ignores: tests, rules: banPackages('^@/') },
+  { files: ['domain/**'], ignores: tests, rules: banPackages('^(?!\\.|yup$)') },
   {
     files: tests,
     rules: {
