@@ -13,7 +13,7 @@ module.exports = {
     extend: {
       colors: { ...colors, ...tones, brand: { ...tones.brand, DEFAULT: colors.brand } },
       fontFamily: fonts,
-      maxWidth: { content: `${widths.content}px`, form: `${widths.form}px`, dialog: `${widths.dialog}px` },
+      maxWidth: { dialog: `${widths.dialog}px` },
     },
   },
 };

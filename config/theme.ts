@@ -4,6 +4,7 @@ export const colors = {
   deep: '#1E3A8A',
   accent: '#2563EB',
   tint: '#DBEAFE',
+  sky: '#93C5FD',
   floor: '#EFF6FF',
   desk: '#F8FAFC',
   inset: '#F8FAFC',

@@ -5,8 +5,7 @@ import { useAppSelector } from './useStore';
 import { useToast } from './useToast';
 
 interface Downloader {
-  /** Resolves to whether the file arrived. */
-  start: (request: DownloadRequest) => Promise<boolean>;
+  start: (request: DownloadRequest) => Promise<void>;
   /** The download under way, with a status such as "Downloading… 40%". */
   active: { url: string; status: string } | null;
 }
@@ -23,15 +22,13 @@ export function useDownload(onFailure?: (error: unknown) => void): Downloader {
   const toast = useToast();
   const [active, setActive] = useState<Downloader['active']>(null);
 
-  const start = async (request: DownloadRequest): Promise<boolean> => {
+  const start = async (request: DownloadRequest): Promise<void> => {
     const report = (status: string): void => setActive({ url: request.url, status });
     report('Preparing the file…');
     try {
       await download(services, token, request, (progress) => report(`Downloading… ${describe(progress)}`));
-      return true;
     } catch (error) {
       (onFailure ?? toast.error)(error);
-      return false;
     } finally {
       setActive(null);
     }

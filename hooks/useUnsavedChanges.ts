@@ -4,7 +4,7 @@ import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import { useConfirm, type Confirmation } from './useConfirm';
 
-export const discardChanges: Confirmation = {
+const discardChanges: Confirmation = {
   title: 'Discard your changes?',
   message: "What you changed here hasn't been saved.",
   confirmLabel: 'Discard',
@@ -18,11 +18,8 @@ export function goBack(fallback: Href): void {
   else router.replace(fallback);
 }
 
-/** Leaves without asking: back, or to another screen in this one's place. */
-export type Leave = (to?: Href) => void;
-
-/** Asks before the screen is left with unsaved changes, whether by a button, a gesture or a reload. */
-export function useUnsavedChanges(unsaved: boolean, fallback: Href = '/'): Leave {
+/** Asks before the screen is left with unsaved changes, by any means. Gives a way to go back unasked. */
+export function useUnsavedChanges(unsaved: boolean, fallback: Href = '/'): () => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const leaving = useRef(false);
@@ -40,11 +37,10 @@ export function useUnsavedChanges(unsaved: boolean, fallback: Href = '/'): Leave
     return () => window.removeEventListener('beforeunload', ask);
   }, [unsaved]);
 
-  return (to) => {
+  return () => {
     // A slow save may end after the user has gone elsewhere.
     if (!navigation.isFocused()) return;
     leaving.current = true;
-    if (to) router.replace(to);
-    else goBack(fallback);
+    goBack(fallback);
   };
 }

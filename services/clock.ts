@@ -3,7 +3,7 @@ import type { KeyValueStorage } from './shelf';
 
 const SAVE_EVERY_MS = 10_000;
 
-export interface DeviceTime {
+interface DeviceTime {
   /** The clock that a user can set. */
   wall: () => number;
   /** Milliseconds that only go forward. They start again with the app, and may pause while the device sleeps. */

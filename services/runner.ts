@@ -4,7 +4,7 @@ const FIRST_DELAY_MS = 1000;
 const LONGEST_DELAY_MS = 30_000;
 const LONGEST_RETRY_AFTER_MS = 3_600_000;
 
-export interface Runner {
+interface Runner {
   /** Starts on the work, unless it is at it already or is backing off. */
   run: () => void;
   /** Cuts a backoff short, but not a wait that the server asked for. */

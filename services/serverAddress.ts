@@ -1,6 +1,6 @@
 const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 
-export type ServerAddress = { url: string } | { problem: string };
+type ServerAddress = { url: string } | { problem: string };
 
 function parse(text: string): URL | null {
   try {

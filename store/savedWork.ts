@@ -14,7 +14,7 @@ import { restoreWalks } from './walk/saved';
 /** Each reads one kind from disk into its slice, before the first screen shows. */
 const restorers: Restorer[] = [restoreOutbox, restorePhotos, restoreWalks];
 
-export interface Queue {
+interface Queue {
   /** Asked after every action, so it must be quick. */
   hasWork: (state: RootState) => boolean;
   /** Sends some of the work. When it rejects, it is tried again after a backoff. */

@@ -2,7 +2,7 @@ import { openShelf, type Shelf, type ShelfFormat } from '@/services/shelf';
 import type { AppThunk } from './createStore';
 import { selectUser } from './session/selectors';
 
-export interface UserShelf<Item> extends Shelf<Item> {
+interface UserShelf<Item> extends Shelf<Item> {
   /** False once its user has left. Ask after each `await`, before putting anything into the store. */
   isCurrent: () => boolean;
 }

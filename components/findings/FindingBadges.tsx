@@ -1,16 +1,20 @@
-import { daysOverdue, type Finding, type PlantDate } from '@tierwalk/domain';
+import { counted, daysOverdue, type Finding, type PlantDate } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
-import { Clock } from '@/components/ui/icons';
-import { FindingStatusBadge, OverdueBadge, SeverityBadge } from '@/components/ui/StatusBadges';
+import { AlarmClock, Clock } from '@/components/ui/icons';
+import { FindingStatusBadge, SeverityBadge } from '@/components/ui/StatusBadges';
 import { usePlantTime } from '@/hooks/usePlantTime';
 
 /** The badge of a finding that is due today or overdue. */
 export function dueBadgeOf(finding: Finding, today: PlantDate): ReactElement | null {
   if (finding.status === 'closed' || finding.dueDate > today) return null;
   const days = daysOverdue(finding, today);
-  return days > 0 ? <OverdueBadge days={days} /> : <Badge label="Due today" tone="warning" icon={Clock} />;
+  return days > 0 ? (
+    <Badge label={`Overdue ${counted(days, 'day')}`} tone="danger" icon={AlarmClock} />
+  ) : (
+    <Badge label="Due today" tone="warning" icon={Clock} />
+  );
 }
 
 export function FindingBadges({ finding }: { finding: Finding }): ReactElement {

@@ -72,7 +72,7 @@ function TeamEditor({ team }: { team?: Team }): ReactElement {
               hint="They get a notice whenever a question that alerts this team fails."
             />
           </Card>
-          {team && <RemoveTeam team={team} onRemoved={() => leave()} />}
+          {team && <RemoveTeam team={team} onRemoved={leave} />}
         </>
       )}
     </EditorScreen>

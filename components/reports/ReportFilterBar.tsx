@@ -29,7 +29,7 @@ export function ReportRange({ query, change }: ReportFiltering): ReactElement {
   return <DateRangePicker value={query} onChange={change} today={today} validate={rangeProblem} />;
 }
 
-export interface ReportFilterBarProps extends ReportFiltering {
+interface ReportFilterBarProps extends ReportFiltering {
   /** Whether the report takes any layers, exactly one, or no choice of them. */
   layers?: keyof typeof LAYER_OPTIONS | 'none';
 }

@@ -12,7 +12,6 @@ interface CardProps {
   /** Makes the whole card one button, so it must hold no other. */
   onPress?: () => void;
   'aria-label'?: string;
-  testID?: string;
   className?: string;
   children?: ReactNode;
 }

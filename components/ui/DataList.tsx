@@ -3,13 +3,16 @@ import { FlatList, View } from 'react-native';
 import { useWidth } from '@/hooks/useWidth';
 import { LoadingState } from './LoadingState';
 import { QueryPending, shownData, StaleNotice, type Query } from './QueryView';
-import { TableHead, TableRow, type TableProps } from './Table';
+import { type Column, TableHead, TableRow } from './Table';
 import { usePage, type PageProps } from './usePage';
 
-interface DataListProps<Item> extends PageProps, Partial<TableProps<Item>> {
+interface DataListProps<Item> extends PageProps {
+  items: readonly Item[] | undefined;
   keyOf: (item: Item) => string;
   /** An item on a phone, and at every width when there are no columns. */
   renderCard: (item: Item) => ReactElement;
+  columns?: readonly Column<Item>[];
+  onPressRow?: (item: Item) => void;
   /** A 48 px control before each of the table's rows. */
   rowLeading?: (item: Item) => ReactNode;
   /** Gives the list its loading, error and offline states, and pull to refresh. */

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { useToast } from '@/hooks/useToast';
-import { useUnsavedChanges, type Leave } from '@/hooks/useUnsavedChanges';
+import { useUnsavedChanges } from '@/hooks/useUnsavedChanges';
 import { useWidth } from '@/hooks/useWidth';
 import { FormError } from './Callout';
 import { DetailScreen, type DetailScreenProps } from './DetailScreen';
@@ -11,7 +11,7 @@ import { useSubmit } from './useSubmit';
 
 interface EditorScreenProps<Values extends FieldValues, Valid> extends Pick<
   DetailScreenProps,
-  'title' | 'subtitle' | 'fallback' | 'footer' | 'ground' | 'narrow'
+  'title' | 'subtitle' | 'fallback' | 'footer'
 > {
   form: UseFormReturn<Values, unknown, Valid>;
   /** A rejection shows under the fields. Otherwise the editor closes, unless the result is `false`. */
@@ -20,7 +20,7 @@ interface EditorScreenProps<Values extends FieldValues, Valid> extends Pick<
   /** The toast after a save. */
   savedMessage?: string;
   /** As a function, it is handed a way to leave unasked, as after a deletion. */
-  children: ReactNode | ((editor: { leave: Leave; submit: () => void }) => ReactNode);
+  children: ReactNode | ((editor: { leave: () => void; submit: () => void }) => ReactNode);
 }
 
 export function EditorScreen<Values extends FieldValues, Valid>({

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { colors } from '@/config/theme';
+import { colors, tones } from '@/config/theme';
 
 /** A check over the three layers. It is drawn for a blue ground. */
 export function Logo({ size = 28 }: { size?: number }): ReactElement {
@@ -14,8 +14,8 @@ export function Logo({ size = 28 }: { size?: number }): ReactElement {
         strokeLinecap="round"
         strokeLinejoin="round"
       />
-      <Rect x={26} y={11} width={20} height={8.5} rx={3.5} fill="#93C5FD" />
-      <Rect x={14.5} y={23.5} width={31.5} height={8.5} rx={3.5} fill="#BFDBFE" />
+      <Rect x={26} y={11} width={20} height={8.5} rx={3.5} fill={colors.sky} />
+      <Rect x={14.5} y={23.5} width={31.5} height={8.5} rx={3.5} fill={tones.brand.line} />
       <Rect x={3} y={36} width={43} height={8.5} rx={3.5} fill={colors.white} />
     </Svg>
   );

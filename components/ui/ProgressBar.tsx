@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { tones, type Tone } from '@/config/theme';
 
 interface ProgressBarProps {
   /** What a screen reader says. */
   label: string;
   value: number;
   max: number;
-  tone?: Tone;
 }
 
-export function ProgressBar({ label, value, max, tone = 'brand' }: ProgressBarProps): ReactElement {
+export function ProgressBar({ label, value, max }: ProgressBarProps): ReactElement {
   const percent = max > 0 ? Math.min(100, (100 * value) / max) : 0;
   return (
     <View
@@ -22,10 +20,7 @@ export function ProgressBar({ label, value, max, tone = 'brand' }: ProgressBarPr
       aria-valuenow={value}
       className="h-1.5 overflow-hidden rounded-full bg-tint"
     >
-      <View
-        className="h-full rounded-full"
-        style={{ width: `${percent}%`, backgroundColor: tones[tone].solid }}
-      />
+      <View className="h-full rounded-full bg-brand" style={{ width: `${percent}%` }} />
     </View>
   );
 }

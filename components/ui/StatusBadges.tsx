@@ -1,6 +1,5 @@
 import {
   AUDIT_STATUS_LABELS,
-  counted,
   FINDING_STATUS_LABELS,
   SEVERITY_LABELS,
   type AuditStatus,
@@ -12,7 +11,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/config/theme';
 import { Badge } from './Badge';
-import { AlarmClock, Calendar, CalendarX, CircleCheck, CircleMinus, Play, type Icon } from './icons';
+import { Calendar, CalendarX, CircleCheck, CircleMinus, Play, type Icon } from './icons';
 import { Text } from './Text';
 
 export const auditLooks: Record<AuditStatus, { tone: Tone; icon: Icon }> = {
@@ -39,13 +38,6 @@ export function FindingStatusBadge({ status }: { status: FindingStatus }): React
 
 export function SeverityBadge({ severity }: { severity: Severity }): ReactElement {
   return <Badge label={SEVERITY_LABELS[severity]} tone={severity === 'critical' ? 'danger' : 'neutral'} />;
-}
-
-/** Shows nothing until `days` past the due date is at least one. */
-export function OverdueBadge({ days }: { days: number }): ReactElement | null {
-  return days > 0 ? (
-    <Badge label={`Overdue ${counted(days, 'day')}`} tone="danger" icon={AlarmClock} />
-  ) : null;
 }
 
 export function LayerChip({ layer }: { layer: Layer }): ReactElement {

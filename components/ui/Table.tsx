@@ -72,28 +72,3 @@ export function TableRow<Item>({ item, columns, last, leading, onPress }: TableR
     </View>
   );
 }
-
-export interface TableProps<Item> {
-  items: readonly Item[];
-  keyOf: (item: Item) => string;
-  columns: readonly Column<Item>[];
-  onPressRow?: (item: Item) => void;
-}
-
-/** A short table inside a page. A long one is a DataList. */
-export function Table<Item>({ items, keyOf, columns, onPressRow }: TableProps<Item>): ReactElement {
-  return (
-    <View>
-      <TableHead columns={columns} />
-      {items.map((item, index) => (
-        <TableRow
-          key={keyOf(item)}
-          item={item}
-          columns={columns}
-          last={index === items.length - 1}
-          onPress={onPressRow}
-        />
-      ))}
-    </View>
-  );
-}

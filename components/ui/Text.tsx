@@ -33,11 +33,9 @@ const variants = {
   overline: { size: 'text-xs uppercase', weight: 'semibold', tone: 'secondary' },
 } as const;
 
-export type TextTone = keyof typeof inks;
-
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
-  tone?: TextTone;
+  tone?: keyof typeof inks;
   weight?: keyof typeof weights;
   /** Announces the text as a heading of this level. */
   heading?: 1 | 2 | 3;

@@ -4,7 +4,7 @@ import { failureOf } from './failure';
 import { isOnScreen } from './useBoundField';
 
 /** Puts a refusal's messages under the fields that they name, and returns what no field can show. */
-export function placeRefusal<Values extends FieldValues, Valid>(
+function placeRefusal<Values extends FieldValues, Valid>(
   form: UseFormReturn<Values, unknown, Valid>,
   error: unknown,
 ): string | undefined {

@@ -18,7 +18,7 @@ export const {
   endpoints: (build) => {
     const reportAt = <Result>(url: string) =>
       build.query<Result, ReportQuery>({
-        query: (params) => ({ url, params: { ...params } }),
+        query: (params) => ({ url, params }),
         providesTags: ['Report'],
       });
     return {
