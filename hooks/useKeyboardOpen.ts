@@ -1,6 +1,5 @@
 import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 function watchKeyboard(onChange: () => void): () => void {
   const listeners = [
@@ -12,10 +11,4 @@ function watchKeyboard(onChange: () => void): () => void {
 
 export function useKeyboardOpen(): boolean {
   return useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
-}
-
-/** The room to leave for the home bar, which needs none while the keyboard covers it. */
-export function useBottomInset(): number {
-  const { bottom } = useSafeAreaInsets();
-  return useKeyboardOpen() ? 0 : bottom;
 }

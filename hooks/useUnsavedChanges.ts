@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { router, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
+import { goBack } from './goBack';
 import { useConfirm, type Confirmation } from './useConfirm';
 
 const discardChanges: Confirmation = {
@@ -11,12 +12,6 @@ const discardChanges: Confirmation = {
   cancelLabel: 'Keep editing',
   danger: true,
 };
-
-/** Goes back, or to `fallback` when there is no history, as after a link in a mail. */
-export function goBack(fallback: Href): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(fallback);
-}
 
 /** Asks before the screen is left with unsaved changes, by any means. Gives a way to go back unasked. */
 export function useUnsavedChanges(unsaved: boolean, fallback: Href = '/'): () => void {

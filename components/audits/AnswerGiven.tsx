@@ -2,9 +2,9 @@ import { type Answer, counted, describeExpected, describeValue, type Question } 
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
+import { resultLooks } from '@/components/ui/resultLooks';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { resultLooks } from '@/components/walk/resultLooks';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useUser } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';

@@ -2,14 +2,14 @@ import { type AuditRecord, isInside, isUnfinished, mayExcuse } from '@tierwalk/d
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { ExcuseSheet } from '@/components/home/ExcuseSheet';
-import { HandOverSheet } from '@/components/schedules/HandOverSheet';
 import { Button } from '@/components/ui/Button';
 import { CircleMinus, Play } from '@/components/ui/icons';
 import { useHeldAudit } from '@/hooks/useHeldAudit';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import { useExpired, usePlant, useUser } from '@/hooks/useSession';
 import { useExcuseAuditMutation } from '@/store/api/auditRecords';
+import { ExcuseSheet } from './ExcuseSheet';
+import { HandOverButton } from './HandOverButton';
 
 function ExcuseButton({ record: { id, layer, areaName } }: { record: AuditRecord }): ReactElement {
   const [open, setOpen] = useState(false);
@@ -53,7 +53,7 @@ export function RecordActions({ record }: { record: AuditRecord }): ReactElement
       {untouched && excusable && !expired && (
         <View className="flex-row gap-2">
           <ExcuseButton record={record} />
-          <HandOverSheet audit={record} className="flex-1" />
+          <HandOverButton audit={record} className="flex-1" />
         </View>
       )}
     </>

@@ -13,9 +13,9 @@ import { openFinding } from '@/components/findings/FindingCard';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { resultLooks } from '@/components/ui/resultLooks';
 import { FindingStatusBadge } from '@/components/ui/StatusBadges';
 import { Text } from '@/components/ui/Text';
-import { resultLooks } from '@/components/walk/resultLooks';
 import { AnswerGiven } from './AnswerGiven';
 import { useSignature } from './useSignature';
 

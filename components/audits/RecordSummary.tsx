@@ -2,9 +2,9 @@ import { type AuditRecord, recordFacts, type RecordRemark, recordRemarks } from 
 import type { ReactElement } from 'react';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
+import { Facts } from '@/components/ui/Facts';
 import { ArrowLeftRight, Ban, CircleMinus, CloudUpload, type Icon } from '@/components/ui/icons';
 import { AuditBadges } from './AuditBadges';
-import { Facts } from './Facts';
 import { RecordActions } from './RecordActions';
 import { useSignature } from './useSignature';
 

@@ -3,8 +3,8 @@ import { acceptInviteInput, inviteCodeInput, type InvitePreview } from '@tierwal
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
-import { FormError } from '@/components/ui/Callout';
 import { FormText } from '@/components/ui/Form';
+import { FormError } from '@/components/ui/FormError';
 import { useSubmit } from '@/components/ui/useSubmit';
 import { anyText, useRouteFilters } from '@/hooks/useRouteFilters';
 import { useAcceptInviteMutation, usePreviewInviteMutation } from '@/store/api/auth';

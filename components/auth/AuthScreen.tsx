@@ -6,7 +6,8 @@ import { ChartColumn, ClipboardCheck, WifiOff } from '@/components/ui/icons';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { colors, heroGradient } from '@/config/theme';
-import { useBottomInset, useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { useWidth } from '@/hooks/useWidth';
 
 const FORM_HEIGHT = 570;

@@ -1,8 +1,8 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Button, type ButtonVariant } from '@/components/ui/Button';
-import { FormError } from '@/components/ui/Callout';
 import { failureOf } from '@/components/ui/failure';
+import { FormError } from '@/components/ui/FormError';
 import { Download, type Icon } from '@/components/ui/icons';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';

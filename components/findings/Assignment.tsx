@@ -2,11 +2,11 @@ import { type Finding, type ReassignInput, reassignRefusal } from '@tierwalk/dom
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
-import { Facts } from '@/components/audits/Facts';
 import { Button } from '@/components/ui/Button';
-import { FormError } from '@/components/ui/Callout';
 import { formatDay } from '@/components/ui/dates';
+import { Facts } from '@/components/ui/Facts';
 import { FormDate, FormSelect } from '@/components/ui/Form';
+import { FormError } from '@/components/ui/FormError';
 import { personOptions } from '@/components/ui/options';
 import { useSubmit } from '@/components/ui/useSubmit';
 import { usePeople } from '@/hooks/usePeople';

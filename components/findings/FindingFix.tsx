@@ -1,9 +1,9 @@
 import { CAUSE_LABELS, counted, describeRecheck, type FindingDetail, findingLabel } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Facts } from '@/components/audits/Facts';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { Card } from '@/components/ui/Card';
+import { Facts } from '@/components/ui/Facts';
 import { Hourglass, Repeat, ShieldCheck } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SyncBadge } from '@/components/outbox/SyncBadge';
+import { useSubscribePrompt } from '@/components/subscription/useSubscribePrompt';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CircleMinus, Lock } from '@/components/ui/icons';
@@ -16,7 +17,6 @@ import { useHeldAudit } from '@/hooks/useHeldAudit';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import { useAreaName, useExpired, usePlant, useUser } from '@/hooks/useSession';
 import type { HeldAudit } from '@/store/outbox/types';
-import { useSubscribePrompt } from './useSubscribePrompt';
 import { dotted, headlineOf, progressOf, windowOf } from './wording';
 
 function BlockedStart(): ReactElement {

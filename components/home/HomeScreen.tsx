@@ -3,8 +3,6 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { UnsentCritical } from '@/components/outbox/UnsentCritical';
-import { SetupSteps } from '@/components/plant/SetupSteps';
-import { UnassignedAudits } from '@/components/schedules/UnassignedAudits';
 import { formatWeekday } from '@/components/ui/dates';
 import { AlarmClock, ClipboardCheck, House } from '@/components/ui/icons';
 import { PageHeader } from '@/components/ui/PageHeader';
@@ -25,7 +23,9 @@ import { MyFindings } from './MyFindings';
 import { NoAudits } from './NoAudits';
 import { NothingLeft } from './NothingLeft';
 import { PastAudits } from './PastAudits';
+import { SetupSteps } from './SetupSteps';
 import { isPast, todaysAudits } from './todaysAudits';
+import { UnassignedAudits } from './UnassignedAudits';
 import { dotted, runningShift } from './wording';
 
 function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
+import { ExcuseSheet } from '@/components/audits/ExcuseSheet';
 import { useAreaName } from '@/hooks/useSession';
 import { useAppDispatch } from '@/hooks/useStore';
 import { queueExcuse } from '@/store/outbox/queue';
 import type { HeldAudit } from '@/store/outbox/types';
 import { AuditCard } from './AuditCard';
-import { ExcuseSheet } from './ExcuseSheet';
 import { FirstFew } from './FirstFew';
 
 export function MyAudits({ auditIds }: { auditIds: string[] }): ReactElement {

@@ -9,6 +9,7 @@ import {
   weekdayOf,
 } from '@tierwalk/domain';
 import { format } from 'date-fns/format';
+import { shiftTitle } from '@/components/plant/wording';
 import { dayToDate, formatDay, formatRange, formatWallTime } from '@/components/ui/dates';
 import type { PlantTime } from '@/hooks/usePlantTime';
 import type { HeldAudit } from '@/store/outbox/types';
@@ -18,9 +19,6 @@ function isRunning({ start, end, weekdays }: Shift, { date, time }: WallTime): b
   if (time >= start) return (overnight || time < end) && weekdays.includes(weekdayOf(date));
   return overnight && time < end && weekdays.includes(weekdayOf(addDays(date, -1)));
 }
-
-/** "Day shift" */
-export const shiftTitle = ({ name }: Shift): string => (/shift/i.test(name) ? name : `${name} shift`);
 
 export function runningShift(shifts: Shift[], at: WallTime): string | undefined {
   const running = shifts.find((shift) => shift.active && isRunning(shift, at));

@@ -5,11 +5,13 @@ import { type Control, useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Callout, FormError } from '@/components/ui/Callout';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormSelect } from '@/components/ui/Form';
+import { FormError } from '@/components/ui/FormError';
 import { ClipboardCheck, CloudUpload, MapPin, TriangleAlert } from '@/components/ui/icons';
+import { personOptionsWithEmail } from '@/components/ui/options';
 import { QueryView } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
 import { useSubmit } from '@/components/ui/useSubmit';
@@ -20,7 +22,6 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';
 import { useWorkloadQuery } from '@/store/api/users';
 import { signOut } from '@/store/session/thunks';
-import { personOptions } from './personOptions';
 import { PersonName } from './PersonParts';
 
 const SHARED_OUT =
@@ -53,7 +54,7 @@ function HandOver({
         control={control}
         name="successorId"
         label="Successor"
-        options={[{ value: '', label: 'Nobody: share it out' }, ...personOptions(others)]}
+        options={[{ value: '', label: 'Nobody: share it out' }, ...personOptionsWithEmail(others)]}
         hint={`${successorId ? TAKEN_OVER : SHARED_OUT} An audit that nobody can take shows to admins as unassigned.`}
       />
     </>

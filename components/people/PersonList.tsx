@@ -5,14 +5,13 @@ import { Card } from '@/components/ui/Card';
 import { DataList } from '@/components/ui/DataList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchX } from '@/components/ui/icons';
-import { matchOptions } from '@/components/ui/options';
+import { matchOptions, personOptionsWithEmail } from '@/components/ui/options';
 import type { Query } from '@/components/ui/QueryView';
 import { SearchField } from '@/components/ui/SearchField';
 import { usePeople } from '@/hooks/usePeople';
 import { anyText, useRouteFilters } from '@/hooks/useRouteFilters';
 import { useTeamsQuery } from '@/store/api/teams';
 import { AccessBadges, LayerChips, PersonName, RoleBadge } from './PersonParts';
-import { personOptions } from './personOptions';
 
 const open = ({ id }: User): void => router.push(`/people/${id}`);
 
@@ -21,7 +20,7 @@ export function PersonList({ query, header }: { query: Query<User[]>; header: Re
   const { q = '' } = filters;
   const { people } = usePeople();
   const { data: teams = [] } = useTeamsQuery();
-  const matches = new Set(matchOptions(personOptions(people), q).map(({ value }) => value));
+  const matches = new Set(matchOptions(personOptionsWithEmail(people), q).map(({ value }) => value));
   const shown = people
     .filter(({ id, erasedAt }) => !erasedAt && matches.has(id))
     .sort((a, b) => Number(b.active) - Number(a.active));

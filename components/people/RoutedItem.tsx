@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchX } from '@/components/ui/icons';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { type Query, QueryView } from '@/components/ui/QueryView';
-import { goBack } from '@/hooks/useUnsavedChanges';
+import { goBack } from '@/hooks/goBack';
 
 interface RoutedItemProps<Item> {
   query: Query<Item[]>;

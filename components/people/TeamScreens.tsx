@@ -7,11 +7,11 @@ import { Card } from '@/components/ui/Card';
 import { EditorScreen } from '@/components/ui/EditorScreen';
 import { FormMultiSelect, FormText } from '@/components/ui/Form';
 import { Trash } from '@/components/ui/icons';
+import { personOptionsWithEmail } from '@/components/ui/options';
 import { useConfirm } from '@/hooks/useConfirm';
 import { usePeople } from '@/hooks/usePeople';
 import { useToast } from '@/hooks/useToast';
 import { useRemoveTeamMutation, useSaveTeamMutation, useTeamsQuery } from '@/store/api/teams';
-import { personOptions } from './personOptions';
 import { RoutedItem } from './RoutedItem';
 
 function RemoveTeam({ team, onRemoved }: { team: Team; onRemoved: () => void }): ReactElement {
@@ -68,7 +68,7 @@ function TeamEditor({ team }: { team?: Team }): ReactElement {
               control={form.control}
               name="memberIds"
               label="Members"
-              options={personOptions(active)}
+              options={personOptionsWithEmail(active)}
               hint="They get a notice whenever a question that alerts this team fails."
             />
           </Card>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BarButton } from '@/components/navigation/BlueBar';
 import { Button } from '@/components/ui/Button';
-import { FormError } from '@/components/ui/Callout';
+import { FormError } from '@/components/ui/FormError';
 import { ChevronLeft, ChevronRight, Trash, X } from '@/components/ui/icons';
 import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';

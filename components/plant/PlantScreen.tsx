@@ -16,7 +16,7 @@ import { useUpdatePlantMutation } from '@/store/api/plant';
 import { AreasCard } from './AreasCard';
 import { ClosuresCard } from './ClosuresCard';
 import { InactiveBadge, ListCard } from './ListCard';
-import { describeWeekdays } from './weekdays';
+import { describeWeekdays } from './wording';
 
 function DetailsCard(): ReactElement {
   const { name, timeZone, auditorsMayExcuse } = usePlant();

@@ -5,7 +5,7 @@ import { Field, type FieldProps } from '@/components/ui/Field';
 import { toggled } from '@/components/ui/options';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { weekdayName } from './weekdays';
+import { weekdayName } from './wording';
 
 interface WeekdaysFieldProps extends FieldProps {
   value: readonly number[];

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ChevronLeft, ChevronRight } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { usePageLayout } from '@/components/ui/usePage';
-import { useBottomInset } from '@/hooks/useKeyboardOpen';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import { useRouteFilters } from '@/hooks/useRouteFilters';
 import { PlanLegend } from './CellMark';

@@ -4,11 +4,11 @@ import { AppShell } from '@/components/navigation/AppShell';
 import { PushListener } from '@/components/notices/PushListener';
 import { OutboxBanner } from '@/components/outbox/OutboxBanner';
 import { SubscriptionBanner } from '@/components/subscription/SubscriptionBanner';
+import { useSubscriptionLine } from '@/components/subscription/useSubscriptionLine';
 import { LeftWalks } from '@/components/walk/LeftWalks';
 import { useServices } from '@/hooks/useServices';
 import { usePlant, useUser } from '@/hooks/useSession';
 import { useUnreadCountQuery } from '@/store/api/notices';
-import { useSubscriptionLine } from './useSubscriptionLine';
 
 const BANNERS = (
   <>

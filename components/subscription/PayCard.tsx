@@ -8,8 +8,9 @@ import {
 } from '@tierwalk/domain';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
-import { Callout, FormError } from '@/components/ui/Callout';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
+import { FormError } from '@/components/ui/FormError';
 import { CircleAlert, CircleCheck, Clock, CreditCard, ExternalLink } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { PER_PERIOD, PlanChoice } from './PlanChoice';

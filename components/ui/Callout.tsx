@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { tones, type Tone } from '@/config/theme';
-import { CircleAlert, type Icon } from './icons';
+import type { Icon } from './icons';
 import { Text } from './Text';
 
 interface CalloutProps {
@@ -46,9 +46,4 @@ export function Callout({
       </View>
     </View>
   );
-}
-
-/** What went wrong with a form as a whole. It takes no room while there is no message. */
-export function FormError({ message }: { message?: string }): ReactElement | null {
-  return message ? <Callout alert tone="danger" icon={CircleAlert} message={message} /> : null;
 }

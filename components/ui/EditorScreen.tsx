@@ -4,9 +4,9 @@ import { Platform } from 'react-native';
 import { useToast } from '@/hooks/useToast';
 import { useUnsavedChanges } from '@/hooks/useUnsavedChanges';
 import { useWidth } from '@/hooks/useWidth';
-import { FormError } from './Callout';
 import { DetailScreen, type DetailScreenProps } from './DetailScreen';
 import { OnEnter } from './Form';
+import { FormError } from './FormError';
 import { useSubmit } from './useSubmit';
 
 interface EditorScreenProps<Values extends FieldValues, Valid> extends Pick<

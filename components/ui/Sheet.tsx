@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastOutlet } from '@/components/context/ToastProvider';
 import { shadows } from '@/config/theme';
-import { useBottomInset } from '@/hooks/useKeyboardOpen';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { useWidth } from '@/hooks/useWidth';
 import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './IconButton';

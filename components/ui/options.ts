@@ -1,3 +1,5 @@
+import type { User } from '@tierwalk/domain';
+
 export interface Option<Value extends string = string> {
   value: Value;
   label: string;
@@ -40,6 +42,15 @@ export function namedOptions(items: readonly { id: string; name: string }[]): Op
 
 export function personOptions(people: readonly { id: string; displayName: string }[]): Option[] {
   return people.map(({ id, displayName }) => ({ value: id, label: displayName }));
+}
+
+/** The address tells two people of one name apart. */
+export function personOptionsWithEmail(people: readonly User[]): Option[] {
+  return people.map(({ id, displayName, email }) => ({
+    value: id,
+    label: displayName,
+    hint: email ?? undefined,
+  }));
 }
 
 /** Adds at the end, so the list keeps the order in which its values were chosen. */

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Field } from '@/components/ui/Field';
 import { DecimalField } from '@/components/ui/NumberField';
+import { resultLooks } from '@/components/ui/resultLooks';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, fonts, tones } from '@/config/theme';
-import { resultLooks } from './resultLooks';
 import type { StepProps } from './stepProps';
 
 type TileValue = keyof typeof CHOICE_LABELS;

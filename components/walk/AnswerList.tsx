@@ -5,9 +5,9 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Circle, CircleAlert } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
+import { resultLooks } from '@/components/ui/resultLooks';
 import type { HeldAnswer, HeldAudit } from '@/store/outbox/types';
 import { answerOf } from '@/store/walk/draft';
-import { resultLooks } from './resultLooks';
 
 const RESULTS: Result[] = ['pass', 'fail', 'na'];
 

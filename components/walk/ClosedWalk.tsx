@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
-import { useSubscribePrompt } from '@/components/home/useSubscribePrompt';
 import { UnsentCritical } from '@/components/outbox/UnsentCritical';
+import { useSubscribePrompt } from '@/components/subscription/useSubscribePrompt';
 import { Button } from '@/components/ui/Button';
 import { formatWallTime } from '@/components/ui/dates';
 import { EmptyState } from '@/components/ui/EmptyState';

@@ -1,10 +1,10 @@
 import type { Question } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import { FormError } from '@/components/ui/Callout';
+import { FormError } from '@/components/ui/FormError';
 import { Send } from '@/components/ui/icons';
+import { goBack } from '@/hooks/goBack';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { goBack } from '@/hooks/useUnsavedChanges';
 import type { HeldAudit } from '@/store/outbox/types';
 import { stepOf } from '@/store/walk/draft';
 import { editDraft, queueDraft } from '@/store/walk/thunks';

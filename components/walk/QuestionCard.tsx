@@ -6,12 +6,12 @@ import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { formatDay } from '@/components/ui/dates';
 import { Flag, Pin } from '@/components/ui/icons';
+import { resultLooks } from '@/components/ui/resultLooks';
 import { SeverityBadge } from '@/components/ui/StatusBadges';
 import { Text } from '@/components/ui/Text';
 import { tones } from '@/config/theme';
 import { useWidth } from '@/hooks/useWidth';
 import { AnswerInput } from './AnswerInput';
-import { resultLooks } from './resultLooks';
 import type { StepProps } from './stepProps';
 
 /** In large type, a longer question would push the tiles off a phone's screen. */

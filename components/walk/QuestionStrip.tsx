@@ -4,10 +4,10 @@ import { ScrollView, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListChecks } from '@/components/ui/icons';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { resultLooks } from '@/components/ui/resultLooks';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, tones } from '@/config/theme';
-import { resultLooks } from './resultLooks';
 
 const SQUARE = 48;
 

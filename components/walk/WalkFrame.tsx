@@ -1,7 +1,7 @@
 import { type Audit, type Plant, wallTime } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
-import { shiftTitle } from '@/components/home/wording';
 import { useSlowSending } from '@/components/outbox/useSlowSending';
+import { shiftTitle } from '@/components/plant/wording';
 import { formatWeekday } from '@/components/ui/dates';
 import { DetailScreen, type DetailScreenProps } from '@/components/ui/DetailScreen';
 import { useAreaName, usePlant } from '@/hooks/useSession';

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { TopBar } from '@/components/navigation/TopBar';
-import { FormError } from '@/components/ui/Callout';
+import { FormError } from '@/components/ui/FormError';
 import { AboveBottomBar, usePageLayout } from '@/components/ui/usePage';
-import { useBottomInset } from '@/hooks/useKeyboardOpen';
+import { useBottomInset } from '@/hooks/useBottomInset';
 
 interface SetupFrameProps {
   error: string | undefined;

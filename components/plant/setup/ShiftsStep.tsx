@@ -8,7 +8,7 @@ import { Plus, Trash } from '@/components/ui/icons';
 import type { Option } from '@/components/ui/options';
 import { Segmented } from '@/components/ui/Segmented';
 import { ShiftFields } from '../ShiftFields';
-import { describeWeekdays } from '../weekdays';
+import { describeWeekdays } from '../wording';
 import { patternOf, SHIFT_PATTERNS, workedOn, WORKING_WEEKS } from './shiftPresets';
 
 const asOption = (label: string): Option => ({ value: label, label });

@@ -1,8 +1,8 @@
 import { counted, type ListChange, QUESTION_LABELS } from '@tierwalk/domain';
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
-import { FormError } from '@/components/ui/Callout';
 import { failureOf } from '@/components/ui/failure';
+import { FormError } from '@/components/ui/FormError';
 import { MultiSelectField } from '@/components/ui/MultiSelectField';
 import { namedOptions, optionsOf } from '@/components/ui/options';
 import { Segmented } from '@/components/ui/Segmented';

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { X } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
-import { useBottomInset } from '@/hooks/useKeyboardOpen';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { useToast } from '@/hooks/useToast';
 import { useLazyMatchingQuestionsQuery } from '@/store/api/questions';
 import { BulkChangeSheet } from './BulkChangeSheet';

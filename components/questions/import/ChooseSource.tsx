@@ -1,9 +1,10 @@
 import { IMPORT_TOO_LARGE, LIMITS } from '@tierwalk/domain';
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
-import { Callout, FormError } from '@/components/ui/Callout';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { FormError } from '@/components/ui/FormError';
 import { ArrowRight, FileSpreadsheet, Info } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';

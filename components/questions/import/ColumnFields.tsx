@@ -1,6 +1,6 @@
 import { IMPORT_LABELS, type ImportColumn, type ImportField } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
-import { FormError } from '@/components/ui/Callout';
+import { FormError } from '@/components/ui/FormError';
 import { optionsOf } from '@/components/ui/options';
 import { SelectField } from '@/components/ui/SelectField';
 

@@ -1,4 +1,4 @@
-import { WEEKDAYS } from '@tierwalk/domain';
+import { type Shift, WEEKDAYS } from '@tierwalk/domain';
 
 const NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
@@ -12,3 +12,6 @@ export function describeWeekdays(weekdays: readonly number[]): string {
   const isRun = days.length > 2 && last - first + 1 === days.length;
   return isRun ? `${weekdayName(first)}–${weekdayName(last)}` : days.map(weekdayName).join(', ');
 }
+
+/** "Day shift" */
+export const shiftTitle = ({ name }: Shift): string => (/shift/i.test(name) ? name : `${name} shift`);

@@ -2,13 +2,13 @@ import { byId, counted } from '@tierwalk/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { scheduleHref } from '@/components/schedules/plans';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { LayerChip } from '@/components/ui/StatusBadges';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { usePlant } from '@/hooks/useSession';
 import { useReadinessQuery } from '@/store/api/plant';
-import { scheduleHref } from './plans';
 
 const MOST_SHOWN = 3;
 

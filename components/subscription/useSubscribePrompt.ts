@@ -1,5 +1,5 @@
-import { useWhomToAsk } from '@/components/subscription/useWhomToAsk';
 import { useUser } from '@/hooks/useSession';
+import { useWhomToAsk } from './useWhomToAsk';
 
 const title = 'Subscribe to start audits';
 const WHY =

@@ -2,9 +2,10 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { auditHandoverInput, canHandOver, type Audit } from '@tierwalk/domain';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { auditorOptions } from '@/components/schedules/plans';
 import { Button } from '@/components/ui/Button';
-import { FormError } from '@/components/ui/Callout';
 import { FormSelect } from '@/components/ui/Form';
+import { FormError } from '@/components/ui/FormError';
 import { ArrowLeftRight } from '@/components/ui/icons';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -14,7 +15,6 @@ import { usePlantTime } from '@/hooks/usePlantTime';
 import { useExpired, useUser } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import { useHandOverAuditMutation } from '@/store/api/handovers';
-import { auditorOptions } from './plans';
 
 function ReceiverSheet({ audit, onClose }: { audit: Audit; onClose: () => void }): ReactElement {
   const { people, nameOf } = usePeople();
@@ -53,7 +53,7 @@ function ReceiverSheet({ audit, onClose }: { audit: Audit; onClose: () => void }
 }
 
 /** A "Hand over" button with its sheet. Admins see it for as long as the audit can change hands. */
-export function HandOverSheet({
+export function HandOverButton({
   audit,
   className,
 }: {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '@/components/ui/Text';
+import { Text } from './Text';
 
 /** Values under their labels, side by side. One without a value is left out. */
 export function Facts({ facts }: { facts: Record<string, string | null | undefined> }): ReactElement {

@@ -1,6 +1,6 @@
 import type { Result } from '@tierwalk/domain';
-import { CircleCheck, CircleMinus, CircleX, type Icon } from '@/components/ui/icons';
 import type { Tone } from '@/config/theme';
+import { CircleCheck, CircleMinus, CircleX, type Icon } from './icons';
 
 export const resultLooks: Record<Result, { word: string; tone: Tone; icon: Icon }> = {
   pass: { word: 'passed', tone: 'success', icon: CircleCheck },

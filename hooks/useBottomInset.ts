@@ -1,0 +1,8 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardOpen } from './useKeyboardOpen';
+
+/** The room to leave for the home bar, which needs none while the keyboard covers it. */
+export function useBottomInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  return useKeyboardOpen() ? 0 : bottom;
+}
