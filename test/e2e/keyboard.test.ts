@@ -123,8 +123,7 @@ test('the grid takes arrows, and Escape closes a cell’s sheet and returns to t
   await expect(button(page, 'Dismiss')).toBeFocused();
   await press(page, 'Escape');
   await expect(cell('Swing, Mon 2 Nov')).toBeFocused();
-  // The first stop is the page itself, for scrolling.
-  await press(page, 'Tab', 'Tab');
+  await press(page, 'Tab');
   await expect(cell('Night, Sun 1 Nov')).toBeFocused();
 });
 
