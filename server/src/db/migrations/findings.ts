@@ -40,9 +40,10 @@ create index findings_by_due_date on findings (plant_id, due_date, number) where
 create index findings_above_l1 on findings (plant_id, layer, opened_on, number) where layer <> 'L1';
 create index findings_by_owner on findings (owner_id, plant_id, opened_on, number);
 create index findings_by_area on findings (area_id, plant_id, opened_on, number);
-create index findings_by_question on findings (question_id, plant_id, opened_on, number);
+create index findings_by_question on findings (question_id, plant_id, area_id, opened_on);
 create index findings_unclosed on findings (plant_id, due_date, number) where status <> 'closed';
 create index findings_unclosed_by_area on findings (area_id, plant_id) where status <> 'closed';
+create index findings_rechecked on findings (plant_id, closed_on) where recheck_count > 0;
 create index findings_recheck_pending on findings (plant_id) where recheck_pending;
 alter table answers add ${refers('finding_id', 'findings')} deferrable initially deferred;
 

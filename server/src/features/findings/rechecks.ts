@@ -23,10 +23,11 @@ const PROGRESS = `
 /**
  * Over `findings f`, closed with a recheck. Where this is false the fix has held, and its answers need not be read:
  * it was settled, and no later fail had opened a finding by then. A device's clock may run a little into the next day.
+ * Under row-level security, arithmetic bounds an index scan only from inside a sub-select.
  */
 export const MAY_NOT_HAVE_HELD = `f.recheck_pending or exists (
   select from findings again where again.question_id = f.question_id and again.area_id = f.area_id and again.id <> f.id
-    and again.opened_on between f.closed_on - ${LONGEST_AUDIT_DAYS} and f.recheck_settled_on + 1
+    and again.opened_on between (select f.closed_on - ${LONGEST_AUDIT_DAYS}) and (select f.recheck_settled_on + 1)
     and (select answered_at from answers where id = again.answer_id) >= f.closed_at)`;
 
 type Progress = Omit<Recheck, 'held' | 'failedFindingId'> & {
