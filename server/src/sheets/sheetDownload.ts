@@ -24,6 +24,8 @@ export interface SheetContent<Row> {
   batches: Iterable<Row[]> | AsyncIterable<Row[]>;
 }
 
+export const yesOrNo = (fact: boolean): string => (fact ? 'Yes' : 'No');
+
 const DATE_FORMATS = { dates: 'yyyy-mm-dd', times: 'yyyy-mm-dd hh:mm' };
 const USUAL_WIDTH = 16;
 // Without it, Excel reads a CSV file in the computer's own code page.

@@ -1,9 +1,17 @@
-import { counted, describeWallTime, type Instant } from '@tierwalk/domain';
+import {
+  type Answer,
+  counted,
+  describeDate,
+  describeWallTime,
+  type Finding,
+  type Instant,
+  SEVERITY_LABELS,
+} from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import type { PlantScope } from '../../db/plantTransaction';
 import { sql } from '../../db/sql';
 import { pictures } from '../../pdf/parts';
-import { type Content, stack, text } from '../../pdf/text';
+import { type Content, dotted, stack, text } from '../../pdf/text';
 import { TYPE } from '../../pdf/theme';
 import type { PhotoStore } from '../photos/photoStore';
 
@@ -15,6 +23,23 @@ export function plantTime({ zone }: PlantScope): FormatTime {
 
 export function imprintOf(scope: PlantScope): string {
   return `Exported ${plantTime(scope)(scope.now)} · Times are plant time (${scope.plant.timeZone})`;
+}
+
+/** "High severity · Owner Dana Kowalski · Due 6 Nov 2026" */
+export function findingFacts({ severity, ownerName, dueDate }: Finding): string {
+  return dotted(
+    `${SEVERITY_LABELS[severity]} severity`,
+    `Owner ${ownerName}`,
+    `Due ${describeDate(dueDate)}`,
+  );
+}
+
+/** "Part 48213-B · Operator Sam", or as much of it as was given. */
+export function partAndOperator({
+  partNumber,
+  operatorName,
+}: Pick<Answer, 'partNumber' | 'operatorName'>): string {
+  return dotted(partNumber && `Part ${partNumber}`, operatorName && `Operator ${operatorName}`);
 }
 
 /** JPEGs by their photos' ids. */

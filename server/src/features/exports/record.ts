@@ -5,7 +5,6 @@ import {
   type AuditStatus,
   CHOICE_LABELS,
   describeAnswer,
-  describeDate,
   describeDates,
   describePeriod,
   describeRevision,
@@ -19,7 +18,6 @@ import {
   recordName,
   recordRemarks,
   type Result,
-  SEVERITY_LABELS,
   type Sign,
   signerOf,
 } from '@tierwalk/domain';
@@ -33,7 +31,15 @@ import { type Content, dotted, space, stack, text } from '../../pdf/text';
 import { BODY, colors, GAP, type Tone, tones, TYPE } from '../../pdf/theme';
 import { loadAuditRecord } from '../audits/record';
 import type { PhotoStore } from '../photos/photoStore';
-import { imprintOf, type Jpegs, loadJpegs, photoStrip, plantTime } from './printing';
+import {
+  findingFacts,
+  imprintOf,
+  type Jpegs,
+  loadJpegs,
+  partAndOperator,
+  photoStrip,
+  plantTime,
+} from './printing';
 
 interface Printed {
   record: AuditRecord;
@@ -88,15 +94,11 @@ function* summary({ record, plantName, sign }: Printed): Generator<Row> {
 
 function answerGiven({ record, jpegs, sign }: Printed, answer: Answer): Content {
   const question = [...record.questions, ...record.otherQuestions].find((asked) => isAnswerTo(answer, asked));
-  const { partNumber, operatorName } = answer;
   const signature = sign(answer.answeredAt, answer.answeredBy);
   return stack(
     text(question && describeAnswer(question, answer.value), TYPE.body),
     text(answer.note && `Note: ${answer.note}`, TYPE.body),
-    text(
-      dotted(signature, partNumber && `Part ${partNumber}`, operatorName && `Operator ${operatorName}`),
-      TYPE.meta,
-    ),
+    text(dotted(signature, partAndOperator(answer)), TYPE.meta),
     photoStrip(
       answer.photoIds.map((id) => ({ id })),
       jpegs,
@@ -105,16 +107,14 @@ function answerGiven({ record, jpegs, sign }: Printed, answer: Answer): Content 
   );
 }
 
-function findingOpened({ number, status, severity, ownerName, dueDate, overdue }: Finding): Content {
+function findingOpened(finding: Finding): Content {
+  const { number, status, overdue } = finding;
   return stack(
     text(
       dotted(`Finding ${findingLabel(number)}`, FINDING_STATUS_LABELS[status], overdue && 'Overdue'),
       TYPE.strong,
     ),
-    text(
-      dotted(`${SEVERITY_LABELS[severity]} severity`, `Owner ${ownerName}`, `Due ${describeDate(dueDate)}`),
-      TYPE.meta,
-    ),
+    text(findingFacts(finding), TYPE.meta),
   );
 }
 

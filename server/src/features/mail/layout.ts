@@ -1,3 +1,4 @@
+import { colors } from '../../../../config/theme';
 import type { Mail } from './mailer';
 
 /** All of it is plain text. A path is a screen of the app, such as `/findings`. */
@@ -11,8 +12,6 @@ export interface MailContent {
 
 type Block = Pick<Mail, 'text' | 'html'>;
 
-const BRAND = '#00529B';
-
 export function escaped(text: string): string {
   return text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`).replaceAll('\n', '<br>');
 }
@@ -24,8 +23,8 @@ function paragraph(text: string, style = ''): Block {
 function item(title: string, text: string, url: string): Block {
   return {
     text: `${title}\n${text}\n${url}`,
-    html: `<p style="margin:0 0 16px;padding:12px 16px;border:1px solid #E2E8F0;border-radius:12px">
-      <a href="${escaped(url)}" style="color:${BRAND};font-weight:600">${escaped(title)}</a><br>${escaped(text)}</p>`,
+    html: `<p style="margin:0 0 16px;padding:12px 16px;border:1px solid ${colors.line};border-radius:12px">
+      <a href="${escaped(url)}" style="color:${colors.brand};font-weight:600">${escaped(title)}</a><br>${escaped(text)}</p>`,
   };
 }
 
@@ -33,7 +32,7 @@ function button(label: string, url: string): Block {
   return {
     text: `${label}: ${url}`,
     html: `<p style="margin:0 0 16px"><a href="${escaped(url)}" style="display:inline-block;padding:12px 24px;
-      border-radius:12px;background:${BRAND};color:#FFFFFF;font-weight:600;text-decoration:none">${escaped(label)}</a></p>`,
+      border-radius:12px;background:${colors.brand};color:${colors.white};font-weight:600;text-decoration:none">${escaped(label)}</a></p>`,
   };
 }
 
@@ -42,19 +41,19 @@ function codeBox(code: string): Block {
   return {
     text: `${lead} ${code}`,
     html: `<p style="margin:0 0 16px">${lead}<br>
-      <strong style="font:700 20px/36px Menlo,Consolas,monospace;color:#1E293B">${code}</strong></p>`,
+      <strong style="font:700 20px/36px Menlo,Consolas,monospace;color:${colors.heading}">${code}</strong></p>`,
   };
 }
 
 function page(title: string, body: string): string {
   return `<!doctype html>
 <html lang="en"><head><meta name="viewport" content="width=device-width"><title>${escaped(title)}</title></head>
-<body style="margin:0;padding:16px;background:#EFF6FF">
+<body style="margin:0;padding:16px;background:${colors.floor}">
 <table role="presentation" align="center" width="100%" cellspacing="0"
-  style="max-width:560px;font:15px/22px Inter,'Segoe UI',Helvetica,Arial,sans-serif;color:#475569">
-<tr><td style="padding:16px 24px;border-radius:16px 16px 0 0;background:${BRAND};color:#FFFFFF;font-size:18px;font-weight:700">Tierwalk</td></tr>
-<tr><td style="padding:24px 24px 8px;border-radius:0 0 16px 16px;background:#FFFFFF">
-<h1 style="margin:0 0 16px;font-size:20px;line-height:28px;color:#1E293B">${escaped(title)}</h1>
+  style="max-width:560px;font:15px/22px Inter,'Segoe UI',Helvetica,Arial,sans-serif;color:${colors.body}">
+<tr><td style="padding:16px 24px;border-radius:16px 16px 0 0;background:${colors.brand};color:${colors.white};font-size:18px;font-weight:700">Tierwalk</td></tr>
+<tr><td style="padding:24px 24px 8px;border-radius:0 0 16px 16px;background:${colors.white}">
+<h1 style="margin:0 0 16px;font-size:20px;line-height:28px;color:${colors.heading}">${escaped(title)}</h1>
 ${body}
 </td></tr></table></body></html>`;
 }
@@ -69,7 +68,7 @@ export function layOut(content: MailContent, appUrl: string, code?: string): Omi
   ];
   if (action) blocks.push(button(action.label, appUrl + action.path + (code ? `?code=${code}` : '')));
   if (code) blocks.push(codeBox(code));
-  if (footnote) blocks.push(paragraph(footnote, 'font-size:13px;color:#64748B'));
+  if (footnote) blocks.push(paragraph(footnote, `font-size:13px;color:${colors.secondary}`));
   return {
     subject,
     text: `${[subject, ...blocks.map(({ text }) => text)].join('\n\n')}\n`,

@@ -10,7 +10,7 @@ import {
 } from '@tierwalk/domain';
 import type { PlantScope } from '../../db/plantTransaction';
 import type { Download } from '../../http/download';
-import { sheetDownload, type SheetValue } from '../../sheets/sheetDownload';
+import { sheetDownload, type SheetValue, yesOrNo } from '../../sheets/sheetDownload';
 import { loadPlantNames, loadQuestions, type Named, type PlantNames } from './queries';
 
 const WIDTHS: Partial<Record<ImportField, number>> = {
@@ -49,7 +49,7 @@ export function exportedCell(
     case 'allowNa':
     case 'alwaysAsk':
     case 'active':
-      return question[field] ? 'Yes' : 'No';
+      return yesOrNo(question[field]);
     default:
       return question[field];
   }

@@ -11,7 +11,6 @@ import {
   type FindingStatus,
   LIMITS,
   type NamedEvent,
-  SEVERITY_LABELS,
 } from '@tierwalk/domain';
 import type { Row } from '../../../pdf/flow';
 import { badge, bar } from '../../../pdf/parts';
@@ -29,7 +28,7 @@ import {
 import { type Content, dotted, stack, text } from '../../../pdf/text';
 import { type Tone, TYPE } from '../../../pdf/theme';
 import type { FindingStory } from '../findingStories';
-import { photoStrip } from '../printing';
+import { findingFacts, partAndOperator, photoStrip } from '../printing';
 import { type Evidence, photoIdsOf } from './evidence';
 
 const TONES: Record<FindingStatus, Tone> = { open: 'info', contained: 'warning', closed: 'success' };
@@ -61,18 +60,11 @@ export function* findingFigures(title: string, { findingsReport }: Evidence): Ge
 }
 
 function heading(finding: FindingStory): Row {
-  const { status, partNumber, operatorName } = finding;
-  const facts = dotted(
-    finding.areaName,
-    finding.layer,
-    `${SEVERITY_LABELS[finding.severity]} severity`,
-    `Owner ${finding.ownerName}`,
-    `Due ${describeDate(finding.dueDate)}`,
-  );
+  const { status } = finding;
+  const facts = dotted(finding.areaName, finding.layer, findingFacts(finding));
   const answer = dotted(
     describeAnswer(finding, finding.value),
-    partNumber && `Part ${partNumber}`,
-    operatorName && `Operator ${operatorName}`,
+    partAndOperator(finding),
     !finding.events.some(({ note }) => note === finding.note) && finding.note,
   );
   const badges = [badge(FINDING_STATUS_LABELS[status], TONES[status])];

@@ -6,11 +6,11 @@ import {
   shiftNameOf,
 } from '@tierwalk/domain';
 import { inBatches } from '../../../db/batches';
-import type { SheetColumn } from '../../../sheets/sheetDownload';
+import { type SheetColumn, yesOrNo } from '../../../sheets/sheetDownload';
 import type { PlantZone } from '../../../time/zone';
 import { auditConditions, selectAudits } from '../../audits/list';
 import { auditsExceed } from '../counts';
-import { dateColumn, ROWS_PER_BATCH, type Sheet, timeColumn, yesOrNo } from './sheet';
+import { dateColumn, ROWS_PER_BATCH, type Sheet, timeColumn } from './sheet';
 
 type CountedAudit = ListedAudit & { askedCount: number | null; answerCount: number };
 export type AuditSlot = Pick<ListedAudit, 'layer' | 'areaName' | 'periodKey' | 'periodStart'>;

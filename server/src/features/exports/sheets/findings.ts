@@ -12,7 +12,7 @@ import {
 } from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import { inBatches } from '../../../db/batches';
-import type { SheetColumn } from '../../../sheets/sheetDownload';
+import { type SheetColumn, yesOrNo } from '../../../sheets/sheetDownload';
 import type { PlantZone } from '../../../time/zone';
 import { findingConditions } from '../../findings/filters';
 import { findingsExceed } from '../counts';
@@ -22,7 +22,7 @@ import {
   selectAnsweredFindings,
   withStories,
 } from '../findingStories';
-import { dateColumn, ROWS_PER_BATCH, type Sheet, timeColumn, yesOrNo } from './sheet';
+import { dateColumn, ROWS_PER_BATCH, type Sheet, timeColumn } from './sheet';
 
 const lastMove = (
   { events }: FindingStory,

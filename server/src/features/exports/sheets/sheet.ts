@@ -11,8 +11,6 @@ export interface Sheet<Filters, Row> {
 
 export const ROWS_PER_BATCH = 200;
 
-export const yesOrNo = (fact: boolean): string => (fact ? 'Yes' : 'No');
-
 export function dateColumn<Row>(title: string, value: (row: Row) => PlantDate): SheetColumn<Row> {
   return { title, value, holds: 'dates', width: 12 };
 }
