@@ -138,8 +138,11 @@ export function recordAnswer(batch: SyncBatch, input: AnswerInput): StoredAnswer
   ledger.answers.push(answer);
   batch.answers.set(answer.id, answer);
   batch.changes.answers.push(answer);
-  if (window && !completed && revealsDraw(ledger, input, draw))
-    changeAudit(batch, audit, { drawId: draw.id });
-  changeAudit(batch, audit, window && !completed ? begun(audit, draw, at, batch) : {});
+  // The audit is stored with any answer, even one that changes nothing in it, so that planning learns of the answer.
+  batch.changes.audits.add(audit);
+  if (window && !completed) {
+    if (revealsDraw(ledger, input, draw)) changeAudit(batch, audit, { drawId: draw.id });
+    changeAudit(batch, audit, begun(audit, draw, at, batch));
+  }
   return answer;
 }

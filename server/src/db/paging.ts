@@ -55,6 +55,9 @@ export async function pageOf<Row>(
   return { items: rows.slice(0, limit), next };
 }
 
+/** For a list that is short enough to send whole. */
+export const onePage = <Item>(items: Item[]): Page<Item> => ({ items, next: null });
+
 export interface Positioned {
   position: number;
 }

@@ -1,5 +1,6 @@
 import { HISTORY_ID, ID, LAYER, plantTable, refers } from './plantTable';
 
+// An audit is listed under its `person_id`. That is stored, as row-level security uses no index on a coalesce.
 export const audits = `
 ${plantTable(
   'schedules',

@@ -14,11 +14,9 @@ import { AUDIT_COLUMNS } from './store';
 
 type Reader = Pick<User, 'id' | 'role'>;
 
-/** SQL for the one person under whom an audit is listed. It is stored, as row-level security uses no index on a coalesce. */
-export const AUDIT_PERSON = 'a.person_id';
 const UNASSIGNED = '(a.assignee_id is null and a.started_by is null)';
 
-const LISTED_COLUMNS = `${AUDIT_COLUMNS}, ${AUDIT_PERSON} as person_id, ${personNameOf(AUDIT_PERSON)} as person_name,
+const LISTED_COLUMNS = `${AUDIT_COLUMNS}, a.person_id, ${personNameOf('a.person_id')} as person_name,
   ${areaNameOf('a.area_id')} as area_name,
   (select count(*) from findings where audit_id = a.id) as finding_count`;
 
@@ -34,8 +32,8 @@ export function auditConditions(
 ): (query: Knex.QueryBuilder) => void {
   return (query) => {
     query.whereNull('a.cancelledAt');
-    if (reader.role !== 'admin') query.whereRaw(`${AUDIT_PERSON} = ?`, [reader.id]);
-    if (person) query.whereRaw(`${AUDIT_PERSON} = ?`, [person]);
+    if (reader.role !== 'admin') query.where('a.personId', reader.id);
+    if (person) query.where('a.personId', person);
     if (unassigned !== undefined) query.whereRaw(unassigned ? UNASSIGNED : `not ${UNASSIGNED}`);
     if (layer) query.where('a.layer', layer);
     if (area) query.where('a.areaId', area);

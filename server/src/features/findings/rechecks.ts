@@ -1,4 +1,4 @@
-import { LAYERS, type PlantDate, type Recheck } from '@tierwalk/domain';
+import { LAYERS, type PlantDate, type Recheck, recheckOutcome } from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import { sql } from '../../db/sql';
 
@@ -57,7 +57,7 @@ export async function loadRechecks(tx: Knex, findingIds: readonly string[]): Pro
 /** Gives the rechecks that still wait for answers, and stops following the rest. */
 export async function settleRechecks(tx: Knex, today: PlantDate): Promise<Recheck[]> {
   const rechecks = await loadRechecks(tx, await tx('findings').whereRaw('recheck_pending').pluck('id'));
-  const waiting = rechecks.filter(({ held, wanted, failedFindingId }) => held < wanted && !failedFindingId);
+  const waiting = rechecks.filter((recheck) => recheckOutcome(recheck) === 'waiting');
   const settled = rechecks.filter((recheck) => !waiting.includes(recheck)).map(({ findingId }) => findingId);
   if (settled.length > 0)
     await tx('findings').whereIn('id', settled).update({ recheckPending: false, recheckSettledOn: today });

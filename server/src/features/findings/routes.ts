@@ -1,4 +1,5 @@
-import { findingFilters, findingsQuery, moveInput, type Page, reassignInput } from '@tierwalk/domain';
+import { findingFilters, findingsQuery, moveInput, reassignInput } from '@tierwalk/domain';
+import { onePage } from '../../db/paging';
 import { route } from '../../http/route';
 import { moveFinding, reassignFinding } from './changes';
 import { loadFindingDetail } from './detail';
@@ -18,7 +19,7 @@ export const findingRoutes = [
     method: 'get',
     path: '/findings/categories',
     access: 'member',
-    handler: async ({ tx }): Promise<Page<string>> => ({ items: await listCategories(tx), next: null }),
+    handler: async ({ tx }) => onePage(await listCategories(tx)),
   }),
   route({
     method: 'get',

@@ -1,4 +1,5 @@
 import { auditHandoverInput, handoverInput } from '@tierwalk/domain';
+import { onePage } from '../../db/paging';
 import { route } from '../../http/route';
 import { handOverAudit, handOverDates, withdrawHandover } from './handOver';
 import { listHandovers } from './queries';
@@ -22,7 +23,7 @@ export const handoverRoutes = [
     method: 'get',
     path: '/handovers',
     access: 'admin',
-    handler: async ({ tx, today }) => ({ items: await listHandovers(tx, today), next: null }),
+    handler: async ({ tx, today }) => onePage(await listHandovers(tx, today)),
   }),
   route({ method: 'delete', path: '/handovers/:id', access: 'admin', handler: withdrawHandover }),
 ];

@@ -9,6 +9,7 @@ import {
 } from '@tierwalk/domain';
 import type { Knex } from 'knex';
 import { onDuplicate } from '../../db/clashes';
+import { onePage } from '../../db/paging';
 import { requireIds } from '../../db/references';
 import { found } from '../../db/sql';
 import type { MemberContext } from '../../http/route';
@@ -53,7 +54,7 @@ export function addAreas(context: MemberContext, input: NewAreasInput): Promise<
       await extendQuestions(context, [likeAreaId], idsOf(items));
       await copySchedules(context, likeAreaId, idsOf(items));
     } else if (askPlantWide) await extendQuestions(context, idsOf(present), idsOf(items));
-    return { items, next: null };
+    return onePage(items);
   });
 }
 

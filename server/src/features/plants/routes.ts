@@ -6,6 +6,7 @@ import {
   shiftChange,
   shiftInput,
 } from '@tierwalk/domain';
+import { onePage } from '../../db/paging';
 import { route } from '../../http/route';
 import { addAreas, changeArea } from './areas';
 import { changePlant } from './changePlant';
@@ -19,7 +20,7 @@ export const plantRoutes = [
     method: 'get',
     path: '/time-zones',
     access: 'account',
-    handler: async ({ now }) => ({ items: listTimeZones(now), next: null }),
+    handler: async ({ now }) => onePage(listTimeZones(now)),
   }),
   route({ method: 'post', path: '/plants', access: 'account', input: plantInput, handler: createPlant }),
   route({ method: 'patch', path: '/plant', access: 'admin', input: plantChange, handler: changePlant }),

@@ -6,6 +6,7 @@ import {
   SHEET_FORMATS,
   starterSetInput,
 } from '@tierwalk/domain';
+import { onePage } from '../../db/paging';
 import { route } from '../../http/route';
 import { changeQuestions, createQuestion, editQuestion } from './edits';
 import { exportBank } from './exportBank';
@@ -51,13 +52,13 @@ export const questionRoutes = [
     method: 'get',
     path: '/questions/:id/versions',
     access: 'admin',
-    handler: async ({ tx, id }) => ({ items: await loadVersions(tx, id), next: null }),
+    handler: async ({ tx, id }) => onePage(await loadVersions(tx, id)),
   }),
   route({
     method: 'get',
     path: '/starter-questions',
     access: 'admin',
-    handler: async ({ tx }) => ({ items: await offerStarterSet(tx), next: null }),
+    handler: async ({ tx }) => onePage(await offerStarterSet(tx)),
   }),
   route({
     method: 'post',

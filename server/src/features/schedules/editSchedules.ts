@@ -10,6 +10,7 @@ import {
   type ScheduleInput,
 } from '@tierwalk/domain';
 import type { Knex } from 'knex';
+import { onePage } from '../../db/paging';
 import type { PlantScope } from '../../db/plantTransaction';
 import { requireIds } from '../../db/references';
 import { found } from '../../db/sql';
@@ -95,6 +96,6 @@ export function scheduleInBulk(scope: PlantScope, input: BulkScheduleInput): Pro
       }),
     );
     await saveSchedules(scope, items);
-    return { items, next: null };
+    return onePage(items);
   });
 }

@@ -8,6 +8,7 @@ import {
   scheduleOutlook,
   type SchedulePreview,
 } from '@tierwalk/domain';
+import { onePage } from '../../db/paging';
 import type { PlantScope } from '../../db/plantTransaction';
 import { found, sql } from '../../db/sql';
 import { ISSUED_AUDIT_COLUMNS } from '../audits/store';
@@ -23,7 +24,7 @@ export async function listWithOutlook({ tx, zone, now, today }: PlantScope): Pro
     ...schedule,
     ...scheduleOutlook(basis, schedule, bank(schedule), today),
   }));
-  return { items, next: null };
+  return onePage(items);
 }
 
 /** Who would have which audit after saving, once there are questions to ask. Stores nothing. */
