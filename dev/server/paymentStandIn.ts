@@ -1,6 +1,4 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { field, parseInput, type Prices } from '@tierwalk/domain';
 import express from 'express';
 import { object } from 'yup';
@@ -17,6 +15,7 @@ import type {
   PaymentReport,
 } from '../../server/src/features/billing/paymentGateway';
 import { cardPage } from './cardPage';
+import { listeningPort } from './ports';
 
 export const DEV_PRICES: Prices = {
   monthly: { amountMinor: 24_900, currency: 'USD' },
@@ -47,8 +46,7 @@ export async function startPaymentStandIn(serverUrl: () => string): Promise<Paym
   const checkouts: PaymentStandIn['checkouts'] = new Map();
   const app = express();
   const listener = app.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const url = `http://127.0.0.1:${(listener.address() as AddressInfo).port}`;
+  const url = `http://127.0.0.1:${await listeningPort(listener)}`;
 
   const settle: PaymentStandIn['settle'] = async (paymentId, status) => {
     const checkout = found(checkouts.get(paymentId));

@@ -5,8 +5,8 @@ import { fakeServer } from '../device/fakeServer';
 import { fetchFrom } from '../device/replies';
 import { anAudit, someQuestions } from '../device/samples';
 import { testDevice } from '../device/testDevice';
-import { serverForTests, START } from './harness';
-import { addQuestion, addSchedule, answerTo } from './stories';
+import { serverForTests } from './harness';
+import { addQuestion, addSchedule, answerTo, START } from './stories';
 
 const server = serverForTests();
 

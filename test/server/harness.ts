@@ -1,13 +1,12 @@
 import { randomBytes } from 'node:crypto';
-import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import type { Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { toInstant } from '@tierwalk/domain';
 import { pino } from 'pino';
 import { createDatabase, dropDatabase, siblingDatabaseUrl } from '@/dev/server/databases';
+import { listeningPort } from '@/dev/server/ports';
 import { type SmtpStandIn, startSmtpStandIn } from '@/dev/server/smtpStandIn';
 import { photoFolder } from '@/server/src/adapters/photoFolder';
 import { createApp } from '@/server/src/app';
@@ -15,9 +14,8 @@ import { connect } from '@/server/src/db/connection';
 import { runMailSteps, tick } from '@/server/src/jobs/tick';
 import type { Services } from '@/server/src/services';
 import { insertPerson } from './insertPerson';
+import { codeIn } from './invitePerson';
 import { newPlant, type Person, START, type TestPlant } from './stories';
-
-export { START };
 
 /**
  * Runs the real server for one test file, on a database of its own. Its clock stands still, at START before each test.
@@ -40,6 +38,9 @@ export function serverForTests(standIns: () => Partial<Services> | Promise<Parti
       await runMailSteps(server.services);
       return server.smtp.received.filter(({ to }) => to === email);
     },
+    /** The invite or reset code in the latest mail to an address. */
+    codeMailedTo: async (email: string): Promise<string> => codeIn((await server.mailTo(email)).at(-1)),
+
     /** Moves the clock without running any job. */
     setTime(time: string) {
       server.now = toInstant(time);
@@ -69,8 +70,7 @@ export function serverForTests(standIns: () => Partial<Services> | Promise<Parti
       ...(await standIns()),
     };
     listener = createApp(server.services).listen(0, '127.0.0.1');
-    await once(listener, 'listening');
-    server.url = `http://127.0.0.1:${(listener.address() as AddressInfo).port}`;
+    server.url = `http://127.0.0.1:${await listeningPort(listener)}`;
   });
   beforeEach(() => server.setTime(START));
   afterAll(async () => {
@@ -82,3 +82,5 @@ export function serverForTests(standIns: () => Partial<Services> | Promise<Parti
   });
   return server;
 }
+
+export type TestServer = ReturnType<typeof serverForTests>;

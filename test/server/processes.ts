@@ -1,8 +1,9 @@
 import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { type AddressInfo, createServer } from 'node:net';
+import { createServer } from 'node:net';
 import path from 'node:path';
+import { listeningPort } from '../../dev/server/ports';
 
 const ROOT = path.join(__dirname, '../..');
 
@@ -14,8 +15,7 @@ export function newDatabaseName() {
 
 export async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
+  const port = await listeningPort(probe);
   await once(probe.close(), 'close');
   return port;
 }

@@ -10,15 +10,13 @@ import {
   type WalkableAudit,
 } from '@tierwalk/domain';
 import { type Chance, seededChance } from '@/dev/demo/chance';
-import type { serverForTests } from './harness';
+import type { TestServer } from './harness';
 import { addQuestion, addSchedule, answerTo, type Person, type TestPlant } from './stories';
-
-type Server = ReturnType<typeof serverForTests>;
 
 /** It crosses a month's end, and a year that has a week 53. */
 export const HISTORY = { from: '2026-12-03', to: '2027-01-12' };
 
-async function setUp(server: Server, chance: Chance) {
+async function setUp(server: TestServer, chance: Chance) {
   const plant = await server.newPlant({
     shifts: [
       { name: 'Day', start: '06:00', end: '18:00' },
@@ -74,7 +72,7 @@ function randomWalk(audit: WalkableAudit, start: string, chance: Chance) {
 }
 
 /** Walks, excuses or leaves each of someone's open audits. Gives the work that their device still holds. */
-async function work(server: Server, plant: TestPlant, person: Person, chance: Chance) {
+async function work(server: TestServer, plant: TestPlant, person: Person, chance: Chance) {
   const date = server.now.slice(0, 10);
   const { items: audits } = await person.get(`/me/audits?from=${addDays(date, -1)}&to=${date}`);
   const held: object[] = [];
@@ -110,7 +108,7 @@ async function moveFindings({ admin }: TestPlant, chance: Chance) {
  * The seed fixes what people do; which questions they are asked is the server's own draw.
  * The clock is left on about the history's last date.
  */
-export async function randomHistory(server: Server, seed: number) {
+export async function randomHistory(server: TestServer, seed: number) {
   const chance = seededChance(seed);
   server.setTime(`${HISTORY.from}T14:10:00Z`);
   const { plant, auditor } = await setUp(server, chance);

@@ -1,6 +1,5 @@
-import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { listeningPort } from '@/dev/server/ports';
 
 const servers: Server[] = [];
 afterEach(() => servers.splice(0).forEach((server) => server.close().closeAllConnections()));
@@ -11,6 +10,5 @@ export async function serveApp(app: RequestListener, peer?: string) {
   if (peer)
     server.on('connection', (socket) => Object.defineProperty(socket, 'remoteAddress', { value: peer }));
   servers.push(server);
-  await once(server, 'listening');
-  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  return `http://127.0.0.1:${await listeningPort(server)}`;
 }

@@ -82,6 +82,16 @@ export async function nextAudit(person: ApiClient, layer = 'L1'): Promise<Walkab
   return items.find((audit) => audit.layer === layer && ['scheduled', 'in_progress'].includes(audit.status))!;
 }
 
+/** Gives someone, by default the admin, an open audit of one question. */
+export async function giveAudit(
+  plant: TestPlant,
+  { auditor = plant.admin, layer = 'L1', wording = {} } = {},
+) {
+  const question = await addQuestion(plant, wording);
+  const schedule = await addSchedule(plant, { layer, assigneeIds: [auditor.id] });
+  return { question, schedule, audit: await nextAudit(auditor, layer) };
+}
+
 /** The body of `POST /answers`, which is also a sync item. */
 export function answerTo(
   audit: WalkableAudit,

@@ -1,5 +1,5 @@
-import { serverForTests, START } from '@/test/server/harness';
-import { addQuestion, addSchedule, nextAudit, walkItems } from '@/test/server/stories';
+import { serverForTests } from '@/test/server/harness';
+import { addQuestion, addSchedule, nextAudit, START, walkItems } from '@/test/server/stories';
 import { findPlant } from './acrossPlants';
 import { inPlant } from './plantTransaction';
 import { sql } from './sql';

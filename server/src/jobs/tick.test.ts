@@ -1,6 +1,6 @@
 import { addTime, DAY } from '@tierwalk/domain';
-import { serverForTests, START } from '@/test/server/harness';
-import { addQuestion, addSchedule, nextAudit } from '@/test/server/stories';
+import { serverForTests } from '@/test/server/harness';
+import { addQuestion, addSchedule, nextAudit, START } from '@/test/server/stories';
 import { createLog } from '../runtime/log';
 import { tick } from './tick';
 

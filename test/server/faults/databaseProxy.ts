@@ -1,5 +1,5 @@
-import { once } from 'node:events';
-import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
+import { connect, createServer, type Socket } from 'node:net';
+import { listeningPort } from '@/dev/server/ports';
 
 /** Stands between servers and their PostgreSQL, and breaks their connections when told to. */
 export async function startDatabaseProxy(databaseUrl: string) {
@@ -23,8 +23,7 @@ export async function startDatabaseProxy(databaseUrl: string) {
       near.destroy();
     });
   });
-  await once(listener.listen(0, '127.0.0.1'), 'listening');
-  url.host = `127.0.0.1:${(listener.address() as AddressInfo).port}`;
+  url.host = `127.0.0.1:${await listeningPort(listener.listen(0, '127.0.0.1'))}`;
 
   const cut = () => links.forEach((link) => link.resetAndDestroy());
   return {

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { tick } from '@/server/src/jobs/tick';
 import type { Reply } from '../client';
 import { eventually } from '../eventually';
-import { serverForTests, START } from '../harness';
+import { serverForTests } from '../harness';
 import { failChecks } from '../notices';
-import { answerTo, walkItems } from '../stories';
+import { answerTo, START, walkItems } from '../stories';
 import { busyPlant } from './busyPlant';
 
 const server = serverForTests();

@@ -2,15 +2,12 @@
 import { randomUUID } from 'node:crypto';
 import type { WalkableAudit } from '@tierwalk/domain';
 import type { PaymentStandIn } from '@/dev/server/paymentStandIn';
-import type { serverForTests } from '../harness';
-import { codeIn } from '../invitePerson';
+import type { TestServer } from '../harness';
 import { jpeg, uploadPhoto } from '../photos';
 import { addQuestion, addSchedule, answerTo, newLogin, type Person, START, type TestPlant } from '../stories';
 
-type Server = ReturnType<typeof serverForTests>;
-
 export interface Scene {
-  server: Server;
+  server: TestServer;
   cards: PaymentStandIn;
   plant: TestPlant;
   admin: Person;
@@ -19,7 +16,7 @@ export interface Scene {
 
 export const NOVEMBER = { from: '2026-11-01', to: '2026-11-30' };
 
-export async function newScene(server: Server, cards: PaymentStandIn): Promise<Scene> {
+export async function newScene(server: TestServer, cards: PaymentStandIn): Promise<Scene> {
   const plant = await server.newPlant();
   await plant.admin.patch('/plant', { auditorsMayExcuse: true });
   return { server, cards, plant, admin: plant.admin, auditor: await server.addPerson(plant) };
@@ -35,9 +32,6 @@ export const aTeam = ({ admin }: Scene) => admin.post('/teams', { name: newName(
 
 export const anInvite = ({ admin }: Scene) =>
   admin.post('/invites', { email: newLogin().email, role: 'auditor', layers: ['L1'] });
-
-export const codeMailedTo = async ({ server }: Scene, email: string) =>
-  codeIn((await server.mailTo(email)).at(-1));
 
 export const aPhotoId = async ({ auditor }: Scene): Promise<string> =>
   (await uploadPhoto(auditor, await jpeg(64, 48))).body.id;

@@ -1,9 +1,8 @@
 import { addTime, DAY, HOUR, MINUTE } from '@tierwalk/domain';
 import { apiClient } from '@/test/server/client';
-import { serverForTests, START } from '@/test/server/harness';
-import { codeIn } from '@/test/server/invitePerson';
+import { serverForTests } from '@/test/server/harness';
 import { tablesHolding } from '@/test/server/searchDatabase';
-import { newLogin, signUp } from '@/test/server/stories';
+import { newLogin, signUp, START } from '@/test/server/stories';
 
 const server = serverForTests();
 beforeEach(() => server.db('throttles').delete());
@@ -14,7 +13,7 @@ const mistype = (email: string) => signIn({ email, password: newLogin().password
 
 async function resetCodeFor(email: string) {
   await auth('forgot-password', { email });
-  return codeIn((await server.mailTo(email)).at(-1));
+  return server.codeMailedTo(email);
 }
 
 test('an address is trimmed, and is the same in any letter case', async () => {

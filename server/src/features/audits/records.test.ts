@@ -1,15 +1,13 @@
 import { addTime, describePeriod, describeTimeTaken, MINUTE, recordLines } from '@tierwalk/domain';
-import { serverForTests, START } from '@/test/server/harness';
-import { addQuestion, addSchedule, answerTo, nextAudit } from '@/test/server/stories';
+import { serverForTests } from '@/test/server/harness';
+import { addSchedule, answerTo, giveAudit, nextAudit, START } from '@/test/server/stories';
 
 const server = serverForTests();
 
 async function scheduledPlant() {
   const plant = await server.newPlant();
   const auditor = await server.addPerson(plant);
-  const question = await addQuestion(plant);
-  await addSchedule(plant, { assigneeIds: [auditor.id] });
-  return { plant, admin: plant.admin, auditor, question, audit: await nextAudit(auditor) };
+  return { plant, admin: plant.admin, auditor, ...(await giveAudit(plant, { auditor })) };
 }
 
 test('an admin filters all audits, and an auditor lists only their own', async () => {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { addTime, HOUR, LIMITS, MINUTE } from '@tierwalk/domain';
-import { serverForTests, START } from '@/test/server/harness';
+import { serverForTests } from '@/test/server/harness';
 import { jpeg, uploadPhoto } from '@/test/server/photos';
 import { readPdf } from '@/test/server/readFiles';
-import { addQuestion, addSchedule, answerTo, nextAudit } from '@/test/server/stories';
+import { addSchedule, answerTo, giveAudit, nextAudit, START } from '@/test/server/stories';
 
 const server = serverForTests();
 const PACK = '/exports/evidence.pdf';
@@ -12,9 +12,7 @@ afterEach(() => jest.restoreAllMocks());
 
 async function openAudit(setup = {}, wording = {}) {
   const plant = await server.newPlant(setup);
-  const question = await addQuestion(plant, wording);
-  await addSchedule(plant);
-  const audit = await nextAudit(plant.admin);
+  const { question, audit } = await giveAudit(plant, { wording });
   return {
     plant,
     question,

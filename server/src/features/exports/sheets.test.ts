@@ -1,7 +1,7 @@
 import { addTime, DAY, LIMITS, MINUTE } from '@tierwalk/domain';
-import { serverForTests, START } from '@/test/server/harness';
+import { serverForTests } from '@/test/server/harness';
 import { readCsv, readXlsx } from '@/test/server/readFiles';
-import { addQuestion, addSchedule, answerTo, nextAudit, walkItems } from '@/test/server/stories';
+import { addQuestion, addSchedule, answerTo, nextAudit, START, walkItems } from '@/test/server/stories';
 
 const server = serverForTests();
 const SHEETS = ['findings', 'audits', 'answers'].flatMap((kind) => [`${kind}.csv`, `${kind}.xlsx`]);

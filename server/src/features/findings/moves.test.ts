@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { serverForTests, START } from '@/test/server/harness';
-import { addQuestion, addSchedule, answerTo, nextAudit } from '@/test/server/stories';
+import { serverForTests } from '@/test/server/harness';
+import { addQuestion, addSchedule, answerTo, nextAudit, START } from '@/test/server/stories';
 
 const sendMailSoon = jest.fn();
 const server = serverForTests(() => ({ sendMailSoon }));

@@ -1,5 +1,5 @@
-import { serverForTests, START } from '@/test/server/harness';
-import { addQuestion, addSchedule, answerTo, nextAudit, walkItems } from '@/test/server/stories';
+import { serverForTests } from '@/test/server/harness';
+import { addQuestion, addSchedule, answerTo, nextAudit, START, walkItems } from '@/test/server/stories';
 
 const server = serverForTests();
 

@@ -1,6 +1,6 @@
 import { addTime, DAY } from '@tierwalk/domain';
 import { apiClient } from '@/test/server/client';
-import { serverForTests, START } from '@/test/server/harness';
+import { serverForTests } from '@/test/server/harness';
 import { codeIn } from '@/test/server/invitePerson';
 import { tablesHolding } from '@/test/server/searchDatabase';
 import {
@@ -10,6 +10,7 @@ import {
   newLogin,
   nextAudit,
   signUp,
+  START,
   type TestPlant,
 } from '@/test/server/stories';
 
@@ -18,7 +19,7 @@ const ACCESS = { role: 'auditor', layers: ['L1'] };
 
 async function invite({ admin }: TestPlant, email = newLogin().email) {
   const { id } = await admin.post('/invites', { email, ...ACCESS });
-  return { id, email, code: codeIn((await server.mailTo(email)).at(-1)) };
+  return { id, email, code: await server.codeMailedTo(email) };
 }
 
 const accept = (code: string, password: string = newLogin().password) =>

@@ -1,12 +1,13 @@
 import { addTime, DAY, MINUTE } from '@tierwalk/domain';
 import { pino } from 'pino';
-import { serverForTests, START } from '@/test/server/harness';
+import { serverForTests } from '@/test/server/harness';
 import {
   addQuestion,
   addSchedule,
   answerTo,
   newLogin,
   nextAudit,
+  START,
   type TestPlant,
 } from '@/test/server/stories';
 import { connectionOptions } from '../../adapters/smtpMailer';

@@ -1,6 +1,6 @@
-import { serverForTests, START } from '@/test/server/harness';
+import { serverForTests } from '@/test/server/harness';
 import { failChecks, noticesOf, titlesOf } from '@/test/server/notices';
-import type { Person } from '@/test/server/stories';
+import { type Person, START } from '@/test/server/stories';
 import { tick } from '../../jobs/tick';
 import { mailNotices } from './mailNotices';
 

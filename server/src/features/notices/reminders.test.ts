@@ -1,6 +1,6 @@
-import { serverForTests, START } from '@/test/server/harness';
+import { serverForTests } from '@/test/server/harness';
 import { failChecks, noticesOf, titlesOf } from '@/test/server/notices';
-import { addQuestion, addSchedule, nextAudit, THREE_SHIFTS, walkItems } from '@/test/server/stories';
+import { addQuestion, addSchedule, nextAudit, START, THREE_SHIFTS, walkItems } from '@/test/server/stories';
 import { tick } from '../../jobs/tick';
 
 const server = serverForTests();

@@ -3,9 +3,9 @@ import { existsSync, mkdirSync, readdirSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 import { addTime, HOUR, LIMITS, MINUTE } from '@tierwalk/domain';
 import sharp from 'sharp';
-import { serverForTests, START } from '@/test/server/harness';
+import { serverForTests } from '@/test/server/harness';
 import { jpeg, picture, uploadPhoto } from '@/test/server/photos';
-import { addQuestion, addSchedule, answerTo, nextAudit } from '@/test/server/stories';
+import { addQuestion, addSchedule, answerTo, nextAudit, START } from '@/test/server/stories';
 
 const server = serverForTests();
 

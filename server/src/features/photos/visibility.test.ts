@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { apiClient } from '@/test/server/client';
-import { serverForTests, START } from '@/test/server/harness';
+import { serverForTests } from '@/test/server/harness';
 import { jpeg, uploadPhoto } from '@/test/server/photos';
-import { addQuestion, addSchedule, answerTo, nextAudit, type Person } from '@/test/server/stories';
+import { addQuestion, addSchedule, answerTo, nextAudit, type Person, START } from '@/test/server/stories';
 
 const server = serverForTests();
 

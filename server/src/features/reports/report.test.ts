@@ -1,10 +1,11 @@
 import { addDays, addTime, DAY, totalCounts } from '@tierwalk/domain';
-import { serverForTests, START } from '@/test/server/harness';
+import { serverForTests } from '@/test/server/harness';
 import {
   addQuestion,
   addSchedule,
   answerTo,
   nextAudit,
+  START,
   type TestPlant,
   walkItems,
 } from '@/test/server/stories';

@@ -1,16 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { addTime, HOUR, MINUTE } from '@tierwalk/domain';
-import { serverForTests, START } from '@/test/server/harness';
-import { addQuestion, addSchedule, answerTo, nextAudit } from '@/test/server/stories';
+import { serverForTests } from '@/test/server/harness';
+import { answerTo, giveAudit, nextAudit, START } from '@/test/server/stories';
 
 const server = serverForTests();
 
 async function openAudit(question: object = {}) {
   const plant = await server.newPlant();
   const auditor = await server.addPerson(plant);
-  await addQuestion(plant, question);
-  const schedule = await addSchedule(plant, { assigneeIds: [auditor.id] });
-  const audit = await nextAudit(auditor);
+  const { schedule, audit } = await giveAudit(plant, { auditor, wording: question });
   const answer = (value: string, details: object = {}) =>
     auditor.send('POST', '/answers', answerTo(audit, 0, value, server.now, details));
   const stored = (table: string) => server.db(table).where({ plantId: plant.id });

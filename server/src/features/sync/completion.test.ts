@@ -1,6 +1,6 @@
 import { addTime, HOUR, MINUTE } from '@tierwalk/domain';
-import { serverForTests, START } from '@/test/server/harness';
-import { addQuestion, addSchedule, answerTo, nextAudit, walkItems } from '@/test/server/stories';
+import { serverForTests } from '@/test/server/harness';
+import { addQuestion, addSchedule, answerTo, nextAudit, START, walkItems } from '@/test/server/stories';
 
 const server = serverForTests();
 

@@ -1,6 +1,6 @@
 import { addTime, HOUR } from '@tierwalk/domain';
-import { serverForTests, START } from '@/test/server/harness';
-import { addQuestion, addSchedule, answerTo, nextAudit } from '@/test/server/stories';
+import { serverForTests } from '@/test/server/harness';
+import { answerTo, giveAudit, START } from '@/test/server/stories';
 
 const server = serverForTests();
 const reason = 'Line not running';
@@ -8,9 +8,7 @@ const reason = 'Line not running';
 async function openAudit(layer = 'L1') {
   const plant = await server.newPlant();
   const auditor = await server.addPerson(plant);
-  await addQuestion(plant);
-  await addSchedule(plant, { layer, assigneeIds: [auditor.id] });
-  const audit = await nextAudit(auditor, layer);
+  const { audit } = await giveAudit(plant, { auditor, layer });
   const letAuditorsExcuse = () => plant.admin.patch('/plant', { auditorsMayExcuse: true });
   const stored = () => plant.admin.get(`/audits/${audit.id}`);
   return { plant, auditor, audit, path: `/audits/${audit.id}/excuse`, letAuditorsExcuse, stored };

@@ -1,7 +1,7 @@
 import { addTime, DAY } from '@tierwalk/domain';
-import { serverForTests, START } from '@/test/server/harness';
+import { serverForTests } from '@/test/server/harness';
 import { tablesHolding } from '@/test/server/searchDatabase';
-import { type Person, signUp } from '@/test/server/stories';
+import { type Person, signUp, START } from '@/test/server/stories';
 
 const server = serverForTests();
 

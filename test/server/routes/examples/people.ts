@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { newLogin, signUp } from '../../stories';
-import { anInvite, aTeam, codeMailedTo, newName, type Scene } from '../scene';
+import { anInvite, aTeam, newName, type Scene } from '../scene';
 import { type Examples, forAccounts, forAdmins, forAuditors, forPublic } from './types';
 
 const PAGE = { query: { limit: 1 } };
 const ACCESS = { role: 'auditor', layers: ['L1'] };
 
-const anInviteCode = async (scene: Scene) => codeMailedTo(scene, (await anInvite(scene)).email);
+const anInviteCode = async (scene: Scene) => scene.server.codeMailedTo((await anInvite(scene)).email);
 const aColleague = ({ server, plant }: Scene, person?: object) => server.addPerson(plant, person);
 
 export const peopleExamples: Examples = {
@@ -20,7 +20,7 @@ export const peopleExamples: Examples = {
   'POST /auth/reset-password': forPublic(async (scene) => {
     const { email, post } = await aColleague(scene);
     await post('/auth/forgot-password', { email });
-    return { body: { code: await codeMailedTo(scene, email), password: randomUUID() } };
+    return { body: { code: await scene.server.codeMailedTo(email), password: randomUUID() } };
   }),
   'POST /auth/sign-out': forAccounts(async (scene) => ({ token: (await aColleague(scene)).token })),
 
