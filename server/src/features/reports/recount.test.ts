@@ -1,9 +1,9 @@
 import { addDays, LAYERS, totalCounts } from '@tierwalk/domain';
 import * as fc from 'fast-check';
-import { checkExports } from '@/test/server/checkExports';
 import { serverForTests } from '@/test/server/harness';
-import { HISTORY, randomHistory } from '@/test/server/randomHistory';
-import { readRows, recount, tally } from '@/test/server/recount';
+import { checkExports } from '@/test/server/reports/checkExports';
+import { HISTORY, randomHistory } from '@/test/server/reports/randomHistory';
+import { readRows, recount, tally } from '@/test/server/reports/recount';
 import { zoneNamed } from '../../time/zone';
 
 const server = serverForTests();

@@ -1,4 +1,5 @@
-import { billingExamples, noticeExamples } from './notices';
+import { billingExamples } from './billing';
+import { noticeExamples } from './notices';
 import { peopleExamples } from './people';
 import { setUpExamples } from './setUp';
 import type { Examples } from './types';

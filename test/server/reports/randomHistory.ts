@@ -10,8 +10,8 @@ import {
   type WalkableAudit,
 } from '@tierwalk/domain';
 import { type Chance, seededChance } from '@/dev/demo/chance';
-import type { TestServer } from './harness';
-import { addQuestion, addSchedule, answerTo, type Person, type TestPlant } from './stories';
+import type { TestServer } from '../harness';
+import { addQuestion, addSchedule, answerTo, type Person, type TestPlant } from '../stories';
 
 /** It crosses a month's end, and a year that has a week 53. */
 export const HISTORY = { from: '2026-12-03', to: '2027-01-12' };

@@ -7,7 +7,7 @@ import {
   formatShare,
   totalCounts,
 } from '@tierwalk/domain';
-import { readCsv, readPdf, readXlsx } from './readFiles';
+import { readCsv, readPdf, readXlsx } from '../readFiles';
 import { tally } from './recount';
 
 const countsInRow = (counts) =>
