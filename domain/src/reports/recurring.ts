@@ -1,5 +1,5 @@
 import type { RecurringIssue } from '../api/reports';
-import { counted } from '../words';
+import { counted, dotted } from '../words';
 
 /** A question recurs when it fails in this many audits within this many plant dates. */
 export const RECURRING = { fails: 3, days: 30 } as const;
@@ -11,7 +11,9 @@ export function describeRecurring(
 ): string {
   const places = areas.slice(0, areasNamed).map(({ areaName, failCount }) => `${areaName} (${failCount})`);
   if (areas.length > areasNamed) places.push(counted(areas.length - areasNamed, 'more area'));
-  const facts = [places.join(', '), `asked ${counted(askedCount, 'time')}`];
-  if (failedAfterClosure) facts.push('failed again after closure');
-  return facts.join(' · ');
+  return dotted(
+    places.join(', '),
+    `asked ${counted(askedCount, 'time')}`,
+    failedAfterClosure && 'failed again after closure',
+  );
 }

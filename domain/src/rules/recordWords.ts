@@ -1,13 +1,14 @@
 import type { Answer } from '../api/answers';
 import type { AuditRecord } from '../api/auditRecords';
 import type { Instant } from '../time/instants';
+import { dotted } from '../words';
 import { describeTimeTaken, recordLines } from './auditRecords';
 
 /** Gives who did something and when, as "Day supervisor · 6 Nov 07:42". Either may be left out. */
 export type Sign = (at: Instant | null, userId?: string | null) => string;
 
 export function signerOf({ names }: AuditRecord, formatTime: (at: Instant) => string): Sign {
-  return (at, userId) => [userId && names[userId], at && formatTime(at)].filter(Boolean).join(' · ');
+  return (at, userId) => dotted(userId && names[userId], at && formatTime(at));
 }
 
 /** By their labels. Those that do not apply are empty. */

@@ -4,6 +4,9 @@ import type { WallTime } from './zone';
 const DAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
+/** "Mon" for 1. */
+export const weekdayName = (weekday: number): string => DAYS[weekday - 1] ?? '';
+
 /** "Nov 2026" */
 export function describeMonth(date: PlantDate): string {
   return `${MONTHS[Number(date.slice(5, 7)) - 1]} ${date.slice(0, 4)}`;
@@ -26,7 +29,7 @@ export function describeWallTime({ date, time }: WallTime): string {
 
 /** "Fri 6 Nov 2026" */
 export function describeDayAndYear(date: PlantDate): string {
-  return `${DAYS[weekdayOf(date) - 1]} ${describeDate(date)}`;
+  return `${weekdayName(weekdayOf(date))} ${describeDate(date)}`;
 }
 
 /** "Fri 6 Nov", for notices. What is read long afterwards needs the year. */

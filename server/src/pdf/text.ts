@@ -56,8 +56,3 @@ export function stack(...contents: Content[]): Content {
 export function space(height: number): Content {
   return () => [{ height, draw: () => undefined }];
 }
-
-/** "Press 1 · L1", without the parts that are empty. */
-export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}

@@ -3,6 +3,7 @@ import {
   counted,
   describeDate,
   describeWallTime,
+  dotted,
   type Finding,
   type Instant,
   SEVERITY_LABELS,
@@ -11,7 +12,7 @@ import type { Knex } from 'knex';
 import type { PlantScope } from '../../db/plantTransaction';
 import { sql } from '../../db/sql';
 import { pictures } from '../../pdf/parts';
-import { type Content, dotted, stack, text } from '../../pdf/text';
+import { type Content, stack, text } from '../../pdf/text';
 import { TYPE } from '../../pdf/theme';
 import type { PhotoStore } from '../photos/photoStore';
 

@@ -8,6 +8,7 @@ import {
   describeDates,
   describePeriod,
   describeRevision,
+  dotted,
   type Finding,
   FINDING_STATUS_LABELS,
   findingLabel,
@@ -27,7 +28,7 @@ import type { Row } from '../../pdf/flow';
 import { badge, chunked } from '../../pdf/parts';
 import { pdfDownload } from '../../pdf/pdfDownload';
 import { block, type Column, row, ruleAbove, sectionHeading, sentence, together } from '../../pdf/rows';
-import { type Content, dotted, space, stack, text } from '../../pdf/text';
+import { type Content, space, stack, text } from '../../pdf/text';
 import { BODY, colors, GAP, type Tone, tones, TYPE } from '../../pdf/theme';
 import { loadAuditRecord } from '../audits/record';
 import type { PhotoStore } from '../photos/photoStore';

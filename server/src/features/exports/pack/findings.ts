@@ -6,6 +6,7 @@ import {
   describeEvent,
   describeRecheck,
   describeRechecks,
+  dotted,
   FINDING_STATUS_LABELS,
   findingLabel,
   type FindingStatus,
@@ -25,7 +26,7 @@ import {
   table,
   together,
 } from '../../../pdf/rows';
-import { type Content, dotted, stack, text } from '../../../pdf/text';
+import { type Content, stack, text } from '../../../pdf/text';
 import { type Tone, TYPE } from '../../../pdf/theme';
 import type { FindingStory } from '../findingStories';
 import { findingFacts, partAndOperator, photoStrip } from '../printing';

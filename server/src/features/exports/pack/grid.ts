@@ -3,8 +3,10 @@ import {
   describeCell,
   describeDates,
   describeMonth,
+  dotted,
   groupBy,
   type Layer,
+  layerTitle,
   type PlanGrid,
   planHoles,
   weekdayOf,
@@ -12,11 +14,10 @@ import {
 } from '@tierwalk/domain';
 import type { Line, Pen, Row } from '../../../pdf/flow';
 import { block, row, sectionHeading, subheading, table } from '../../../pdf/rows';
-import { type Content, dotted, space, text, write } from '../../../pdf/text';
+import { type Content, space, text, write } from '../../../pdf/text';
 import { TYPE } from '../../../pdf/theme';
 import { drawMark, legend, MARK_SIZE } from './cellMarks';
 import type { Evidence } from './evidence';
-import { layerTitle } from './summary';
 
 const CELLS_WIDTH = 392;
 

@@ -1,10 +1,10 @@
-import { describeDates, exportName, type ReportFilters, withDefaultRange } from '@tierwalk/domain';
+import { describeDates, dotted, exportName, type ReportFilters, withDefaultRange } from '@tierwalk/domain';
 import type { Download } from '../../../http/download';
 import type { ActorScope } from '../../../http/route';
 import type { Row } from '../../../pdf/flow';
 import { pdfDownload } from '../../../pdf/pdfDownload';
 import { block, row, ruleAbove, subheading } from '../../../pdf/rows';
-import { type Content, dotted, stack, text, write } from '../../../pdf/text';
+import { type Content, stack, text, write } from '../../../pdf/text';
 import { TYPE } from '../../../pdf/theme';
 import type { PhotoStore } from '../../photos/photoStore';
 import { imprintOf } from '../printing';

@@ -7,8 +7,8 @@ import {
   formatHours,
   formatShare,
   type Layer,
-  LAYER_CADENCE,
   layersOf,
+  layerTitle,
   RECURRING,
   totalCounts,
   unique,
@@ -50,8 +50,6 @@ const DONE_BAR: TableColumn<AuditCounts> = {
   width: 96,
   cell: ({ done, missed }) => (done + missed > 0 ? bar(done / (done + missed), tones.danger.solid) : ''),
 };
-
-export const layerTitle = (layer: Layer): string => `${layer} · ${LAYER_CADENCE[layer]}`;
 
 export function* summary(title: string, { report, findingsReport: findings }: Evidence): Generator<Row> {
   const { completion, gaps, recurring } = report;
