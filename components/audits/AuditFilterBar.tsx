@@ -1,17 +1,18 @@
-import { addDays, AUDIT_STATUS_LABELS, monthOf, type PlantDate, weekOf } from '@tierwalk/domain';
+import { AUDIT_STATUS_LABELS, monthOf, type PlantDate, weekOf } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FilterButton } from '@/components/filters/FilterButton';
 import { layerChoice, signsOf } from '@/components/filters/filters';
 import { FilterSigns } from '@/components/filters/FilterSigns';
 import { DateRangePicker, type RangePreset } from '@/components/ui/DateRangePicker';
+import { lastDays, lastMonth } from '@/components/ui/dates';
 import { namedOptions, optionsOf, personOptions } from '@/components/ui/options';
 import { Pills } from '@/components/ui/Pills';
 import { SwitchField } from '@/components/ui/SwitchField';
 import { usePeople } from '@/hooks/usePeople';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import { usePlant, useUser } from '@/hooks/useSession';
-import { type AuditFiltering, last30Days, next14Days } from './useAuditFilters';
+import { type AuditFiltering, next14Days } from './useAuditFilters';
 
 const statuses = [{ value: '', label: 'All' }, ...optionsOf(AUDIT_STATUS_LABELS)];
 
@@ -19,9 +20,9 @@ const presets = (today: PlantDate): RangePreset[] => [
   { label: 'Today', from: today, to: today },
   { label: 'This week', ...weekOf(today) },
   { label: 'Next 14 days', ...next14Days(today) },
-  { label: 'Last 30 days', ...last30Days(today) },
+  { label: 'Last 30 days', ...lastDays(30, today) },
   { label: 'This month', ...monthOf(today) },
-  { label: 'Last month', ...monthOf(addDays(monthOf(today).from, -1)) },
+  { label: 'Last month', ...lastMonth(today) },
 ];
 
 export function AuditFilterBar({ values, filters, change, clear }: AuditFiltering): ReactElement {

@@ -1,16 +1,17 @@
 import {
-  addDays,
   AUDIT_STATUSES,
   type AuditFilters,
   type DateRange,
   earlier,
   isId,
   isPlantDate,
+  lastPlannedDay,
   later,
   LAYERS,
   type PlantDate,
 } from '@tierwalk/domain';
 import type { FilterValues } from '@/components/filters/filters';
+import { lastDays } from '@/components/ui/dates';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import { type FiltersOf, useRouteFilters } from '@/hooks/useRouteFilters';
 
@@ -33,15 +34,14 @@ export interface AuditFiltering {
   clear: () => void;
 }
 
-export const last30Days = (to: PlantDate): DateRange => ({ from: addDays(to, -29), to });
-export const next14Days = (from: PlantDate): DateRange => ({ from, to: addDays(from, 14) });
+export const next14Days = (from: PlantDate): DateRange => ({ from, to: lastPlannedDay(from) });
 
 /** Until dates are chosen the list looks back, or ahead where its filters ask for audits that are still to do. */
 export function useAuditFilters(): AuditFiltering {
   const { today } = usePlantTime();
   const { filters: values, setFilters, clearFilters } = useRouteFilters(RULES);
   const usual =
-    values.status === 'scheduled' || values.unassigned ? next14Days(today) : last30Days(values.to ?? today);
+    values.status === 'scheduled' || values.unassigned ? next14Days(today) : lastDays(30, values.to ?? today);
   const to = values.to ?? later(usual.to, values.from ?? today);
   return {
     values,

@@ -2,7 +2,7 @@ import { describeEvent, type FindingDetail, type FindingEvent, type FindingStatu
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { formatDay, formatWallTime } from '@/components/ui/dates';
+import { formatDay, formatInstant } from '@/components/ui/dates';
 import {
   Calendar,
   CircleCheck,
@@ -33,8 +33,8 @@ function lookOf({ kind, to }: FindingEvent): { icon: Icon; tone: Tone } {
 }
 
 export function FindingHistory({ finding }: { finding: FindingDetail }): ReactElement {
-  const { today, wallTimeOf } = usePlantTime();
-  const wording = { unit: finding.question.unit, formatDate: (day: string) => formatDay(day, today) };
+  const time = usePlantTime();
+  const wording = { unit: finding.question.unit, formatDate: (day: string) => formatDay(day, time.today) };
   return (
     <Card title="History" aria-label="History">
       {finding.events.map((event) => (
@@ -43,7 +43,7 @@ export function FindingHistory({ finding }: { finding: FindingDetail }): ReactEl
           <View className="flex-1">
             <Text variant="strong">{describeEvent(event, wording)}</Text>
             <Text variant="meta">
-              {event.byName} · {formatWallTime(wallTimeOf(event.at), today)}
+              {event.byName} · {formatInstant(event.at, time)}
             </Text>
             {event.note ? (
               <Text selectable tone="heading">

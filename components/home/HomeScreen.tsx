@@ -1,9 +1,8 @@
-import { isOverdue, isUnfinished, statusAt } from '@tierwalk/domain';
+import { describeDay, isOverdue, isUnfinished, statusAt } from '@tierwalk/domain';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { UnsentCritical } from '@/components/outbox/UnsentCritical';
-import { formatWeekday } from '@/components/ui/dates';
 import { AlarmClock, ClipboardCheck, House } from '@/components/ui/icons';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { QueryPending, StaleNotice } from '@/components/ui/QueryView';
@@ -66,7 +65,7 @@ export function HomeScreen(): ReactElement {
       <PageHeader
         icon={House}
         title="Today"
-        subtitle={dotted(formatWeekday(time.today), runningShift(plant.shifts, time.wallTimeOf(time.now)))}
+        subtitle={dotted(describeDay(time.today), runningShift(plant.shifts, time.wallTimeOf(time.now)))}
       />
       <UnsentCritical />
       <StatRow>

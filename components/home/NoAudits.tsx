@@ -1,6 +1,6 @@
+import { describeDay } from '@tierwalk/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { formatWeekday } from '@/components/ui/dates';
 import { EmptyCard } from '@/components/ui/EmptyState';
 import { Calendar } from '@/components/ui/icons';
 import { usePlantTime } from '@/hooks/usePlantTime';
@@ -30,7 +30,7 @@ export function NoAudits(): ReactElement {
       <EmptyCard
         icon={Calendar}
         title="No audits today"
-        message={`Your next one opens on ${formatWeekday(date)} at ${time}.`}
+        message={`Your next one opens on ${describeDay(date)} at ${time}.`}
       />
     );
   }

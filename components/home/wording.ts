@@ -10,7 +10,7 @@ import {
 } from '@tierwalk/domain';
 import { format } from 'date-fns/format';
 import { shiftTitle } from '@/components/plant/wording';
-import { dayToDate, formatDay, formatRange, formatWallTime } from '@/components/ui/dates';
+import { dayToDate, formatDay, formatInstant, formatRange } from '@/components/ui/dates';
 import type { PlantTime } from '@/hooks/usePlantTime';
 import type { HeldAudit } from '@/store/outbox/types';
 
@@ -40,7 +40,7 @@ function deadlineOf({ layer, periodEnd, windowEnd }: HeldAudit, { now, today }: 
 export function headlineOf(audit: HeldAudit, time: PlantTime): string {
   const moment = (instant: string): string => {
     const wall = time.wallTimeOf(instant);
-    return wall.date === time.today ? wall.time : formatWallTime(wall, time.today);
+    return wall.date === time.today ? wall.time : formatInstant(instant, time);
   };
   if (audit.completedAt) return `Submitted ${moment(audit.completedAt)}`;
   if (audit.status === 'excused') return audit.excuseReason ?? '';

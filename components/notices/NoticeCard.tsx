@@ -2,7 +2,7 @@ import type { Notice } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { formatWallTime } from '@/components/ui/dates';
+import { formatInstant } from '@/components/ui/dates';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
@@ -11,10 +11,10 @@ import { noticeLooks } from './noticeLooks';
 import type { OpenNotice } from './useOpenNotice';
 
 function Summary({ notice }: { notice: Notice }): ReactElement {
-  const { today, wallTimeOf } = usePlantTime();
+  const time = usePlantTime();
   const { icon, tone } = noticeLooks[notice.kind];
   const unread = !notice.readAt;
-  const sent = wallTimeOf(notice.at);
+  const sent = time.wallTimeOf(notice.at);
   const lines = notice.body.split('\n');
   const facts = lines.length > 1 ? lines.pop() : undefined;
   return (
@@ -28,7 +28,7 @@ function Summary({ notice }: { notice: Notice }): ReactElement {
         {facts ? <Text variant="meta">{facts}</Text> : null}
         <View className="flex-row flex-wrap items-center gap-1.5">
           <Text variant="meta" className="grow">
-            {sent.date === today ? `Today ${sent.time}` : formatWallTime(sent, today)}
+            {sent.date === time.today ? `Today ${sent.time}` : formatInstant(notice.at, time)}
           </Text>
           {unread && (
             <>

@@ -6,7 +6,7 @@ import { dotted } from '@/components/home/wording';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
-import { formatWallTime } from '@/components/ui/dates';
+import { formatInstant } from '@/components/ui/dates';
 import { Text } from '@/components/ui/Text';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useHeldAudit } from '@/hooks/useHeldAudit';
@@ -65,7 +65,7 @@ function RefusedActions({ entry, mayCorrect }: { entry: OutboxEntry; mayCorrect:
 export function EntryCard({ entry }: { entry: OutboxEntry }): ReactElement {
   const audit = useHeldAudit(entry.item.auditId);
   const area = useAreaName(audit?.areaId);
-  const { today, wallTimeOf } = usePlantTime();
+  const time = usePlantTime();
   const { title, detail, at } = describe(entry);
   const mayCorrect = isAnswerEntry(entry)
     ? audit !== undefined && audit.status !== 'completed'
@@ -75,7 +75,7 @@ export function EntryCard({ entry }: { entry: OutboxEntry }): ReactElement {
       <View className="gap-1">
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Text variant="meta" className="shrink">
-            {dotted(area, audit?.layer, at && formatWallTime(wallTimeOf(at), today))}
+            {dotted(area, audit?.layer, at && formatInstant(at, time))}
           </Text>
           <SyncBadge sync={entry.refusal ? 'refused' : 'waiting'} />
         </View>

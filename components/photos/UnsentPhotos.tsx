@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
-import { formatWallTime } from '@/components/ui/dates';
+import { formatInstant } from '@/components/ui/dates';
 import { Text } from '@/components/ui/Text';
 import { type Confirmation, useConfirm } from '@/hooks/useConfirm';
 import { usePlantTime } from '@/hooks/usePlantTime';
@@ -22,7 +22,7 @@ const discarding: Confirmation = {
 function UnsentPhoto({ photo }: { photo: QueuedPhoto }): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const { wallTimeOf, today } = usePlantTime();
+  const time = usePlantTime();
   const { id, subject, takenAt, problem, retryAt } = photo;
   const retry = (): unknown => dispatch(photosQueued([photo]));
   const discard = async (): Promise<void> => {
@@ -34,7 +34,7 @@ function UnsentPhoto({ photo }: { photo: QueuedPhoto }): ReactElement {
         <PhotoStrip photoIds={[id]} />
         <View className="flex-1 gap-1">
           <Text variant="strong">{subject}</Text>
-          <Text variant="meta">Taken {formatWallTime(wallTimeOf(takenAt), today)}</Text>
+          <Text variant="meta">Taken {formatInstant(takenAt, time)}</Text>
         </View>
       </View>
       {problem ? (

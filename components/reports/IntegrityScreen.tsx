@@ -2,7 +2,7 @@ import { counted, ENOUGH, findingLabel, type IntegrityReport, TOO_FAST } from '@
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { formatWallTime } from '@/components/ui/dates';
+import { formatInstant } from '@/components/ui/dates';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ShieldCheck } from '@/components/ui/icons';
@@ -18,12 +18,8 @@ import { CardRow, IN_CARD_ROW, ReportView } from './ReportView';
 import { ShortList } from './ShortList';
 import { useReportFilters } from './useReportFilters';
 
-interface FactsProps {
-  report: IntegrityReport;
-  timeOf: (instant: string) => string;
-}
-
-function DisagreementsCard({ report: { disagreements }, timeOf }: FactsProps): ReactElement {
+function DisagreementsCard({ report: { disagreements } }: { report: IntegrityReport }): ReactElement {
+  const time = usePlantTime();
   return (
     <Card title="L1 passed, a higher layer failed" className={IN_CARD_ROW}>
       <Text>
@@ -34,7 +30,7 @@ function DisagreementsCard({ report: { disagreements }, timeOf }: FactsProps): R
           <ListRow
             key={findingId}
             title={questionText}
-            meta={`${findingLabel(number)} · ${areaName}\nL1 passed ${timeOf(passedAt)}\n${layer} failed ${timeOf(failedAt)}`}
+            meta={`${findingLabel(number)} · ${areaName}\nL1 passed ${formatInstant(passedAt, time)}\n${layer} failed ${formatInstant(failedAt, time)}`}
             onPress={() => openFinding(findingId)}
           />
         )}
@@ -43,7 +39,8 @@ function DisagreementsCard({ report: { disagreements }, timeOf }: FactsProps): R
   );
 }
 
-function FastAuditsCard({ report: { fastAudits, auditCount }, timeOf }: FactsProps): ReactElement {
+function FastAuditsCard({ report: { fastAudits, auditCount } }: { report: IntegrityReport }): ReactElement {
+  const time = usePlantTime();
   return (
     <Card title="Very fast audits" className={IN_CARD_ROW}>
       <Text>
@@ -55,7 +52,7 @@ function FastAuditsCard({ report: { fastAudits, auditCount }, timeOf }: FactsPro
           <ListRow
             key={auditId}
             title={`${areaName} · ${layer}`}
-            meta={`${personName} · ${timeOf(completedAt)} · ${questionCount} questions`}
+            meta={`${personName} · ${formatInstant(completedAt, time)} · ${questionCount} questions`}
             trailing={<Badge label={`${seconds} s`} />}
             onPress={() => openAudit(auditId)}
           />
@@ -66,8 +63,6 @@ function FastAuditsCard({ report: { fastAudits, auditCount }, timeOf }: FactsPro
 }
 
 function Facts({ report }: { report: IntegrityReport }): ReactElement {
-  const { today, wallTimeOf } = usePlantTime();
-  const timeOf = (instant: string): string => formatWallTime(wallTimeOf(instant), today);
   if (report.auditCount < ENOUGH.audits) {
     const message = `These facts need ${ENOUGH.audits} completed audits, and these dates have ${report.auditCount}. Choose a longer range.`;
     return <EmptyState icon={ShieldCheck} title="Too few audits to say" message={message} />;
@@ -76,8 +71,8 @@ function Facts({ report }: { report: IntegrityReport }): ReactElement {
     <>
       <FailRatesCard rates={report.failRates} />
       <CardRow>
-        <DisagreementsCard report={report} timeOf={timeOf} />
-        <FastAuditsCard report={report} timeOf={timeOf} />
+        <DisagreementsCard report={report} />
+        <FastAuditsCard report={report} />
       </CardRow>
     </>
   );

@@ -1,9 +1,16 @@
-import { counted, daysBetween, describeCounts, formatDone, type PersonCounts } from '@tierwalk/domain';
+import {
+  counted,
+  daysBetween,
+  describeCounts,
+  describeDate,
+  formatDone,
+  type PersonCounts,
+} from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { DataList } from '@/components/ui/DataList';
-import { formatDay, formatFullDay } from '@/components/ui/dates';
+import { formatDay } from '@/components/ui/dates';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Users } from '@/components/ui/icons';
@@ -28,7 +35,7 @@ function LastAudit({ at }: { at: string | null }): ReactElement {
     );
   const { date } = wallTimeOf(at);
   const days = daysBetween(date, today);
-  const day = days < 300 ? formatDay(date) : formatFullDay(date);
+  const day = days < 300 ? formatDay(date) : describeDate(date);
   return (
     <Text tone="heading" weight="medium">
       {day} · {days > 0 ? `${counted(days, 'day')} ago` : 'today'}

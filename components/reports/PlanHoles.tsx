@@ -1,12 +1,12 @@
 import { describeCell, type PlanGrid, planHoles } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
+import { formatPeriod } from '@/components/ui/dates';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { CircleCheck } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
 import { CellMark } from './CellMark';
 import { openAudit } from './links';
-import { describeColumn } from './planLayout';
 
 export function PlanHoles({ grid }: { grid: PlanGrid }): ReactElement {
   return (
@@ -28,7 +28,7 @@ export function PlanHoles({ grid }: { grid: PlanGrid }): ReactElement {
           <ListRow
             leading={<CellMark state={cell.state} size={32} />}
             title={describeCell(cell)}
-            meta={`${row.label} · ${describeColumn(grid.layer, column)}`}
+            meta={`${row.label} · ${formatPeriod(grid.layer, column)}`}
             onPress={auditId ? () => openAudit(auditId) : undefined}
           />
         );

@@ -9,12 +9,12 @@ import {
 import { format } from 'date-fns/format';
 import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { FlatList, View, type ViewStyle } from 'react-native';
-import { dayToDate } from '@/components/ui/dates';
+import { dayToDate, formatPeriod } from '@/components/ui/dates';
 import { gridCell, gridKeys } from '@/components/ui/gridKeys';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { CellMark } from './CellMark';
-import { describeColumn, type PlanLayout } from './planLayout';
+import type { PlanLayout } from './planLayout';
 import { useCellOpener } from './useCellOpener';
 
 /** The two lines of a column's heading. */
@@ -115,7 +115,7 @@ interface PlanRowsProps {
 
 export function PlanRows({ grid: { layer, columns, rows }, layout, firstRows }: PlanRowsProps): ReactElement {
   const { openCell, cellSheet } = useCellOpener();
-  const columnNames = useMemo(() => columns.map((column) => describeColumn(layer, column)), [layer, columns]);
+  const columnNames = useMemo(() => columns.map((column) => formatPeriod(layer, column)), [layer, columns]);
   const keyOf = ({ areaId, shiftId }: PlanRow): string => `${areaId} ${shiftId}`;
   const renderRow = (row: PlanRow, rowIndex: number): ReactElement => (
     <Row

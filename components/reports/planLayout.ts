@@ -1,6 +1,5 @@
 import { type DateRange, earlier, later, type Layer, planColumns, type PlantDate } from '@tierwalk/domain';
 import type { LayoutChangeEvent } from 'react-native';
-import { formatMonth, formatRange, formatWeek, formatWeekday } from '@/components/ui/dates';
 import { useWidth } from '@/hooks/useWidth';
 import { useMeasuredWidth } from './useMeasuredWidth';
 
@@ -55,10 +54,4 @@ export function planPages(range: DateRange, layer: Layer, columnsPerPage: number
 export function pageAt(pages: DateRange[], date: PlantDate): number {
   const place = pages.findIndex(({ from }) => from <= date);
   return place < 0 ? pages.length - 1 : place;
-}
-
-/** "Tue 3 Nov", "W45 · 2–8 Nov" or "Nov 2026". */
-export function describeColumn(layer: Layer, { from, to }: DateRange): string {
-  if (layer === 'L2') return `${formatWeek(from)} · ${formatRange(from, to)}`;
-  return layer === 'L1' ? formatWeekday(from) : formatMonth(from);
 }

@@ -2,9 +2,9 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import {
   byId,
   counted,
+  type SchedulePreview as Preview,
   scheduleInput,
   type ScheduleInput,
-  type SchedulePreview as Preview,
 } from '@tierwalk/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -13,7 +13,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
-import { formatMonth, formatRange, formatWeek, formatWeekday } from '@/components/ui/dates';
+import { formatPeriod } from '@/components/ui/dates';
 import { TriangleAlert } from '@/components/ui/icons';
 import { QueryView } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
@@ -33,10 +33,8 @@ function ComingAudits({
   const [showAll, setShowAll] = useState(false);
   const shown = showAll ? audits : audits.slice(0, SHOWN_AT_FIRST);
   const describePeriod = ({ shiftId, periodStart, periodEnd }: Preview['audits'][number]): string => {
-    if (shiftId) return `${formatWeekday(periodStart)} · ${shifts.get(shiftId)?.name ?? ''}`;
-    return layer === 'L2'
-      ? `${formatWeek(periodStart)} · ${formatRange(periodStart, periodEnd)}`
-      : formatMonth(periodStart);
+    const period = formatPeriod(layer, { from: periodStart, to: periodEnd });
+    return shiftId ? `${period} · ${shifts.get(shiftId)?.name ?? ''}` : period;
   };
   if (audits.length === 0) return <Text>No audit is due in the next 14 days.</Text>;
   return (

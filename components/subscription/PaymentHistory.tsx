@@ -1,8 +1,7 @@
-import { formatMoney, type Instant, type Payment, PLAN_LABELS } from '@tierwalk/domain';
+import { describeDate, formatMoney, type Instant, type Payment, PLAN_LABELS } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
-import { formatFullDay } from '@/components/ui/dates';
 import { CreditCard, FileText } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +11,7 @@ import { paymentLooks } from './looks';
 function PaymentRow({ payment }: { payment: Payment }): ReactElement {
   const { wallTimeOf } = usePlantTime();
   const { plan, method, providerRef, status, at, periodEnd } = payment;
-  const dayOf = (instant: Instant): string => formatFullDay(wallTimeOf(instant).date);
+  const dayOf = (instant: Instant): string => describeDate(wallTimeOf(instant).date);
   const how = `${dayOf(at)} · ${method === 'card' ? 'Card' : `Invoice ${providerRef}`}`;
   return (
     <ListRow

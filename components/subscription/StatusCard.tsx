@@ -3,6 +3,7 @@ import {
   counted,
   coveredUntil,
   daysUntil,
+  describeDate,
   type Instant,
   PLAN_LABELS,
   TRIAL_DAYS,
@@ -11,7 +12,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { formatFullDay } from '@/components/ui/dates';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { type PlantTime, usePlantTime } from '@/hooks/usePlantTime';
@@ -19,7 +19,7 @@ import { statusLooks } from './looks';
 
 function wordsFor(billing: Billing, { now, wallTimeOf }: PlantTime): { headline: string; detail: string } {
   const end = billing.graceEndsAt ?? coveredUntil(billing);
-  const dayOf = (instant: Instant): string => formatFullDay(wallTimeOf(instant).date);
+  const dayOf = (instant: Instant): string => describeDate(wallTimeOf(instant).date);
   const deadline = `${dayOf(end)} at ${wallTimeOf(end).time}`;
   switch (billing.status) {
     case 'trial':

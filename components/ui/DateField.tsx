@@ -1,6 +1,6 @@
+import { describeDate, describeDay } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatFullDay, formatWeekday } from './dates';
 import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { X } from './icons';
@@ -28,7 +28,7 @@ export function DateField({
   ...props
 }: DateFieldProps): ReactElement {
   const { value, label, disabled } = props;
-  const inWords = withYear ? formatFullDay : formatWeekday;
+  const inWords = withYear ? describeDate : describeDay;
   return (
     <Field {...props}>
       <View className="flex-row gap-2">

@@ -1,9 +1,9 @@
-import { addDays, monthOf, weekOf, type DateRange } from '@tierwalk/domain';
+import { monthOf, weekOf, type DateRange } from '@tierwalk/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from './Button';
 import { DateField } from './DateField';
-import { formatRange } from './dates';
+import { formatRange, lastDays, lastMonth } from './dates';
 import { FormError } from './FormError';
 import { Calendar } from './icons';
 import { Pill } from './Pill';
@@ -24,13 +24,12 @@ interface DateRangePickerProps {
 }
 
 function pastRanges(today: string): RangePreset[] {
-  const month = monthOf(today);
   return [
     { label: 'This week', from: weekOf(today).from, to: today },
-    { label: 'This month', from: month.from, to: today },
-    { label: 'Last month', ...monthOf(addDays(month.from, -1)) },
-    { label: 'Last 30 days', from: addDays(today, -29), to: today },
-    { label: 'Last 90 days', from: addDays(today, -89), to: today },
+    { label: 'This month', from: monthOf(today).from, to: today },
+    { label: 'Last month', ...lastMonth(today) },
+    { label: 'Last 30 days', ...lastDays(30, today) },
+    { label: 'Last 90 days', ...lastDays(90, today) },
     { label: 'This year', from: `${today.slice(0, 4)}-01-01`, to: today },
   ];
 }

@@ -1,6 +1,16 @@
-import type { WallTime } from '@tierwalk/domain';
+import {
+  addDays,
+  type DateRange,
+  describeDate,
+  describeDay,
+  describeMonth,
+  type Instant,
+  type Layer,
+  monthOf,
+} from '@tierwalk/domain';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import type { PlantTime } from '@/hooks/usePlantTime';
 
 // A day is a YYYY-MM-DD string on the plant's calendar. It becomes a Date only to be shown or picked,
 // and is read back in the same zone, so the device's zone never shifts it.
@@ -10,21 +20,12 @@ export const dayToDate = (day: string): Date => parseISO(`${day}T12:00`);
 
 export const dateToDay = (date: Date): string => format(date, 'yyyy-MM-dd');
 
-/** "Fri 13 Nov" */
-export const formatWeekday = (day: string): string => format(dayToDate(day), 'EEE d MMM');
-
-/** "9 Nov 2026" */
-export const formatFullDay = (day: string): string => format(dayToDate(day), 'd MMM yyyy');
-
 const sameYear = (one: string, other: string): boolean => one.slice(0, 4) === other.slice(0, 4);
 
 /** "9 Nov", with the year when it is not the year of `today`. */
 export function formatDay(day: string, today = day): string {
-  return sameYear(day, today) ? format(dayToDate(day), 'd MMM') : formatFullDay(day);
+  return sameYear(day, today) ? format(dayToDate(day), 'd MMM') : describeDate(day);
 }
-
-/** "Nov 2026", from a day or from YYYY-MM. */
-export const formatMonth = (day: string): string => format(dayToDate(`${day.slice(0, 7)}-01`), 'MMM yyyy');
 
 /** "W45", the ISO week of a day. */
 export const formatWeek = (day: string): string => format(dayToDate(day), "'W'I");
@@ -37,6 +38,18 @@ export function formatRange(from: string, to: string, today = to): string {
   return `${formatDay(from, to)} – ${end}`;
 }
 
-/** "6 Nov 07:42" */
-export const formatWallTime = ({ date, time }: WallTime, today?: string): string =>
-  `${formatDay(date, today)} ${time}`;
+/** "Tue 3 Nov", "W45 · 2–8 Nov" or "Nov 2026". */
+export function formatPeriod(layer: Layer, { from, to }: DateRange): string {
+  if (layer === 'L2') return `${formatWeek(from)} · ${formatRange(from, to)}`;
+  return layer === 'L1' ? describeDay(from) : describeMonth(from);
+}
+
+/** "6 Nov 07:42", on the plant's clock. */
+export function formatInstant(instant: Instant, { today, wallTimeOf }: PlantTime): string {
+  const { date, time } = wallTimeOf(instant);
+  return `${formatDay(date, today)} ${time}`;
+}
+
+export const lastDays = (count: number, to: string): DateRange => ({ from: addDays(to, 1 - count), to });
+
+export const lastMonth = (today: string): DateRange => monthOf(addDays(monthOf(today).from, -1));

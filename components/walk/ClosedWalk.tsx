@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { UnsentCritical } from '@/components/outbox/UnsentCritical';
 import { useSubscribePrompt } from '@/components/subscription/useSubscribePrompt';
 import { Button } from '@/components/ui/Button';
-import { formatWallTime } from '@/components/ui/dates';
+import { formatInstant } from '@/components/ui/dates';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Clock, Lock, RefreshCw, WifiOff } from '@/components/ui/icons';
 import { auditLooks } from '@/components/ui/StatusBadges';
@@ -49,7 +49,7 @@ const syncWords: Record<HeldAudit['sync'], string> = {
 
 function useNotice({ audit, reason, onWalkAnyway }: ClosedWalkProps): ComponentProps<typeof EmptyState> {
   const dispatch = useAppDispatch();
-  const { wallTimeOf, today } = usePlantTime();
+  const time = usePlantTime();
   const { label, href, ...prompt } = useSubscribePrompt();
   const nextWalk = useNextWalk(audit);
   const excused = {
@@ -80,7 +80,7 @@ function useNotice({ audit, reason, onWalkAnyway }: ClosedWalkProps): ComponentP
     notOpen: {
       icon: Clock,
       title: 'This audit is not open yet',
-      message: `You can start it from ${formatWallTime(wallTimeOf(audit.windowStart), today)}.`,
+      message: `You can start it from ${formatInstant(audit.windowStart, time)}.`,
     },
     notDrawn: {
       icon: WifiOff,

@@ -1,9 +1,8 @@
-import { findingLabel } from '@tierwalk/domain';
+import { describeDay, findingLabel } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { dotted } from '@/components/home/wording';
 import { Callout } from '@/components/ui/Callout';
 import { DateField } from '@/components/ui/DateField';
-import { formatWeekday } from '@/components/ui/dates';
 import { Flag } from '@/components/ui/icons';
 import { SelectField } from '@/components/ui/SelectField';
 import { Text } from '@/components/ui/Text';
@@ -44,7 +43,7 @@ export function RaisedFinding({ step: { audit, answer } }: Pick<StepProps, 'step
   const { nameOf } = usePeople();
   const finding = audit.unclosedFindings.find(({ id }) => id === answer?.findingId);
   const { ownerId, dueDate } = finding ?? answer ?? {};
-  const terms = dotted(nameOf(ownerId), dueDate ? `due ${formatWeekday(dueDate)}` : '');
+  const terms = dotted(nameOf(ownerId), dueDate ? `due ${describeDay(dueDate)}` : '');
   return (
     <Callout
       tone="neutral"

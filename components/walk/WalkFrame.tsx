@@ -1,14 +1,13 @@
-import { type Audit, type Plant, wallTime } from '@tierwalk/domain';
+import { type Audit, describeDay, type Plant, wallTime } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { useSlowSending } from '@/components/outbox/useSlowSending';
 import { shiftTitle } from '@/components/plant/wording';
-import { formatWeekday } from '@/components/ui/dates';
 import { DetailScreen, type DetailScreenProps } from '@/components/ui/DetailScreen';
 import { useAreaName, usePlant } from '@/hooks/useSession';
 
 function deadlineOf({ shiftId, windowEnd, periodEnd }: Audit, { shifts, utcOffsets }: Plant): string {
   const shift = shifts.find(({ id }) => id === shiftId);
-  if (!shift) return `Until ${formatWeekday(periodEnd)}`;
+  if (!shift) return `Until ${describeDay(periodEnd)}`;
   return `${shiftTitle(shift)} · until ${wallTime(utcOffsets, windowEnd).time}`;
 }
 

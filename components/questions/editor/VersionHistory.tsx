@@ -10,7 +10,7 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { formatWallTime } from '@/components/ui/dates';
+import { formatInstant } from '@/components/ui/dates';
 import { Text } from '@/components/ui/Text';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import { usePlant } from '@/hooks/useSession';
@@ -31,7 +31,7 @@ function describeField(question: QuestionVersion, field: QuestionField, named: N
 
 /** Each version with its wording, and what else it changed. */
 export function VersionHistory({ versions }: { versions: QuestionVersion[] }): ReactElement {
-  const { today, wallTimeOf } = usePlantTime();
+  const time = usePlantTime();
   const named = [...usePlant().areas, ...useTeamChoices().teams];
   return (
     <Card title="Versions">
@@ -42,7 +42,7 @@ export function VersionHistory({ versions }: { versions: QuestionVersion[] }): R
           <View key={version.version} className="gap-1 border-t border-divider pt-3">
             <Text variant="meta">
               <Text variant="strong">Version {version.version}</Text> · {version.createdByName} ·{' '}
-              {formatWallTime(wallTimeOf(version.createdAt), today)}
+              {formatInstant(version.createdAt, time)}
             </Text>
             <Text tone="heading">{version.text}</Text>
             {changedFields(before, version)
