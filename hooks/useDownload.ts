@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { download, type DownloadProgress, type DownloadRequest } from '@/services/downloads';
 import { useServices } from './useServices';
-import { useAppSelector } from './useStore';
+import { useToken } from './useSession';
 import { useToast } from './useToast';
 
 interface Downloader {
@@ -18,7 +18,7 @@ function describe({ bytes, totalBytes }: DownloadProgress): string {
 /** A failure is shown as a toast, unless `onFailure` takes it. */
 export function useDownload(onFailure?: (error: unknown) => void): Downloader {
   const services = useServices();
-  const token = useAppSelector((state) => state.session.token);
+  const token = useToken();
   const toast = useToast();
   const [active, setActive] = useState<Downloader['active']>(null);
 

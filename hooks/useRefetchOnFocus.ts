@@ -1,5 +1,6 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useRef } from 'react';
+import { useStableCallback } from './useStableCallback';
 
 export interface Refetchable {
   refetch: () => unknown;
@@ -8,17 +9,16 @@ export interface Refetchable {
 
 /** Screens stay mounted under one another. This shows what others changed when the user comes back to one. */
 export function useRefetchOnFocus(query: Refetchable): void {
-  const latest = useRef(query);
-  const wasLeft = useRef(false);
-  useEffect(() => {
-    latest.current = query;
+  const refetch = useStableCallback(() => {
+    if (!query.isUninitialized) query.refetch();
   });
+  const wasLeft = useRef(false);
   useFocusEffect(
     useCallback(() => {
-      if (wasLeft.current && !latest.current.isUninitialized) latest.current.refetch();
+      if (wasLeft.current) refetch();
       return () => {
         wasLeft.current = true;
       };
-    }, []),
+    }, [refetch]),
   );
 }

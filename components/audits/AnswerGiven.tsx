@@ -6,7 +6,7 @@ import { resultLooks } from '@/components/ui/resultLooks';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useConfirm } from '@/hooks/useConfirm';
-import { useUser } from '@/hooks/useSession';
+import { useIsAdmin } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import { useEraseOperatorMutation } from '@/store/api/auditRecords';
 
@@ -44,7 +44,7 @@ function EraseOperator({ name }: { name: string }): ReactElement {
 /** An answer beside what was expected, with its part, operator and photos. */
 export function AnswerGiven({ question, answer }: { question: Question; answer: Answer }): ReactElement {
   const { partNumber, operatorName } = answer;
-  const isAdmin = useUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   return (
     <View className="flex-row flex-wrap items-center gap-3">
       <View className="grow basis-48">

@@ -11,7 +11,7 @@ import { Pills } from '@/components/ui/Pills';
 import { SwitchField } from '@/components/ui/SwitchField';
 import { usePeople } from '@/hooks/usePeople';
 import { usePlantTime } from '@/hooks/usePlantTime';
-import { usePlant, useUser } from '@/hooks/useSession';
+import { useIsAdmin, usePlant } from '@/hooks/useSession';
 import { type AuditFiltering, next14Days } from './useAuditFilters';
 
 const statuses = [{ value: '', label: 'All' }, ...optionsOf(AUDIT_STATUS_LABELS)];
@@ -29,7 +29,7 @@ export function AuditFilterBar({ values, filters, change, clear }: AuditFilterin
   const { today } = usePlantTime();
   const { areas } = usePlant();
   const { people } = usePeople();
-  const isAdmin = useUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const ownChoices = [layerChoice, { name: 'area', label: 'Area', options: namedOptions(areas) }];
   const choices = [...ownChoices, { name: 'person', label: 'Person', options: personOptions(people) }];
   const unassigned = values.unassigned ? [{ label: 'Unassigned', removal: { unassigned: '' } }] : [];

@@ -1,8 +1,8 @@
 import { describePeriod, type ListedAudit } from '@tierwalk/domain';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ListExport } from '@/components/exports/ListExport';
+import { openAudit } from '@/components/navigation/links';
 import { Card } from '@/components/ui/Card';
 import { DataList } from '@/components/ui/DataList';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -18,7 +18,6 @@ import { AuditBadges } from './AuditBadges';
 import { AuditFilterBar } from './AuditFilterBar';
 import { type AuditFiltering, useAuditFilters } from './useAuditFilters';
 
-const open = ({ id }: ListedAudit): void => router.push(`/audits/${id}`);
 const personOf = ({ personName }: ListedAudit): string => personName ?? 'Unassigned';
 
 const columns: Column<ListedAudit>[] = [
@@ -31,7 +30,7 @@ const columns: Column<ListedAudit>[] = [
 
 function renderCard(audit: ListedAudit): ReactElement {
   return (
-    <Card onPress={() => open(audit)}>
+    <Card onPress={() => openAudit(audit.id)}>
       <View className="flex-row flex-wrap items-center gap-2">
         <LayerChip layer={audit.layer} />
         <Text variant="cardTitle" className="grow basis-24">
@@ -71,7 +70,7 @@ export function AuditsScreen(): ReactElement {
       {...list}
       keyOf={({ id }) => id}
       columns={columns}
-      onPressRow={open}
+      onPressRow={({ id }) => openAudit(id)}
       renderCard={renderCard}
       header={
         <>

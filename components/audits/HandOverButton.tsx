@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { useSubmit } from '@/components/ui/useSubmit';
 import { usePeople } from '@/hooks/usePeople';
 import { usePlantTime } from '@/hooks/usePlantTime';
-import { useExpired, useUser } from '@/hooks/useSession';
+import { useExpired, useIsAdmin } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import { useHandOverAuditMutation } from '@/store/api/handovers';
 
@@ -60,11 +60,11 @@ export function HandOverButton({
   audit: Audit;
   className?: string;
 }): ReactElement | null {
-  const { role } = useUser();
+  const isAdmin = useIsAdmin();
   const expired = useExpired();
   const { now } = usePlantTime();
   const [open, setOpen] = useState(false);
-  if (role !== 'admin' || expired || !canHandOver(audit, now)) return null;
+  if (!isAdmin || expired || !canHandOver(audit, now)) return null;
   return (
     <>
       <Button

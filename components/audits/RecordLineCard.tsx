@@ -9,7 +9,7 @@ import {
 } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { openFinding } from '@/components/findings/FindingCard';
+import { openFinding } from '@/components/navigation/links';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -65,7 +65,7 @@ export function RecordLineCard({ record, line, number }: RecordLineCardProps): R
             title={`Finding ${findingLabel(finding.number)}`}
             meta={finding.ownerName}
             trailing={<FindingStatusBadge status={finding.status} />}
-            onPress={() => openFinding(finding)}
+            onPress={() => openFinding(finding.id)}
           />
         </View>
       ))}

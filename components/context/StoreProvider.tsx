@@ -2,6 +2,7 @@ import { MINUTE } from '@tierwalk/domain';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Provider } from 'react-redux';
 import { ServicesContext } from '@/hooks/useServices';
+import { useToken } from '@/hooks/useSession';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { AppServices } from '@/services/appServices';
 import { offlineApi } from '@/store/api/offline';
@@ -35,7 +36,7 @@ function KeepCacheFresh(): null {
 /** The splash screen stays until the saved session has been read. */
 function OnceStarted({ children }: { children: ReactNode }): ReactElement {
   const status = useAppSelector(({ session }) => session.status);
-  const token = useAppSelector(({ session }) => session.token);
+  const token = useToken();
   const hasPlant = useAppSelector(selectHasPlant);
   return (
     <>

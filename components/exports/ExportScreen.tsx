@@ -7,7 +7,7 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FileText } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { usePlantTime } from '@/hooks/usePlantTime';
-import { useUser } from '@/hooks/useSession';
+import { useIsAdmin } from '@/hooks/useSession';
 import { ExportOffer } from './ExportOffer';
 import { SheetOffers } from './SheetOffers';
 
@@ -34,7 +34,7 @@ function PackCard({ query }: { query: ReportQuery }): ReactElement {
 
 export function ExportScreen(): ReactElement {
   const filtering = useReportFilters();
-  const isAdmin = useUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   return (
     <DetailScreen narrow title="Export" fallback="/reports">
       <ReportFilterBar {...filtering} />

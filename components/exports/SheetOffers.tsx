@@ -13,7 +13,7 @@ import { View } from 'react-native';
 import { ClipboardCheck, type Icon, ListChecks, TriangleAlert } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { usePlantTime } from '@/hooks/usePlantTime';
-import { useUser } from '@/hooks/useSession';
+import { useIsAdmin } from '@/hooks/useSession';
 import { ExportOffer } from './ExportOffer';
 
 const ICONS: Record<SheetKind, Icon> = {
@@ -30,7 +30,7 @@ export interface SheetOffersProps {
 
 export function SheetOffers({ kinds, filters }: SheetOffersProps): ReactElement {
   const { today } = usePlantTime();
-  const audit = useUser().role === 'admin' ? 'audit' : 'of your audits';
+  const audit = useIsAdmin() ? 'audit' : 'of your audits';
   const descriptions: Record<SheetKind, string> = {
     findings: 'A row for each finding, from the fail to whether its fix held',
     audits: `A row for each ${audit}, with who, when and how long`,

@@ -1,5 +1,5 @@
 import { LAYERS } from '@tierwalk/domain';
-import type { Option } from '@/components/ui/options';
+import { type Option, plainOptions } from '@/components/ui/options';
 
 /** A list's filters as its route holds them. An empty value clears one. */
 export type FilterValues = Partial<Record<string, string>>;
@@ -20,7 +20,7 @@ export interface FilterSign {
 export const layerChoice: FilterChoice = {
   name: 'layer',
   label: 'Layer',
-  options: LAYERS.map((layer) => ({ value: layer, label: layer })),
+  options: plainOptions(LAYERS),
 };
 
 export function signsOf(choices: readonly FilterChoice[], values: FilterValues): FilterSign[] {

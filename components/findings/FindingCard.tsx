@@ -1,16 +1,12 @@
 import { type Finding, findingLabel, findingTitle } from '@tierwalk/domain';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { dotted } from '@/components/home/wording';
+import { openFinding } from '@/components/navigation/links';
 import { Card } from '@/components/ui/Card';
 import { formatDay } from '@/components/ui/dates';
 import { Text } from '@/components/ui/Text';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import { FindingBadges } from './FindingBadges';
-
-export function openFinding({ id }: Pick<Finding, 'id'>): void {
-  router.push(`/findings/${id}`);
-}
 
 export function FindingCard({ finding, hideOwner }: { finding: Finding; hideOwner?: boolean }): ReactElement {
   const { today, wallTimeOf } = usePlantTime();
@@ -18,7 +14,7 @@ export function FindingCard({ finding, hideOwner }: { finding: Finding; hideOwne
     ? `closed ${formatDay(wallTimeOf(finding.closedAt).date, today)}`
     : `due ${formatDay(finding.dueDate, today)}`;
   return (
-    <Card onPress={() => openFinding(finding)}>
+    <Card onPress={() => openFinding(finding.id)}>
       <FindingBadges finding={finding} />
       <Text variant="cardTitle" weight="semibold" numberOfLines={3}>
         {findingTitle(finding)}

@@ -18,7 +18,7 @@ import {
 import { FilterSigns } from '@/components/filters/FilterSigns';
 import { DateField } from '@/components/ui/DateField';
 import { formatDay, formatRange } from '@/components/ui/dates';
-import { namedOptions, optionsOf, personOptions } from '@/components/ui/options';
+import { namedOptions, optionsOf, personOptions, plainOptions } from '@/components/ui/options';
 import { SearchField } from '@/components/ui/SearchField';
 import { SwitchField } from '@/components/ui/SwitchField';
 import { usePeople } from '@/hooks/usePeople';
@@ -43,7 +43,7 @@ function useChoices(): FilterChoice[] {
     { name: 'area', label: 'Area', options: namedOptions(areas) },
     layerChoice,
     { name: 'cause', label: 'Cause', options: optionsOf(CAUSE_LABELS) },
-    { name: 'category', label: 'Category', options: categories.map((label) => ({ value: label, label })) },
+    { name: 'category', label: 'Category', options: plainOptions(categories) },
   ];
 }
 

@@ -1,13 +1,13 @@
 import { CAUSE_LABELS, counted, describeRecheck, type FindingDetail, findingLabel } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { openFinding } from '@/components/navigation/links';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { Card } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';
 import { Hourglass, Repeat, ShieldCheck } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { openFinding } from './FindingCard';
 
 function RecheckRow({ recheck, areaName }: Pick<FindingDetail, 'recheck' | 'areaName'>): ReactElement | null {
   if (!recheck) return null;
@@ -15,7 +15,7 @@ function RecheckRow({ recheck, areaName }: Pick<FindingDetail, 'recheck' | 'area
   const row = { title: describeRecheck(recheck), divider: false };
   if (id && number) {
     const meta = `The fix did not hold. See ${findingLabel(number)}.`;
-    return <ListRow {...row} icon={Repeat} tone="danger" meta={meta} onPress={() => openFinding({ id })} />;
+    return <ListRow {...row} icon={Repeat} tone="danger" meta={meta} onPress={() => openFinding(id)} />;
   }
   return held < wanted ? (
     <ListRow

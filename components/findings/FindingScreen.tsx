@@ -1,9 +1,10 @@
 import { type FindingDetail, findingLabel, type ReassignInput } from '@tierwalk/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { AnswerGiven } from '@/components/audits/AnswerGiven';
+import { openAudit } from '@/components/navigation/links';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
@@ -64,7 +65,7 @@ function LoadedFinding({ finding, query }: { finding: FindingDetail; query: Quer
             className="grow"
             icon={ClipboardCheck}
             label="See the whole audit"
-            onPress={() => router.push(`/audits/${finding.auditId}`)}
+            onPress={() => openAudit(finding.auditId)}
           />
         )}
         {movable && moves.folded && (

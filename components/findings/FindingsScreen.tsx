@@ -1,6 +1,7 @@
 import { type Finding, findingLabel, findingTitle, type PlantDate } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { ListExport } from '@/components/exports/ListExport';
+import { openFinding } from '@/components/navigation/links';
 import { DataList } from '@/components/ui/DataList';
 import { formatDay } from '@/components/ui/dates';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -13,7 +14,7 @@ import { usePagedList } from '@/hooks/usePagedList';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import { useFindingsInfiniteQuery } from '@/store/api/findings';
 import { dueBadgeOf } from './FindingBadges';
-import { FindingCard, openFinding } from './FindingCard';
+import { FindingCard } from './FindingCard';
 import { FindingFilterBar } from './FindingFilterBar';
 import { type FindingFiltering, useFindingFilters } from './useFindingFilters';
 
@@ -71,7 +72,7 @@ export function FindingsScreen(): ReactElement {
       {...list}
       keyOf={({ id }) => id}
       columns={columns(today)}
-      onPressRow={openFinding}
+      onPressRow={({ id }) => openFinding(id)}
       renderCard={(finding) => <FindingCard finding={finding} />}
       header={
         <>

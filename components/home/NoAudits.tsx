@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { EmptyCard } from '@/components/ui/EmptyState';
 import { Calendar } from '@/components/ui/icons';
 import { usePlantTime } from '@/hooks/usePlantTime';
-import { useUser } from '@/hooks/useSession';
+import { useIsAdmin } from '@/hooks/useSession';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectHeldAudits } from '@/store/outbox/selectors';
 
@@ -19,7 +19,7 @@ function ForAdmin(): ReactElement {
 }
 
 export function NoAudits(): ReactElement {
-  const { role } = useUser();
+  const isAdmin = useIsAdmin();
   const { now, wallTimeOf } = usePlantTime();
   const next = useAppSelector(selectHeldAudits).find(
     ({ windowStart, status }) => windowStart > now && status === 'scheduled',
@@ -34,7 +34,7 @@ export function NoAudits(): ReactElement {
       />
     );
   }
-  return role === 'admin' ? (
+  return isAdmin ? (
     <ForAdmin />
   ) : (
     <EmptyCard icon={Calendar} title="No audits scheduled — ask your admin to add a schedule" />

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { useUser } from '@/hooks/useSession';
+import { useIsAdmin } from '@/hooks/useSession';
 import { useReadinessQuery } from '@/store/api/plant';
 
 interface Step {
@@ -98,7 +98,7 @@ function StepsCard({ readiness }: { readiness: PlantReadiness }): ReactElement {
 
 /** What an admin's Home shows in place of audits, until the plant's first one exists. */
 export function SetupSteps({ otherwise }: { otherwise: ReactElement }): ReactElement {
-  const { data, isLoading } = useReadinessQuery(undefined, { skip: useUser().role !== 'admin' });
+  const { data, isLoading } = useReadinessQuery(undefined, { skip: !useIsAdmin() });
   if (isLoading) return <LoadingState />;
   return data && !data.hasAudits ? <StepsCard readiness={data} /> : otherwise;
 }

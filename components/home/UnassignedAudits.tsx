@@ -1,4 +1,4 @@
-import { byId, counted } from '@tierwalk/domain';
+import { byId, counted, sumOf } from '@tierwalk/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -18,7 +18,7 @@ export function UnassignedAudits(): ReactElement | null {
   useRefetchOnFocus(query);
   const unassigned = query.data?.unassigned ?? [];
   const areas = byId(usePlant().areas);
-  const total = unassigned.reduce((sum, { count }) => sum + count, 0);
+  const total = sumOf(unassigned, ({ count }) => count);
   if (total === 0) return null;
   return (
     <Card stripe="warning" title={`${counted(total, 'audit has', 'audits have')} no assignee`}>

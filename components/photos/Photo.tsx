@@ -7,6 +7,7 @@ import { CircleAlert, Hourglass, type Icon, WifiOff } from '@/components/ui/icon
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/config/theme';
 import { useServices } from '@/hooks/useServices';
+import { useToken } from '@/hooks/useSession';
 import { useAppSelector } from '@/hooks/useStore';
 import { usePhotoCheckQuery } from '@/store/api/photos';
 
@@ -73,7 +74,7 @@ function DevicePhoto({ id, size }: PhotoProps): ReactElement | null {
 
 function ServerPhoto({ id, size }: PhotoProps): ReactElement | null {
   const { serverUrl } = useServices();
-  const token = useAppSelector(({ session }) => session.token);
+  const token = useToken();
   const source = useMemo(
     () => ({ uri: `${serverUrl}/photos/${id}?size=${size}`, headers: { Authorization: `Bearer ${token}` } }),
     [serverUrl, id, size, token],

@@ -1,6 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import {
-  activeOnly,
   areaChange,
   counted,
   newAreasInput,
@@ -16,7 +15,7 @@ import { EditorScreen } from '@/components/ui/EditorScreen';
 import { FormSelect, FormSwitch, FormText } from '@/components/ui/Form';
 import { namedOptions, personOptions } from '@/components/ui/options';
 import { usePeople } from '@/hooks/usePeople';
-import { usePlant, useUser } from '@/hooks/useSession';
+import { useActiveAreas, usePlant, useUser } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import { useAddAreasMutation, useUpdateAreaMutation } from '@/store/api/plant';
 import { AreaListField } from './AreaListField';
@@ -49,7 +48,7 @@ function StartingPointCard(): ReactElement {
             ? 'They get its questions, schedules and auditors. Audits begin at once.'
             : 'Choose a similar area to copy its questions and schedules.'
         }
-        options={[{ value: '', label: 'No other area' }, ...namedOptions(activeOnly(usePlant().areas))]}
+        options={[{ value: '', label: 'No other area' }, ...namedOptions(useActiveAreas())]}
       />
       {!likeAreaId && (
         <FormSwitch

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { activeOnly, closureInput } from '@tierwalk/domain';
+import { closureInput } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { Callout } from '@/components/ui/Callout';
@@ -9,12 +9,12 @@ import { FormMultiSelect, FormText } from '@/components/ui/Form';
 import { Info } from '@/components/ui/icons';
 import { namedOptions } from '@/components/ui/options';
 import { usePlantTime } from '@/hooks/usePlantTime';
-import { usePlant } from '@/hooks/useSession';
+import { useActiveAreas } from '@/hooks/useSession';
 import { useAddClosureMutation } from '@/store/api/closures';
 import { DaysFields } from './DaysFields';
 
 export function NewClosureScreen(): ReactElement {
-  const { areas } = usePlant();
+  const areas = useActiveAreas();
   const { today } = usePlantTime();
   const [addClosure] = useAddClosureMutation();
   const form = useForm({
@@ -44,7 +44,7 @@ export function NewClosureScreen(): ReactElement {
             label="Only these areas"
             placeholder="Whole plant"
             hint="Choose none to close the whole plant."
-            options={namedOptions(activeOnly(areas))}
+            options={namedOptions(areas)}
           />
         </Card>
       </FormProvider>

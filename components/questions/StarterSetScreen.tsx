@@ -15,10 +15,10 @@ import { MultiSelectField } from '@/components/ui/MultiSelectField';
 import { namedOptions, toggled } from '@/components/ui/options';
 import { SeverityBadge } from '@/components/ui/StatusBadges';
 import { Text } from '@/components/ui/Text';
+import { useActiveAreas } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import { useAddStarterSetMutation, useStarterSetQuery } from '@/store/api/questions';
 import { TickCard } from './TickCard';
-import { useActiveAreas } from './useChoices';
 import { describeTally } from './wording';
 
 function StarterCard({

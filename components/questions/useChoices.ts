@@ -1,15 +1,10 @@
-import { type Area, LAYERS, type Team } from '@tierwalk/domain';
+import { LAYERS, type Team } from '@tierwalk/domain';
 import { layerTitle } from '@/components/schedules/wording';
-import { usePlant } from '@/hooks/useSession';
 import { useTeamsQuery } from '@/store/api/teams';
 
 export const layerOptions = LAYERS.map((layer) => ({ value: layer, label: layerTitle(layer) }));
 
 const noTeams = 'No teams yet. Add them under People & teams.';
-
-export function useActiveAreas(): Area[] {
-  return usePlant().areas.filter(({ active }) => active);
-}
 
 /** The teams, and what a field says while it has none to offer. */
 export function useTeamChoices(): { teams: Team[]; emptyText: string } {

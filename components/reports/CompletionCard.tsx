@@ -11,13 +11,14 @@ import {
 } from '@tierwalk/domain';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { openAudits } from '@/components/navigation/links';
 import { Card } from '@/components/ui/Card';
 import { formatRange, formatWeek } from '@/components/ui/dates';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useUser } from '@/hooks/useSession';
-import { openAudits, queryOf } from './links';
+import { useIsAdmin } from '@/hooks/useSession';
+import { queryOf } from './links';
 import { OUTCOMES, WeekChart } from './WeekChart';
 
 const legend = (
@@ -33,7 +34,7 @@ const legend = (
 
 /** One layer's bars, its totals, and behind those the same figures as text. */
 export function CompletionCard({ report, layer }: { report: Report; layer: Layer }): ReactElement {
-  const seesAllAudits = useUser().role === 'admin';
+  const seesAllAudits = useIsAdmin();
   const [listed, setListed] = useState(false);
   const title = `${layer} · ${LAYER_CADENCE[layer]}`;
   const weeks = weekBars(report, layer);

@@ -1,5 +1,6 @@
 import { DAYS_TO_CLOSE, type FindingsReport, formatHours, formatShare, sumOf } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
+import { openFindings } from '@/components/navigation/links';
 import { Card } from '@/components/ui/Card';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { CircleCheck, Flag, Shield, Timer } from '@/components/ui/icons';
@@ -7,7 +8,7 @@ import { StatCard, StatRow } from '@/components/ui/StatCard';
 import { Text } from '@/components/ui/Text';
 import { useFindingsReportQuery } from '@/store/api/reports';
 import { CountBar } from './CountBar';
-import { openFindings, queryOf } from './links';
+import { queryOf } from './links';
 import { REPORT_TITLES } from './MoreReports';
 import { ParetoCard } from './ParetoCard';
 import { RechecksCard } from './RechecksCard';

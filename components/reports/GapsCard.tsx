@@ -2,13 +2,14 @@ import { type AreaGap, counted, describeGap, type Report, type ReportQuery } fro
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { openAudits, openFindings } from '@/components/navigation/links';
 import { scheduleHref } from '@/components/schedules/plans';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { useUser } from '@/hooks/useSession';
-import { openAudits, openFindings, queryOf } from './links';
+import { useIsAdmin } from '@/hooks/useSession';
+import { queryOf } from './links';
 import { IN_CARD_ROW } from './ReportView';
 import { ShortList } from './ShortList';
 
@@ -30,7 +31,7 @@ function nextStep(gap: AreaGap, query: ReportQuery): { label: string; onPress: (
 }
 
 function AreaGapRow({ gap, query }: { gap: AreaGap; query: ReportQuery }): ReactElement {
-  const step = useUser().role === 'admin' ? nextStep(gap, query) : undefined;
+  const step = useIsAdmin() ? nextStep(gap, query) : undefined;
   const title = `${gap.areaName} · ${gap.layer}`;
   return (
     <View className="flex-row items-center gap-2 border-t border-divider">

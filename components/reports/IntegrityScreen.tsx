@@ -1,5 +1,6 @@
 import { counted, ENOUGH, findingLabel, type IntegrityReport, TOO_FAST } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
+import { openAudit, openFinding } from '@/components/navigation/links';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { formatInstant } from '@/components/ui/dates';
@@ -11,7 +12,6 @@ import { Text } from '@/components/ui/Text';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import { useIntegrityReportQuery } from '@/store/api/reports';
 import { FailRatesCard } from './FailRatesCard';
-import { openAudit, openFinding } from './links';
 import { REPORT_TITLES } from './MoreReports';
 import { ReportFilterBar } from './ReportFilterBar';
 import { CardRow, IN_CARD_ROW, ReportView } from './ReportView';

@@ -1,11 +1,12 @@
 import { type FindingsReport, formatShare, type ParetoKind, sumOf } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
+import { openFindings } from '@/components/navigation/links';
 import { Card } from '@/components/ui/Card';
 import { optionsOf } from '@/components/ui/options';
 import { Segmented } from '@/components/ui/Segmented';
 import { useRouteFilters } from '@/hooks/useRouteFilters';
 import { CountBar } from './CountBar';
-import { openFindings, queryOf } from './links';
+import { queryOf } from './links';
 import { IN_CARD_ROW } from './ReportView';
 import { ShortList } from './ShortList';
 

@@ -8,6 +8,7 @@ import {
 } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { openAudits } from '@/components/navigation/links';
 import { Card } from '@/components/ui/Card';
 import { DataList } from '@/components/ui/DataList';
 import { formatDay } from '@/components/ui/dates';
@@ -20,7 +21,6 @@ import { Text } from '@/components/ui/Text';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { usePeopleReportQuery } from '@/store/api/reports';
-import { openAudits } from './links';
 import { REPORT_TITLES } from './MoreReports';
 import { ReportFilterBar } from './ReportFilterBar';
 import { useReportFilters } from './useReportFilters';

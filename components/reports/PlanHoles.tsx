@@ -1,12 +1,12 @@
 import { describeCell, type PlanGrid, planHoles } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
+import { openAudit } from '@/components/navigation/links';
 import { formatPeriod } from '@/components/ui/dates';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { CircleCheck } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
 import { CellMark } from './CellMark';
-import { openAudit } from './links';
 
 export function PlanHoles({ grid }: { grid: PlanGrid }): ReactElement {
   return (

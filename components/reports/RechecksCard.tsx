@@ -7,12 +7,12 @@ import {
   recheckOutcome,
 } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
+import { openFinding } from '@/components/navigation/links';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/config/theme';
-import { openFinding } from './links';
 import { ShortList } from './ShortList';
 
 const TONES: Record<RecheckOutcome, Tone> = { held: 'success', failed: 'danger', waiting: 'neutral' };

@@ -1,10 +1,10 @@
 import { counted, describeRecurring, RECURRING, type Report } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
+import { openFindings } from '@/components/navigation/links';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { formatDay } from '@/components/ui/dates';
 import { ListRow } from '@/components/ui/ListRow';
-import { openFindings } from './links';
 import { IN_CARD_ROW } from './ReportView';
 import { ShortList } from './ShortList';
 

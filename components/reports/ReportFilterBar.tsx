@@ -1,12 +1,13 @@
 import { LAYERS, rangeProblem } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { DateRangePicker } from '@/components/ui/DateRangePicker';
+import { plainOptions } from '@/components/ui/options';
 import { Pills } from '@/components/ui/Pills';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import type { ReportFiltering } from './useReportFilters';
 import { View } from 'react-native';
 
-const EACH_LAYER = LAYERS.map((layer) => ({ value: layer, label: layer }));
+const EACH_LAYER = plainOptions(LAYERS);
 const LAYER_OPTIONS = { any: [{ value: '', label: 'All' }, ...EACH_LAYER], one: EACH_LAYER };
 
 export function LayerPills({

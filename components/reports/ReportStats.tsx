@@ -1,15 +1,16 @@
 import { describeExceptions, formatDone, type Report, totalCounts } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
+import { openAudits } from '@/components/navigation/links';
 import { CalendarX, CircleCheck, Repeat, ScanSearch } from '@/components/ui/icons';
 import { StatCard, StatRow } from '@/components/ui/StatCard';
-import { useUser } from '@/hooks/useSession';
+import { useIsAdmin } from '@/hooks/useSession';
 import { useWidth } from '@/hooks/useWidth';
-import { openAudits, queryOf } from './links';
+import { queryOf } from './links';
 
 export function ReportStats({ report }: { report: Report }): ReactElement {
   const { isPhone, isDesk } = useWidth();
   // An auditor's list holds only their own audits, so it would not add up to the plant's figure.
-  const seesAllAudits = useUser().role === 'admin';
+  const seesAllAudits = useIsAdmin();
   const total = totalCounts(report.completion);
   const gaps = report.gaps.areas.length + report.gaps.questions.length;
   return (

@@ -1,9 +1,9 @@
 import { CELL_STATE_LABELS, type PlanCell } from '@tierwalk/domain';
 import { type ReactElement, useCallback, useState } from 'react';
+import { openAudit } from '@/components/navigation/links';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { CellMark } from './CellMark';
-import { openAudit } from './links';
 
 interface CellOpener {
   openCell: (cell: PlanCell, title: string) => void;

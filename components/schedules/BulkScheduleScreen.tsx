@@ -19,11 +19,11 @@ import { Card } from '@/components/ui/Card';
 import { EditorScreen } from '@/components/ui/EditorScreen';
 import { FormMultiSelect, FormSwitch } from '@/components/ui/Form';
 import { MultiSelectField } from '@/components/ui/MultiSelectField';
-import { namedOptions } from '@/components/ui/options';
+import { namedOptions, plainOptions } from '@/components/ui/options';
 import { Text } from '@/components/ui/Text';
 import { usePeople } from '@/hooks/usePeople';
 import { useRouteFilters } from '@/hooks/useRouteFilters';
-import { usePlant } from '@/hooks/useSession';
+import { useActiveAreas, usePlant } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import { useScheduleInBulkMutation } from '@/store/api/schedules';
 import { LateStartWarning } from './LateStartWarning';
@@ -31,8 +31,6 @@ import { PlanFields } from './PlanFields';
 import { areasScheduledLike, editablePlan, newPlan } from './plans';
 import { WithSchedules } from './WithSchedules';
 import { layerTitle } from './wording';
-
-const LAYER_OPTIONS = LAYERS.map((layer) => ({ value: layer, label: layer }));
 
 function describeOutcome(pairs: number, existing: number, replaceExisting: boolean): string {
   const added = `Adds ${counted(pairs - existing, 'schedule')}`;
@@ -42,12 +40,11 @@ function describeOutcome(pairs: number, existing: number, replaceExisting: boole
 }
 
 function BulkEditor({ schedules }: { schedules: Schedule[] }): ReactElement {
-  const plant = usePlant();
   const { people } = usePeople();
   const toast = useToast();
   const [scheduleInBulk] = useScheduleInBulkMutation();
-  const areas = activeOnly(plant.areas);
-  const activeShifts = activeOnly(plant.shifts);
+  const areas = useActiveAreas();
+  const activeShifts = activeOnly(usePlant().shifts);
   const { like } = useRouteFilters({ like: isId }).filters;
   const pattern = schedules.find(({ id }) => id === like);
   const form = useForm({
@@ -114,7 +111,12 @@ function BulkEditor({ schedules }: { schedules: Schedule[] }): ReactElement {
       <FormProvider {...form}>
         <Card>
           <FormMultiSelect control={control} name="areaIds" label="Areas" options={namedOptions(areas)} />
-          <MultiSelectField label="Layers" options={LAYER_OPTIONS} value={layers} onChange={chooseLayers} />
+          <MultiSelectField
+            label="Layers"
+            options={plainOptions(LAYERS)}
+            value={layers}
+            onChange={chooseLayers}
+          />
           {existing > 0 && (
             <FormSwitch
               control={control}

@@ -14,7 +14,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { usePeople } from '@/hooks/usePeople';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { anyText, useRouteFilters } from '@/hooks/useRouteFilters';
-import { usePlant } from '@/hooks/useSession';
+import { useActiveAreas, usePlant } from '@/hooks/useSession';
 import { useWidth } from '@/hooks/useWidth';
 import { useSchedulesQuery } from '@/store/api/schedules';
 import { auditorOptions } from './plans';
@@ -51,7 +51,7 @@ export function SchedulesScreen(): ReactElement {
   const query = useSchedulesQuery();
   useRefetchOnFocus(query);
 
-  const areas = activeOnly(plant.areas);
+  const areas = useActiveAreas();
   const found = matchNamed(areas, filters.q ?? '');
   const byArea = groupBy(query.data ?? [], ({ areaId }) => areaId);
   const scheduled = areas.flatMap(({ id }) => activeOnly(byArea.get(id) ?? [])).length;

@@ -1,5 +1,6 @@
 import { Redirect, useGlobalSearchParams, usePathname, useSegments } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
+import { useSessionExpired, useToken } from '@/hooks/useSession';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectHasPlant, selectSignedIn } from '@/store/session/selectors';
 import { returnToChanged } from '@/store/session/slice';
@@ -27,8 +28,8 @@ function ToSignIn({ remember }: { remember: boolean }): ReactElement {
 export function SignedInLayout(): ReactElement {
   const signedIn = useAppSelector(selectSignedIn);
   const hasPlant = useAppSelector(selectHasPlant);
-  const token = useAppSelector(({ session }) => session.token);
-  const expired = useAppSelector(({ session }) => session.ended?.how === 'expired');
+  const token = useToken();
+  const expired = useSessionExpired();
   const [arrivedSignedIn] = useState(signedIn);
   if (!signedIn) return <ToSignIn remember={expired || !arrivedSignedIn} />;
   return hasPlant ? <PlantShell key={token} /> : <Redirect href="/setup" />;

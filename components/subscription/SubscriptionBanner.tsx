@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { useIsWalking } from '@/hooks/useIsWalking';
 import { usePlantTime } from '@/hooks/usePlantTime';
-import { useExpired, usePlant, useUser } from '@/hooks/useSession';
+import { useExpired, useIsAdmin, usePlant } from '@/hooks/useSession';
 import { statusLooks } from './looks';
 import { useWhomToAsk } from './useWhomToAsk';
 
 /** Admins hear first. Auditors hear once the plant is about to turn read-only for want of a payment. */
 export function SubscriptionBanner(): ReactElement | null {
   const plant = usePlant();
-  const isAdmin = useUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const status = useExpired() ? 'expired' : plant.subscriptionStatus;
   const days = daysUntil(plant.accessEndsAt, usePlantTime().now);
   const whom = useWhomToAsk();

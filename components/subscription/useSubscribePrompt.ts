@@ -1,4 +1,4 @@
-import { useUser } from '@/hooks/useSession';
+import { useIsAdmin } from '@/hooks/useSession';
 import { useWhomToAsk } from './useWhomToAsk';
 
 const title = 'Subscribe to start audits';
@@ -7,7 +7,7 @@ const WHY =
 
 /** What someone is told who would start an audit in an expired plant, and where they can go instead. */
 export function useSubscribePrompt(): { title: string; message: string; label: string; href: string } {
-  const isAdmin = useUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const whom = useWhomToAsk();
   return isAdmin
     ? { title, message: WHY, label: 'Subscribe', href: '/subscription' }

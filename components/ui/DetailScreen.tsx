@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { DetailHeader, type DetailHeaderProps } from '@/components/navigation/DetailHeader';
 import { ShellContext } from '@/components/navigation/ShellContext';
 import { goBack } from '@/hooks/goBack';
-import { useBottomInset } from '@/hooks/useBottomInset';
 import { useWidth } from '@/hooks/useWidth';
+import { PinnedFooter } from './PinnedFooter';
 import { Screen, type ScreenProps } from './Screen';
 import { AboveBottomBar, usePageLayout } from './usePage';
 
@@ -38,7 +38,6 @@ export function DetailScreen({
   const shell = use(ShellContext);
   const underTopBar = useWidth().isDesk && shell !== null;
   const { backgroundColor, column } = usePageLayout({ ground, narrow });
-  const bottom = useBottomInset();
   return (
     <View className="flex-1" style={{ backgroundColor }}>
       <DetailHeader {...header} onBack={onBack} pageColumn={underTopBar ? column : undefined} />
@@ -55,13 +54,7 @@ export function DetailScreen({
           <View className="flex-1">{children}</View>
         )}
       </AboveBottomBar>
-      {footer ? (
-        <View className="border-t border-line bg-white" style={{ paddingBottom: bottom }}>
-          <View className="gap-3 py-2.5" style={column}>
-            {footer}
-          </View>
-        </View>
-      ) : null}
+      {footer ? <PinnedFooter narrow={narrow}>{footer}</PinnedFooter> : null}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { unique } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Checkbox } from './Checkbox';
@@ -22,14 +23,14 @@ export interface MultiSelectFieldProps<Value extends string = string> extends Fi
   mostChips?: number;
 }
 
-const mostChips = 8;
-const mostNamed = 3;
+const MOST_CHIPS = 8;
+const MOST_NAMED = 3;
 
 /** Chips for a few options, and a searchable sheet for many. */
 export function MultiSelectField<Value extends string>(props: MultiSelectFieldProps<Value>): ReactElement {
   return (
     <Field {...props}>
-      {props.options.length > (props.mostChips ?? mostChips) ? (
+      {props.options.length > (props.mostChips ?? MOST_CHIPS) ? (
         <Checklist {...props} />
       ) : (
         <Chips {...props} />
@@ -71,7 +72,7 @@ function Chips<Value extends string>({
 function summarise(options: readonly Option[], value: readonly string[]): string {
   const labels = value.flatMap((chosen) => options.find((option) => option.value === chosen)?.label ?? []);
   if (labels.length === options.length) return `All ${options.length}`;
-  return labels.length > mostNamed ? `${labels.length} of ${options.length} chosen` : labels.join(', ');
+  return labels.length > MOST_NAMED ? `${labels.length} of ${options.length} chosen` : labels.join(', ');
 }
 
 function Checklist<Value extends string>({
@@ -88,7 +89,7 @@ function Checklist<Value extends string>({
         className="border-b border-line"
         value={values.every((one) => value.includes(one))}
         onChange={(all) =>
-          onChange(all ? [...new Set([...value, ...values])] : value.filter((one) => !values.includes(one)))
+          onChange(all ? unique([...value, ...values]) : value.filter((one) => !values.includes(one)))
         }
       />
     );

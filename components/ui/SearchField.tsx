@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { IconButton } from './IconButton';
 import { Search, X } from './icons';
 import { inFrame, TextField } from './TextField';
@@ -33,18 +34,15 @@ export function SearchField({
   }
 
   const search = text.trim();
-  const latestOnChange = useRef(onChange);
-  useEffect(() => {
-    latestOnChange.current = onChange;
-  });
+  const send = useStableCallback(onChange);
   useEffect(() => {
     if (search === sent) return;
     const timer = setTimeout(() => {
       setSent(search);
-      latestOnChange.current(search);
+      send(search);
     }, pauseMs);
     return () => clearTimeout(timer);
-  }, [search, sent, pauseMs]);
+  }, [search, sent, pauseMs, send]);
 
   return (
     <TextField

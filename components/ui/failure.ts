@@ -1,17 +1,8 @@
-/** What the kit reads from a failed request. */
-interface Failure {
-  code?: string;
-  message: string;
-  fields?: Record<string, string>;
-}
+import { type ApiError, isApiError } from '@/services/apiError';
 
-function isFailure(error: unknown): error is Failure {
-  return (
-    typeof error === 'object' && error !== null && 'status' in error && 'code' in error && 'message' in error
-  );
-}
+type Failure = Partial<ApiError> & Pick<ApiError, 'message'>;
 
 /** A request's failure as it is. Anything else is a fault, whose own message would mean nothing to a user. */
 export function failureOf(error: unknown): Failure {
-  return isFailure(error) ? error : { message: 'Something went wrong. Try again.' };
+  return isApiError(error) ? error : { message: 'Something went wrong. Try again.' };
 }

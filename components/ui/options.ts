@@ -35,6 +35,11 @@ export function optionsOf<Value extends string>(labels: Record<Value, string>): 
   return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
 }
 
+/** Options whose values are their own labels. */
+export function plainOptions<Value extends string>(values: readonly Value[]): Option<Value>[] {
+  return values.map((value) => ({ value, label: value }));
+}
+
 /** Options from areas, shifts, teams or anything else with an id and a name. */
 export function namedOptions(items: readonly { id: string; name: string }[]): Option[] {
   return items.map(({ id, name }) => ({ value: id, label: name }));

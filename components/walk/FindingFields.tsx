@@ -4,6 +4,7 @@ import { dotted } from '@/components/home/wording';
 import { Callout } from '@/components/ui/Callout';
 import { DateField } from '@/components/ui/DateField';
 import { Flag } from '@/components/ui/icons';
+import { personOptions } from '@/components/ui/options';
 import { SelectField } from '@/components/ui/SelectField';
 import { Text } from '@/components/ui/Text';
 import { usePeople } from '@/hooks/usePeople';
@@ -23,7 +24,7 @@ export function FindingFields({ step, edit }: StepProps): ReactElement {
         label="Finding owner"
         placeholder="Area owner"
         className={half}
-        options={active.map(({ id, displayName }) => ({ value: id, label: displayName }))}
+        options={personOptions(active)}
         value={terms.ownerId}
         onChange={(ownerId) => edit({ ownerId })}
       />

@@ -1,5 +1,5 @@
 import type { Result } from '@tierwalk/domain';
-import { memo, type ReactElement, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListChecks } from '@/components/ui/icons';
@@ -8,6 +8,7 @@ import { resultLooks } from '@/components/ui/resultLooks';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, tones } from '@/config/theme';
+import { useStableCallback } from '@/hooks/useStableCallback';
 
 const SQUARE = 48;
 
@@ -58,11 +59,7 @@ export function QuestionStrip({ results, place, onOpen }: QuestionStripProps): R
   }, [place, width]);
 
   // With one lasting handler, a step renders two squares and not fifty.
-  const latestOnOpen = useRef(onOpen);
-  useLayoutEffect(() => {
-    latestOnOpen.current = onOpen;
-  });
-  const open = useCallback((to: number) => latestOnOpen.current(to), []);
+  const open = useStableCallback(onOpen);
 
   return (
     <View className="-mb-1 gap-2">

@@ -5,13 +5,11 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Plus, Trash } from '@/components/ui/icons';
-import type { Option } from '@/components/ui/options';
+import { plainOptions } from '@/components/ui/options';
 import { Segmented } from '@/components/ui/Segmented';
 import { ShiftFields } from '../ShiftFields';
 import { describeWeekdays } from '../wording';
 import { patternOf, SHIFT_PATTERNS, workedOn, WORKING_WEEKS } from './shiftPresets';
-
-const asOption = (label: string): Option => ({ value: label, label });
 
 export function ShiftsStep(): ReactElement {
   const { control, clearErrors } = useFormContext<PlantInput>();
@@ -37,14 +35,14 @@ export function ShiftsStep(): ReactElement {
       <Card>
         <Segmented
           label="Shift pattern"
-          options={SHIFT_PATTERNS.map(({ label }) => asOption(label))}
+          options={plainOptions(SHIFT_PATTERNS.map(({ label }) => label))}
           value={patternOf(shifts)}
           onChange={choosePattern}
         />
         <Segmented
           label="Working days"
           hint="No audit is due on a day when nobody works."
-          options={WORKING_WEEKS.map(describeWeekdays).map(asOption)}
+          options={plainOptions(WORKING_WEEKS.map(describeWeekdays))}
           value={weeks.length === 1 ? weeks[0] : null}
           onChange={chooseWeek}
         />

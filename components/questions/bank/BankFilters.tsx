@@ -1,11 +1,11 @@
 import { LAYERS, type QuestionFilters } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { namedOptions } from '@/components/ui/options';
+import { namedOptions, plainOptions } from '@/components/ui/options';
 import { Pills } from '@/components/ui/Pills';
 import { SearchField } from '@/components/ui/SearchField';
 import { SelectField } from '@/components/ui/SelectField';
-import { useActiveAreas } from '../useChoices';
+import { useActiveAreas } from '@/hooks/useSession';
 
 interface BankFiltersProps {
   filters: QuestionFilters;
@@ -14,7 +14,7 @@ interface BankFiltersProps {
 
 const views = [
   { value: 'all', label: 'All' },
-  ...LAYERS.map((layer) => ({ value: layer, label: layer })),
+  ...plainOptions(LAYERS),
   { value: 'inactive', label: 'Inactive' },
 ];
 

@@ -7,9 +7,10 @@ import { MultiSelectField } from '@/components/ui/MultiSelectField';
 import { namedOptions, optionsOf } from '@/components/ui/options';
 import { Segmented } from '@/components/ui/Segmented';
 import { Sheet } from '@/components/ui/Sheet';
+import { useActiveAreas } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import { useChangeQuestionsMutation } from '@/store/api/questions';
-import { layerOptions, useActiveAreas, useTeamChoices } from '../useChoices';
+import { layerOptions, useTeamChoices } from '../useChoices';
 import { describeTally } from '../wording';
 
 const subjects = { areaIds: 'Areas', layers: 'Layers', alertTeamIds: 'Teams', active: 'Active' };

@@ -2,8 +2,8 @@ import { BLANK_QUESTION, LAYERS } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { EditorScreen } from '@/components/ui/EditorScreen';
 import { useRouteFilters } from '@/hooks/useRouteFilters';
+import { useActiveAreas } from '@/hooks/useSession';
 import { useCreateQuestionMutation } from '@/store/api/questions';
-import { useActiveAreas } from '../useChoices';
 import { QuestionFields } from './QuestionFields';
 import { useQuestionForm } from './useQuestionForm';
 

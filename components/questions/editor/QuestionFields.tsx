@@ -16,7 +16,8 @@ import { FormMultiSelect, FormNumber, FormSegmented, FormSwitch, FormText } from
 import { namedOptions, optionsOf } from '@/components/ui/options';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
-import { layerOptions, useActiveAreas, useTeamChoices } from '../useChoices';
+import { useActiveAreas } from '@/hooks/useSession';
+import { layerOptions, useTeamChoices } from '../useChoices';
 import { MoreOptions } from './MoreOptions';
 import { fieldOf, type QuestionForm } from './useQuestionForm';
 

@@ -10,7 +10,8 @@ import { MultiSelectField } from '@/components/ui/MultiSelectField';
 import { namedOptions, optionsOf } from '@/components/ui/options';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
-import { layerOptions, useActiveAreas, useTeamChoices } from '../useChoices';
+import { useActiveAreas } from '@/hooks/useSession';
+import { layerOptions, useTeamChoices } from '../useChoices';
 
 // A number needs its limits, which no default can give.
 const { number, ...choiceTypes } = ANSWER_TYPE_LABELS;

@@ -7,8 +7,8 @@ import { ArrowLeftRight, CircleAlert } from '@/components/ui/icons';
 import { Pill } from '@/components/ui/Pill';
 import type { Column } from '@/components/ui/Table';
 import { Text } from '@/components/ui/Text';
+import { useActiveAreas } from '@/hooks/useSession';
 import { TickCard } from '../TickCard';
-import { useActiveAreas } from '../useChoices';
 import { describeAreas, describeFields, describeLayers } from '../wording';
 import type { Fate, ImportPlan, PlannedRow } from './useImportPlan';
 

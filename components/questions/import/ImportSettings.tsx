@@ -14,11 +14,11 @@ import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Grid3x3, type Icon, SlidersHorizontal } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
-import { optionsOf } from '@/components/ui/options';
+import { optionsOf, plainOptions } from '@/components/ui/options';
 import { Segmented } from '@/components/ui/Segmented';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
-import { useActiveAreas } from '../useChoices';
+import { useActiveAreas } from '@/hooks/useSession';
 import { describeAreas, describeLayers } from '../wording';
 import { ColumnFields } from './ColumnFields';
 import { DefaultFields } from './DefaultFields';
@@ -82,7 +82,7 @@ export function ImportSettings({ preview, options, onChange }: ImportSettingsPro
           label="Sheet"
           className="md:max-w-dialog"
           hint={`This workbook has ${preview.sheets.length} sheets. Import them one at a time.`}
-          options={preview.sheets.map((name) => ({ value: name, label: name }))}
+          options={plainOptions(preview.sheets)}
           value={options.sheet ?? preview.sheet}
           onChange={(sheet) => onChange({ sheet, columns: undefined })}
         />
