@@ -1,7 +1,6 @@
-import { CAUSE_LABELS, counted, LIMITS, type MoveForm, USUAL_RECHECKS } from '@tierwalk/domain';
+import { CAUSE_LABELS, counted, dotted, LIMITS, type MoveForm, USUAL_RECHECKS } from '@tierwalk/domain';
 import { type ReactElement, useState } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
-import { dotted } from '@/components/home/wording';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { Button } from '@/components/ui/Button';
 import { FormCount, FormSelect } from '@/components/ui/Form';

@@ -1,6 +1,5 @@
-import { type Finding, findingLabel, findingTitle } from '@tierwalk/domain';
+import { dotted, type Finding, findingLabel, findingTitle } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
-import { dotted } from '@/components/home/wording';
 import { openFinding } from '@/components/navigation/links';
 import { Card } from '@/components/ui/Card';
 import { formatDay } from '@/components/ui/dates';

@@ -1,4 +1,4 @@
-import { type Finding, findingLabel, findingTitle, type PlantDate } from '@tierwalk/domain';
+import { dotted, type Finding, findingLabel, findingTitle, type PlantDate } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { ListExport } from '@/components/exports/ListExport';
 import { openFinding } from '@/components/navigation/links';
@@ -27,9 +27,7 @@ const columns = (today: PlantDate): Column<Finding>[] => [
         <Text variant="strong" numberOfLines={3}>
           {findingTitle(finding)}
         </Text>
-        <Text variant="meta">
-          {[findingLabel(finding.number), finding.areaName, finding.layer].join(' · ')}
-        </Text>
+        <Text variant="meta">{dotted(findingLabel(finding.number), finding.areaName, finding.layer)}</Text>
       </>
     ),
   },

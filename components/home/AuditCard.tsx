@@ -1,4 +1,4 @@
-import { isInside, isUnfinished, mayExcuseOwn } from '@tierwalk/domain';
+import { dotted, isInside, isUnfinished, mayExcuseOwn } from '@tierwalk/domain';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -17,7 +17,7 @@ import { useHeldAudit } from '@/hooks/useHeldAudit';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import { useAreaName, useExpired, usePlant, useUser } from '@/hooks/useSession';
 import type { HeldAudit } from '@/store/outbox/types';
-import { dotted, headlineOf, progressOf, windowOf } from './wording';
+import { headlineOf, progressOf, windowOf } from './wording';
 
 function BlockedStart(): ReactElement {
   const confirm = useConfirm();

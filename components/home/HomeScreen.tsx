@@ -1,4 +1,4 @@
-import { describeDay, isOverdue, isUnfinished, statusAt } from '@tierwalk/domain';
+import { describeDay, dotted, isOverdue, isUnfinished, statusAt } from '@tierwalk/domain';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -25,7 +25,7 @@ import { PastAudits } from './PastAudits';
 import { SetupSteps } from './SetupSteps';
 import { isPast, todaysAudits } from './todaysAudits';
 import { UnassignedAudits } from './UnassignedAudits';
-import { dotted, runningShift } from './wording';
+import { runningShift } from './wording';
 
 function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (

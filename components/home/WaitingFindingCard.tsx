@@ -1,3 +1,4 @@
+import { dotted } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SyncBadge } from '@/components/outbox/SyncBadge';
@@ -8,7 +9,6 @@ import { Text } from '@/components/ui/Text';
 import { usePeople } from '@/hooks/usePeople';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import type { WaitingFinding } from '@/store/outbox/waitingFindings';
-import { dotted } from './wording';
 
 export function WaitingFindingCard({ finding }: { finding: WaitingFinding }): ReactElement {
   const { today } = usePlantTime();

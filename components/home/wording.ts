@@ -62,5 +62,3 @@ export function progressOf({ answers, questions }: HeldAudit): string | undefine
     ? `${answers.length} of ${questions.length} answered`
     : counted(questions.length, 'question');
 }
-
-export const dotted = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');

@@ -1,8 +1,7 @@
-import { describeValue } from '@tierwalk/domain';
+import { describeValue, dotted } from '@tierwalk/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { dotted } from '@/components/home/wording';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';

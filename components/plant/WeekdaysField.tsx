@@ -1,11 +1,10 @@
-import { WEEKDAYS } from '@tierwalk/domain';
+import { weekdayName, WEEKDAYS } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { toggled } from '@/components/ui/options';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { weekdayName } from './wording';
 
 interface WeekdaysFieldProps extends FieldProps {
   value: readonly number[];

@@ -1,8 +1,4 @@
-import { type Shift, WEEKDAYS } from '@tierwalk/domain';
-
-const NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
-
-export const weekdayName = (day: number): string => NAMES[day - 1] ?? '';
+import { type Shift, weekdayName, WEEKDAYS } from '@tierwalk/domain';
 
 /** "Every day", "Mon–Fri" or "Mon, Wed". */
 export function describeWeekdays(weekdays: readonly number[]): string {

@@ -1,5 +1,4 @@
-import { LAYERS, type Team } from '@tierwalk/domain';
-import { layerTitle } from '@/components/schedules/wording';
+import { LAYERS, layerTitle, type Team } from '@tierwalk/domain';
 import { useTeamsQuery } from '@/store/api/teams';
 
 export const layerOptions = LAYERS.map((layer) => ({ value: layer, label: layerTitle(layer) }));

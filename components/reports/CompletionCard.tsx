@@ -3,7 +3,7 @@ import {
   describeExceptions,
   formatDone,
   type Layer,
-  LAYER_CADENCE,
+  layerTitle,
   type Report,
   totalCounts,
   type WeekBar,
@@ -36,7 +36,7 @@ const legend = (
 export function CompletionCard({ report, layer }: { report: Report; layer: Layer }): ReactElement {
   const seesAllAudits = useIsAdmin();
   const [listed, setListed] = useState(false);
-  const title = `${layer} · ${LAYER_CADENCE[layer]}`;
+  const title = layerTitle(layer);
   const weeks = weekBars(report, layer);
   const total = totalCounts(weeks);
   const openWeek = (week: WeekBar): void => {

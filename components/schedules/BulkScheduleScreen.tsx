@@ -2,14 +2,15 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import {
   activeOnly,
   bulkScheduleInput,
+  type BulkScheduleInput,
   byId,
   counted,
   fieldRefusal,
   isId,
   isStaffed,
-  LAYERS,
-  type BulkScheduleInput,
   type Layer,
+  LAYERS,
+  layerTitle,
   type Schedule,
 } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
@@ -30,7 +31,6 @@ import { LateStartWarning } from './LateStartWarning';
 import { PlanFields } from './PlanFields';
 import { areasScheduledLike, editablePlan, newPlan } from './plans';
 import { WithSchedules } from './WithSchedules';
-import { layerTitle } from './wording';
 
 function describeOutcome(pairs: number, existing: number, replaceExisting: boolean): string {
   const added = `Adds ${counted(pairs - existing, 'schedule')}`;

@@ -1,4 +1,12 @@
-import { counted, type Area, type Layer, LAYERS, type ListedSchedule, type Shift } from '@tierwalk/domain';
+import {
+  type Area,
+  counted,
+  dotted,
+  type Layer,
+  LAYERS,
+  type ListedSchedule,
+  type Shift,
+} from '@tierwalk/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -45,7 +53,7 @@ function summarise({ schedule, layer, shifts, auditors }: ScheduleCellProps): [R
   }
   const who = describeAssignees(schedule, shifts, auditors);
   const covered = shifts.filter(({ id }) => schedule.shiftIds?.includes(id)).map(({ name }) => name);
-  const what = [counted(schedule.questionCount, 'question'), covered.join(', ')].filter(Boolean).join(' · ');
+  const what = dotted(counted(schedule.questionCount, 'question'), covered.join(', '));
   const lines = (
     <>
       <Text variant="strong">{who}</Text>

@@ -1,12 +1,13 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import {
   activeOnly,
-  isId,
-  LAYERS,
-  scheduleInput,
   type Area,
+  isId,
   type Layer,
+  LAYERS,
+  layerTitle,
   type Schedule,
+  scheduleInput,
 } from '@tierwalk/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -27,7 +28,6 @@ import { PlanFields } from './PlanFields';
 import { areasScheduledLike, editablePlan, newPlan } from './plans';
 import { SchedulePreview } from './SchedulePreview';
 import { WithSchedules } from './WithSchedules';
-import { layerTitle } from './wording';
 
 interface ScheduleEditorProps {
   area: Area;

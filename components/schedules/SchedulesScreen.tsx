@@ -1,4 +1,4 @@
-import { activeOnly, groupBy, LAYERS, type Area, type Layer } from '@tierwalk/domain';
+import { activeOnly, type Area, groupBy, type Layer, LAYERS, layerTitle } from '@tierwalk/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -19,7 +19,6 @@ import { useWidth } from '@/hooks/useWidth';
 import { useSchedulesQuery } from '@/store/api/schedules';
 import { auditorOptions } from './plans';
 import { ScheduleCell, type ScheduleCellProps } from './ScheduleCell';
-import { layerTitle } from './wording';
 
 const SEARCHABLE_FROM = 10;
 

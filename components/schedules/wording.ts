@@ -1,6 +1,5 @@
 import {
   counted,
-  LAYER_CADENCE,
   rotationsOf,
   type Layer,
   type LayerPlan,
@@ -9,9 +8,6 @@ import {
   type Shift,
 } from '@tierwalk/domain';
 import type { Option } from '@/components/ui/options';
-
-/** "L1 · every shift" */
-export const layerTitle = (layer: Layer): string => `${layer} · ${LAYER_CADENCE[layer]}`;
 
 /** "By shift · 3 people", "Rotation of 4" or one name, counting only those among `eligible` who get a turn. */
 export function describeAssignees(

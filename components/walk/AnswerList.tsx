@@ -1,4 +1,4 @@
-import { counted, describeValue, type Question, type Result } from '@tierwalk/domain';
+import { counted, describeValue, dotted, type Question, type Result } from '@tierwalk/domain';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
@@ -18,13 +18,13 @@ function lookOf(question: Question, answer: HeldAnswer | undefined, isUnfinished
   if (answer.refusal) return { icon: CircleAlert, tone: 'danger', meta: answer.refusal.message };
   if (isUnfinished) return { icon: CircleAlert, tone: 'warning', meta: 'Your change is not finished' };
   const { icon, tone } = resultLooks[answer.result];
-  const facts = [
+  const facts = dotted(
     describeValue(question, answer.value),
     answer.result === 'fail' && (answer.fixedNote ? 'Fixed on the spot' : 'Finding raised'),
     answer.photoIds.length > 0 && counted(answer.photoIds.length, 'photo'),
     answer.note,
-  ];
-  return { icon, tone, meta: facts.filter(Boolean).join(' · ') };
+  );
+  return { icon, tone, meta: facts };
 }
 
 interface AnswerListProps {

@@ -1,6 +1,5 @@
-import { describeDay, findingLabel } from '@tierwalk/domain';
+import { describeDay, dotted, findingLabel } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
-import { dotted } from '@/components/home/wording';
 import { Callout } from '@/components/ui/Callout';
 import { DateField } from '@/components/ui/DateField';
 import { Flag } from '@/components/ui/icons';

@@ -1,4 +1,11 @@
-import { type Area, describeExpected, isAlwaysAsked, type PlantDate, type Question } from '@tierwalk/domain';
+import {
+  type Area,
+  describeExpected,
+  dotted,
+  isAlwaysAsked,
+  type PlantDate,
+  type Question,
+} from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
@@ -15,7 +22,7 @@ interface RowProps {
 }
 
 const origin = ({ category, version }: Question): string =>
-  [category, version > 1 && `Version ${version}`].filter(Boolean).join(' · ');
+  dotted(category, version > 1 && `Version ${version}`);
 
 function StateBadge({ question, today }: RowProps): ReactElement | null {
   if (!question.active) return <Badge label="Inactive" icon={Ban} />;

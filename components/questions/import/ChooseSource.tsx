@@ -18,6 +18,8 @@ const FILE_TYPES = [
   'text/*',
 ];
 
+const IMPORT_LIMITS = `${LIMITS.importBytes / 2 ** 20} MB and ${LIMITS.importRows.toLocaleString('en')} rows`;
+
 interface ChooseSourceProps {
   pasted: string;
   onPaste: (text: string) => void;
@@ -46,8 +48,8 @@ export function ChooseSource({ pasted, onPaste, onChosen }: ChooseSourceProps): 
     >
       <Card title="From a spreadsheet">
         <Text>
-          Use the checklist that you already have, as it is: Excel (.xlsx) or CSV, up to 5 MB and 5,000 rows.
-          You see every question before anything is saved.
+          Use the checklist that you already have, as it is: Excel (.xlsx) or CSV, up to {IMPORT_LIMITS}. You
+          see every question before anything is saved.
         </Text>
         <Button
           icon={FileSpreadsheet}

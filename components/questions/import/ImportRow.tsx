@@ -1,4 +1,4 @@
-import { describeExpected, SEVERITY_LABELS } from '@tierwalk/domain';
+import { describeExpected, dotted, SEVERITY_LABELS } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
@@ -52,9 +52,7 @@ function Reading({ row: { line, question, problems, changes, fate } }: Pick<RowP
       <Text variant="strong" numberOfLines={6}>
         {question.text || 'No text'}
       </Text>
-      <Text variant="meta">
-        {[`Row ${line}`, ...(fate === 'problem' ? [] : facts)].filter(Boolean).join(' · ')}
-      </Text>
+      <Text variant="meta">{dotted(`Row ${line}`, ...(fate === 'problem' ? [] : facts))}</Text>
       {fate === 'changed' && changes && (
         <Text variant="label" tone="warning">
           Changes: {describeFields(changes)}

@@ -2,6 +2,7 @@ import {
   ANSWER_TYPE_LABELS,
   BLANK_QUESTION,
   type DecimalMark,
+  dotted,
   IMPORT_LABELS,
   type ImportOptions,
   type ImportPreview,
@@ -69,12 +70,12 @@ interface ImportSettingsProps {
 export function ImportSettings({ preview, options, onChange }: ImportSettingsProps): ReactElement {
   const areas = useActiveAreas();
   const defaults = { ...BLANK_QUESTION, areaIds: areas.map(({ id }) => id), ...options.defaults };
-  const summary = [
+  const summary = dotted(
     ANSWER_TYPE_LABELS[defaults.answerType],
     SEVERITY_LABELS[defaults.severity],
     describeLayers(defaults.layers),
     describeAreas(areas, defaults.areaIds),
-  ];
+  );
   return (
     <Card>
       {preview.sheets.length > 1 && (
@@ -95,7 +96,7 @@ export function ImportSettings({ preview, options, onChange }: ImportSettingsPro
             onChange={(columns) => onChange({ columns })}
           />
         </Setting>
-        <Setting icon={SlidersHorizontal} title="Defaults" meta={summary.join(' · ')}>
+        <Setting icon={SlidersHorizontal} title="Defaults" meta={summary}>
           <DefaultFields
             defaults={defaults}
             onChange={(change) => onChange({ defaults: { ...options.defaults, ...change } })}
