@@ -10,6 +10,7 @@ import type {
 } from '@tierwalk/domain';
 import { api } from './base';
 import { allPages, type Cursor, paged } from './paging';
+import { showAtOnce } from './showAtOnce';
 
 const reads = api.injectEndpoints({
   endpoints: (build) => ({
@@ -35,19 +36,9 @@ const reads = api.injectEndpoints({
 export const { useFindingsInfiniteQuery, useFindingCountsQuery, useFindingCategoriesQuery, useFindingQuery } =
   reads;
 
-interface Saving {
-  dispatch: (action: ReturnType<typeof reads.util.upsertQueryEntries>) => unknown;
-  queryFulfilled: Promise<{ data: FindingDetail }>;
-}
-
-/** Shows a change from its own reply: on a poor signal the refetch may be slow, or fail. */
-async function showSaved(_change: unknown, { dispatch, queryFulfilled }: Saving): Promise<void> {
-  const saved = await queryFulfilled.catch(() => undefined);
-  if (saved)
-    dispatch(
-      reads.util.upsertQueryEntries([{ endpointName: 'finding', arg: saved.data.id, value: saved.data }]),
-    );
-}
+const showSaved = showAtOnce((finding: FindingDetail, dispatch) =>
+  dispatch(reads.util.upsertQueryEntries([{ endpointName: 'finding', arg: finding.id, value: finding }])),
+);
 
 export const { useMoveFindingMutation, useReassignFindingMutation } = api.injectEndpoints({
   endpoints: (build) => ({

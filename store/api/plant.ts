@@ -15,6 +15,7 @@ import type {
 import { updateMe } from '../session/profile';
 import { api } from './base';
 import { allPages } from './paging';
+import { showAtOnce } from './showAtOnce';
 
 const AFFECTED = ['Plant', 'Schedule', 'Audit', 'Report'] as const;
 
@@ -29,15 +30,11 @@ export const {
   useUpdateAreaMutation,
 } = api.injectEndpoints({
   endpoints: (build) => {
-    /** Every screen shows the plant that comes back at once, without waiting for a refetch. */
     const writePlant = <Body extends object>(method: 'POST' | 'PATCH', url: string) =>
       build.mutation<Plant, Body>({
         query: (body) => ({ url, method, body }),
         invalidatesTags: AFFECTED,
-        onQueryStarted: async (_body, { dispatch, queryFulfilled }) => {
-          const saved = await queryFulfilled.catch(() => null);
-          if (saved) dispatch(updateMe({ plant: saved.data }));
-        },
+        onQueryStarted: showAtOnce((plant: Plant, dispatch) => dispatch(updateMe({ plant }))),
       });
     return {
       timeZones: build.query<TimeZoneChoice[], void>(allPages<TimeZoneChoice>('/time-zones')),

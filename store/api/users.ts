@@ -2,6 +2,7 @@ import type { ProfileInput, SuccessorInput, User, UserChangeInput, Workload } fr
 import type { HttpRequest } from '@/services/http';
 import { updateMe } from '../session/profile';
 import { api } from './base';
+import { showAtOnce } from './showAtOnce';
 
 const AFFECTED = ['User', 'Team', 'Schedule', 'Audit', 'Finding', 'Report', 'Notice'] as const;
 
@@ -13,15 +14,11 @@ export const {
   useSetDeletionRequestMutation,
 } = api.injectEndpoints({
   endpoints: (build) => {
-    /** Every screen shows the change at once, without waiting for a refetch. */
     const changeMe = <Change>(query: (change: Change) => HttpRequest) =>
       build.mutation<User, Change>({
         query,
         invalidatesTags: ['User', 'Notice'],
-        onQueryStarted: async (_change, { dispatch, queryFulfilled }) => {
-          const saved = await queryFulfilled.catch(() => null);
-          if (saved) dispatch(updateMe({ user: saved.data }));
-        },
+        onQueryStarted: showAtOnce((user: User, dispatch) => dispatch(updateMe({ user }))),
       });
     return {
       workload: build.query<Workload, string>({ query: (id) => `/users/${id}/workload` }),
