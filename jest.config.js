@@ -35,8 +35,8 @@ const phoneProject = (platform) => {
     setupFiles: [
       ...preset.setupFiles,
       'react-native-gesture-handler/jestSetup',
-      '<rootDir>/test/app/androidPickers.ts',
-      '<rootDir>/test/app/expoFetch.ts',
+      '<rootDir>/test/app/setup/androidPickers.ts',
+      '<rootDir>/test/app/setup/expoFetch.ts',
     ],
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`],

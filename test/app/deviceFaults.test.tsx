@@ -7,7 +7,7 @@ import { fakeServer } from '../device/fakeServer';
 import { fetchFrom } from '../device/replies';
 import { anAudit, someQuestions } from '../device/samples';
 import { NOW, testDevice } from '../device/testDevice';
-import { pass } from './harness';
+import { pass, settle } from './harness';
 import { openHome } from './offlineStories';
 
 async function withThreeAnswersWaiting(world?: Parameters<typeof openHome>[0]) {
@@ -73,7 +73,7 @@ describe('large value', () => {
 
     listing.mockRestore();
     act(() => story.app.device.setActive(true));
-    await pass(50);
+    await settle();
     expect(story.server.answers()).toHaveLength(3);
     expect(screen.queryByText('Some saved work could not be read')).toBeNull();
   });
@@ -124,7 +124,7 @@ describe('locked keychain', () => {
   test('then leads to Sign-in, with nothing wiped', async () => {
     const { app } = await startedWhileLocked();
     act(() => app.device.setActive(true));
-    await pass(50);
+    await settle();
     expect(app.path()).toBe('/auth/sign-in');
     expect(app.device.keychain).not.toBeNull();
     expect(app.device.keysOn('outbox')).toHaveLength(3);
@@ -179,7 +179,7 @@ test('shared tablet: B sees and sends none of Aâ€™s answers, and they sync as Aâ
       null,
     ]);
     await act(() => app.store.dispatch(signIn(fixedSignIn(user))));
-    await pass(50);
+    await settle();
   };
 
   await changeTo(b);

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { SERVER_TIME_HEADER, workbookTooLarge } from '@tierwalk/domain';
 import { shareAsync } from 'expo-sharing';
 import { fetch } from 'expo/fetch';
 import { page } from '../device/replies';
+import { tap } from './gestures';
 import { pass, renderApp } from './harness';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -10,11 +11,6 @@ jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
   File: jest.fn((folder, name) => ({ uri: `${folder}/${name}`, write: jest.fn() })),
 }));
-
-async function press(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await pass(50);
-}
 
 /** The server takes five seconds over its reply. */
 function replyWith(reply: object) {
@@ -31,7 +27,7 @@ test('the evidence pack shows its progress, then opens the share sheet', async (
   const read = async () => ({ done: pieces.length === 0, value: pieces.shift() });
   replyWith({ status: 200, body: { getReader: () => ({ read }) } });
   await renderApp('/reports/export?layer=L2');
-  await press('Evidence pack: PDF');
+  await tap('Evidence pack: PDF');
   expect(screen.getByText('Preparing the file…')).toBeOnTheScreen();
 
   await pass(5000);
@@ -45,13 +41,13 @@ test('a refusal is shown with its way out, even once the sheet has been closed',
   const { status, body } = workbookTooLarge('answers');
   replyWith({ status, json: async () => body });
   await renderApp('/audits', { replies: { 'GET /audits': page([]) } });
-  await press('Export');
-  await press('Answers: Excel');
+  await tap('Export');
+  await tap('Answers: Excel');
   await pass(5000);
   expect(screen.getByText(body.message)).toBeOnTheScreen();
 
-  await press('Answers: Excel');
-  await press('Dismiss');
+  await tap('Answers: Excel');
+  await tap('Dismiss');
   expect(screen.queryByText(body.message)).toBeNull();
   await pass(5000);
   expect(screen.getByText(body.message)).toBeOnTheScreen();

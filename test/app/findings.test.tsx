@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { FIXED_USER, fixedId } from '@/dev/device/fixedSignIn';
 import { page } from '../device/replies';
 import { anAudit, aQuestion } from '../device/samples';
-import { pass, renderApp } from './harness';
+import { tap, type } from './gestures';
+import { renderApp, settle } from './harness';
 
 const question = aQuestion({ text: 'Is the red bin locked and tagged?' });
 const at = '2026-11-02T12:42:00.000Z';
@@ -66,15 +67,14 @@ test('an owner opens a finding from the list and contains it, with a note', asyn
   fireEvent.press(await screen.findByRole('button', { name: /F-142/ }));
   expect(await screen.findByText('Day supervisor · 2 Nov 07:42')).toBeOnTheScreen();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Contain' }));
+  await tap('Contain');
   expect(await screen.findByText('Note required')).toBeOnTheScreen();
   expect(moves()).toEqual([]);
 
-  fireEvent.changeText(screen.getByLabelText('Note (required)'), 'Bin moved to the cage.');
-  await pass(50);
-  fireEvent.press(screen.getByRole('button', { name: 'Contain' }));
+  await type('Note (required)', 'Bin moved to the cage.');
+  await tap('Contain');
   expect(await screen.findByText('Bin moved to the cage.')).toBeOnTheScreen();
-  await pass(50);
+  await settle();
   expect(moves()).toMatchObject([
     { body: { from: 'open', to: 'contained', note: 'Bin moved to the cage.' } },
   ]);
@@ -86,13 +86,11 @@ test('an owner closes a finding that is due today, and has its fix checked', asy
     replies: { 'GET /findings/:id': dueToday, 'POST /findings/:id/transition': dueToday },
   });
   expect(await screen.findByText('Due today')).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole('button', { name: /On closing/ }));
+  await tap(/On closing/);
   fireEvent.press(screen.getByRole('switch', { name: 'Check that the fix holds' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
-  fireEvent.changeText(screen.getByLabelText('Note (required)'), 'New lock fitted.');
-  await pass(50);
-  fireEvent.press(screen.getByRole('button', { name: 'Close finding' }));
-  await pass(50);
+  await tap('Done');
+  await type('Note (required)', 'New lock fitted.');
+  await tap('Close finding');
 
   expect(app.callsTo(`POST /findings/${finding.id}/transition`)).toMatchObject([
     { body: { to: 'closed', recheckCount: 3 } },

@@ -27,6 +27,9 @@ interface Setting {
 /** Lets time pass. Timers are fake in these tests. */
 export const pass = (milliseconds = 0) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
+/** Lets the requests and writes that are under way finish. */
+export const settle = () => pass(50);
+
 /** Starts the whole app at a path, against canned replies. */
 export async function renderApp(path: string, { device = testDevice(), ...setting }: Setting = {}) {
   const session = fixedSignIn(setting.user, setting.plant);
@@ -55,7 +58,7 @@ export async function renderApp(path: string, { device = testDevice(), ...settin
   const view = renderRouter('app', { initialUrl: path, wrapper });
   // First the saved session is read, then the screen's own requests are answered.
   await pass();
-  await pass(50);
+  await settle();
   return {
     device,
     store,
@@ -63,5 +66,9 @@ export async function renderApp(path: string, { device = testDevice(), ...settin
     callsTo: (route: string) => calls.filter((call) => call.route === route),
     path: view.getPathnameWithParams,
     close: view.unmount,
+    async setOnline(online: boolean) {
+      act(() => device.setOnline(online));
+      await settle();
+    },
   };
 }

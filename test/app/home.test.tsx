@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { FIXED_PLANT, FIXED_USER, fixedId } from '@/dev/device/fixedSignIn';
 import { selectHeldAudit } from '@/store/outbox/selectors';
 import { page } from '../device/replies';
 import { anAudit, aQuestion, someQuestions } from '../device/samples';
 import { testDevice } from '../device/testDevice';
-import { pass, renderApp } from './harness';
+import { tap } from './gestures';
+import { pass, renderApp, settle } from './harness';
 import { openHome } from './offlineStories';
 
 const auditor = { ...FIXED_USER, role: 'auditor' as const };
@@ -73,7 +74,7 @@ test('a walk keeps its questions and its confirmed answers through a redraw and 
     { ...story.audit, drawId: fixedId(99), questions: someQuestions(5) },
   ]);
   act(() => story.app.device.setActive(true));
-  await pass(50);
+  await settle();
   await story.setOnline(false);
   await story.restart();
   expect(screen.getByText(/1 of 3 answered/)).toBeVisible();
@@ -85,7 +86,7 @@ test('a walk keeps its questions and its confirmed answers through a redraw and 
 test('a long round folds after its first five audits', async () => {
   await openHome({ audits: Array.from({ length: 8 }, () => anAudit()) });
   expect(screen.getAllByRole('button', { name: 'Start' })).toHaveLength(5);
-  fireEvent.press(button('Show 3 more'));
+  await tap('Show 3 more');
   expect(screen.getAllByRole('button', { name: 'Start' })).toHaveLength(8);
 });
 
@@ -98,7 +99,7 @@ test('a day whose last audit was missed does not read as a success', async () =>
 
 test('the menu says who is signed in, and how long the trial lasts', async () => {
   await renderApp('/', { plant: { subscriptionStatus: 'trial', accessEndsAt: '2026-11-24T12:00:00.000Z' } });
-  fireEvent.press(button('Menu'));
+  await tap('Menu');
   expect(screen.getByText(FIXED_USER.displayName)).toBeOnTheScreen();
   expect(screen.getByText('Trial · 21 days left')).toBeOnTheScreen();
 });
@@ -108,7 +109,7 @@ test('when access ends offline, Start tells an auditor whom to ask', async () =>
   const { app, setOnline } = await openHome({ people, plant: { accessEndsAt: '2026-11-03T13:31:00.000Z' } });
   await setOnline(false);
   await pass(61_000);
-  fireEvent.press(button('Start'));
+  await tap('Start');
   expect(await screen.findByText(/readable. Ask Bo Lindqvist to subscribe/)).toBeVisible();
   expect(app.path()).toBe('/');
 });
@@ -128,12 +129,11 @@ test('an auditor excuses a line that is not running, offline, with a reason', as
     plant: { auditorsMayExcuse: true },
   });
   await setOnline(false);
-  fireEvent.press(button(/Line not running/));
-  fireEvent.press(button('Excuse audit'));
+  await tap(/Line not running/);
+  await tap('Excuse audit');
   expect(await screen.findByText('Give a reason')).toBeVisible();
-  fireEvent.press(button('Maintenance'));
-  fireEvent.press(button('Excuse audit'));
-  await pass(50);
+  await tap('Maintenance');
+  await tap('Excuse audit');
   expect(screen.getByText('Excused')).toBeVisible();
 
   await setOnline(true);

@@ -1,11 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { MINUTE, Refusal } from '@tierwalk/domain';
 import { FIXED_PLANT, fixedSignIn } from '@/dev/device/fixedSignIn';
 import type { Fetch } from '@/services/http';
 import { signIn } from '@/store/session/thunks';
 import { response } from '../device/replies';
 import { anAudit } from '../device/samples';
-import { pass } from './harness';
+import { tap, tapInDialog } from './gestures';
+import { pass, settle } from './harness';
 import { openHome } from './offlineStories';
 
 type Fault = (fetch: Fetch) => Fetch;
@@ -21,11 +22,6 @@ async function onFaultyNetwork(world?: Parameters<typeof openHome>[0]) {
   const story = await openHome(world, { network: (fetch) => (url, init) => network.fault(fetch)(url, init) });
   return Object.assign(story, { network });
 }
-
-const press = async (name: string | RegExp) => {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
-  await pass(50);
-};
 
 test('lost reply: after the session has expired too, every answer exists once and the audit completes', async () => {
   const { app, server, audit, network, answer, submit } = await onFaultyNetwork();
@@ -43,7 +39,7 @@ test('lost reply: after the session has expired too, every answer exists once an
 
   network.fault = healthy;
   await act(() => app.store.dispatch(signIn(fixedSignIn())));
-  await pass(50);
+  await settle();
   expect(server.answers().map(({ value }) => value)).toEqual(['yes', 'no', 'yes']);
   expect(server.audit(audit.id).status).toBe('completed');
   expect(app.device.keysOn('outbox')).toEqual([]);
@@ -106,7 +102,7 @@ describe('one bad item', () => {
     await story.setOnline(true);
     story.network.fault = healthy;
     await story.restart();
-    await press('1 item could not be sent');
+    await tap('1 item could not be sent');
     return { ...story, a, b };
   }
 
@@ -115,14 +111,14 @@ describe('one bad item', () => {
     expect(screen.getByText('Answer yes or no')).toBeVisible();
     expect([server.audit(a.id).status, server.audit(b.id).status]).toEqual(['in_progress', 'completed']);
 
-    await press('Retry');
+    await tap('Retry');
     expect(server.audit(a.id).status).toBe('completed');
     expect(screen.getByText('Everything is sent')).toBeVisible();
   });
 
   test('can be corrected at its question, and then the audit completes', async () => {
     const { app, server, a, answer } = await withRefusedAnswer();
-    await press('Correct');
+    await tap('Correct');
     expect(app.path()).toBe(`/walk/${a.id}?question=${a.questions[0]!.id}`);
 
     await answer(['yes'], a);
@@ -134,12 +130,12 @@ describe('one bad item', () => {
     await withRefusedAnswer();
     expect(screen.getByText('Audit submitted')).toBeVisible();
     expect(screen.getAllByRole('button', { name: 'Discard' })).toHaveLength(1);
-    await press('Discard');
-    await press('Cancel');
+    await tap('Discard');
+    await tap('Cancel');
     expect(screen.getByText('Answer yes or no')).toBeVisible();
 
-    await press('Discard');
-    await press('Discard');
+    await tap('Discard');
+    await tapInDialog('Discard');
     expect(screen.queryByText('Answer yes or no')).toBeNull();
     expect(screen.getByText(/Answer every question/)).toBeVisible();
   });

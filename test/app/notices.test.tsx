@@ -7,7 +7,8 @@ import { signIn, signOut } from '@/store/session/thunks';
 import { page } from '../device/replies';
 import { anAudit } from '../device/samples';
 import { NOW, testDevice } from '../device/testDevice';
-import { pass, renderApp } from './harness';
+import { tap } from './gestures';
+import { pass, renderApp, settle } from './harness';
 
 const FAILED: Notice = {
   id: fixedId(70),
@@ -38,17 +39,17 @@ function testGateway() {
       return () => void handlers.delete(handler);
     },
     async send(...notices: Notice[]) {
-      for (const handler of handlers) notices.forEach(handler);
-      await pass(50);
+      for (const handler of handlers) act(() => notices.forEach(handler));
+      await settle();
     },
   };
 }
 
 test('with no gateway, the bell opens the inbox and a notice opens its finding', async () => {
   const app = await renderApp('/', { replies });
-  fireEvent.press(screen.getByRole('button', { name: 'Notices, 1 unread' }));
+  await tap('Notices, 1 unread');
   fireEvent.press(await screen.findByText(FAILED.title));
-  await pass(50);
+  await settle();
 
   expect(app.path()).toBe(`/findings/${FAILED.findingId}`);
   expect(app.callsTo(`POST /notices/${FAILED.id}/read`)).toHaveLength(1);
@@ -60,8 +61,7 @@ test('a pushed notice is shown, and opens its finding', async () => {
   const app = await renderApp('/', { replies, services: { push } });
   await push.send(FAILED);
   expect(screen.getByText(FAILED.body)).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole('button', { name: 'Open' }));
-  await pass(50);
+  await tap('Open');
   expect(app.path()).toBe(`/findings/${FAILED.findingId}`);
 });
 
@@ -76,7 +76,7 @@ test('notices that come during a walk wait for its end', async () => {
   expect(screen.queryByText(FAILED.title)).toBeNull();
 
   act(() => router.replace('/'));
-  await pass(50);
+  await settle();
   expect(screen.getByText(/And 2 more notices/)).toBeOnTheScreen();
 });
 
@@ -93,12 +93,12 @@ test('a shared tablet registers for each user, once it has a signal, and stops l
   const { deviceId } = app.callsTo('POST /devices')[0]!.body;
 
   await act(() => app.store.dispatch(signOut()));
-  await pass(50);
+  await settle();
   expect(push.handlers.size).toBe(0);
 
   const next = fixedSignIn({ id: fixedId(72) });
   await act(() => app.store.dispatch(signIn(next)));
-  await pass(50);
+  await settle();
   expect(push.register.mock.calls).toEqual([[deviceId], [deviceId]]);
   expect(push.handlers.size).toBe(1);
 

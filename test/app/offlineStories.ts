@@ -3,7 +3,7 @@ import type { WalkableAudit } from '@tierwalk/domain';
 import { queueAnswer, queueCompletion } from '@/store/outbox/queue';
 import { fakeServer } from '../device/fakeServer';
 import { anAudit } from '../device/samples';
-import { pass, renderApp } from './harness';
+import { renderApp, settle } from './harness';
 
 type World = Partial<Parameters<typeof fakeServer>[0]>;
 type Setting = Parameters<typeof renderApp>[1];
@@ -16,21 +16,18 @@ export async function openHome({ audits = [anAudit()], ...world }: World = {}, s
     server,
     audit: audits[0]!,
     app: await start(),
-    async setOnline(online: boolean) {
-      act(() => story.app.device.setOnline(online));
-      await pass(50);
-    },
+    setOnline: (online: boolean) => story.app.setOnline(online),
     /** Answers an audit's first questions, as Next does. */
     async answer(values: string[], { id, questions }: WalkableAudit = audits[0]!) {
       for (const [place, value] of values.entries())
         await act(() =>
           story.app.store.dispatch(queueAnswer({ auditId: id, questionId: questions[place]!.id, value })),
         );
-      await pass(50);
+      await settle();
     },
     async submit({ id }: WalkableAudit = audits[0]!) {
       await act(() => story.app.store.dispatch(queueCompletion(id)));
-      await pass(50);
+      await settle();
     },
     async restart() {
       story.app.close();

@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Refusal } from '@tierwalk/domain';
 import { FIXED_USER, fixedId, fixedSignIn } from '@/dev/device/fixedSignIn';
 import { page } from '../device/replies';
-import { pass, renderApp } from './harness';
+import { tap, type } from './gestures';
+import { renderApp } from './harness';
 
 const ana = {
   ...FIXED_USER,
@@ -23,10 +24,9 @@ test('an admin deactivates someone and names a successor', async () => {
   fireEvent.press(await screen.findByText('Ana Ruiz'));
   fireEvent.press(await screen.findByText('Deactivate'));
   expect(await screen.findByText(/They have 1 audit in progress/)).toBeVisible();
-  fireEvent.press(screen.getByRole('button', { name: /Successor/ }));
+  await tap(/Successor/);
   fireEvent.press(await screen.findByText(FIXED_USER.displayName));
-  fireEvent.press(screen.getByRole('button', { name: 'Deactivate' }));
-  await pass(50);
+  await tap('Deactivate');
 
   expect(app.callsTo(`PATCH /users/${ana.id}`)).toMatchObject([
     { body: { active: false, successorId: FIXED_USER.id } },
@@ -38,7 +38,7 @@ test('the last admin is told why they cannot step down', async () => {
   const refuse = () => Promise.reject(new Refusal('last_admin'));
   await renderApp(`/people/${FIXED_USER.id}`, { replies: { ...replies, 'PATCH /users/:id': refuse } });
   fireEvent.press(await screen.findByRole('radio', { name: 'Auditor' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await tap('Save');
   fireEvent.press(await screen.findByRole('button', { name: 'Become an auditor' }));
   expect(await screen.findByText('A plant needs an admin. Make someone else an admin first.')).toBeVisible();
 });
@@ -52,10 +52,9 @@ test('an invite’s link names the plant, and joining leads to Home', async () =
     },
   });
   expect(await screen.findByText('Join Riverside plant')).toBeVisible();
-  fireEvent.changeText(screen.getByLabelText('Your name'), 'Ana Ruiz');
-  fireEvent.changeText(screen.getByLabelText('Choose a password'), Math.random().toFixed(12));
-  fireEvent.press(screen.getByRole('button', { name: 'Join' }));
-  await pass(50);
+  await type('Your name', 'Ana Ruiz');
+  await type('Choose a password', Math.random().toFixed(12));
+  await tap('Join');
 
   expect(app.callsTo('POST /auth/accept-invite')).toMatchObject([
     { body: { code: 'ABCD', displayName: 'Ana Ruiz' } },

@@ -2,8 +2,9 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter, KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
 import { page } from '../device/replies';
 import { aQuestion } from '../device/samples';
+import { tap, type } from './gestures';
 import { pass, renderApp } from './harness';
-import { openWalk, tap, type } from './walk/walking';
+import { openWalk } from './walk/walking';
 
 test('a screen shrinks above the keyboard, and gets all of its height back', async () => {
   await renderApp('/');

@@ -1,13 +1,9 @@
 import { fieldRefusal } from '@tierwalk/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { FIXED_PLANT, FIXED_USER, fixedId } from '@/dev/device/fixedSignIn';
 import { page } from '../device/replies';
-import { pass, renderApp } from './harness';
-
-async function press(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
-  await pass(50);
-}
+import { choose, tap, tick, type } from './gestures';
+import { renderApp } from './harness';
 
 test('Plant setup sends the chosen zone, the preset shifts and the pasted areas', async () => {
   const app = await renderApp('/setup', {
@@ -18,16 +14,16 @@ test('Plant setup sends the chosen zone, the preset shifts and the pasted areas'
     },
   });
 
-  fireEvent.changeText(screen.getByLabelText('Plant name'), 'Dnipro works');
-  await press('button', /^Time zone/);
-  await press('button', /^Kyiv/);
-  await press('button', 'Next');
-  await press('radio', 'Mon–Fri');
-  await press('radio', '1 shift');
-  await press('button', 'Next');
-  fireEvent.changeText(screen.getByLabelText('Areas'), 'Press 1\nPaint');
+  await type('Plant name', 'Dnipro works');
+  await tap(/^Time zone/);
+  await tap(/^Kyiv/);
+  await tap('Next');
+  await choose('Mon–Fri');
+  await choose('1 shift');
+  await tap('Next');
+  await type('Areas', 'Press 1\nPaint');
   app.replies['GET /me'] = { user: FIXED_USER, plant: FIXED_PLANT };
-  await press('button', 'Create plant');
+  await tap('Create plant');
 
   expect(app.callsTo('POST /plants')[0]!.body).toEqual({
     name: 'Dnipro works',
@@ -56,9 +52,9 @@ test('a shift’s refused name shows under its field, and stays as typed', async
   });
   expect(await screen.findByText('26–27 Nov · Whole plant')).toBeOnTheScreen();
 
-  await press('button', /^Swing/);
-  fireEvent.changeText(screen.getByLabelText('Shift name'), 'Day');
-  await press('button', 'Save');
+  await tap(/^Swing/);
+  await type('Shift name', 'Day');
+  await tap('Save');
 
   expect(screen.getByText('Another shift has this name')).toBeOnTheScreen();
   expect(screen.getByLabelText('Shift name')).toHaveDisplayValue('Day');
@@ -84,10 +80,10 @@ test('editing a schedule drops an assignee who has gone, and keeps its shifts', 
     },
   });
 
-  await press('button', 'Press 1, L1: Needs an assignee');
+  await tap('Press 1, L1: Needs an assignee');
   expect(await screen.findByText('Tue 3 Nov · Day')).toBeOnTheScreen();
-  await press('checkbox', FIXED_USER.displayName);
-  await press('button', 'Save');
+  await tick(FIXED_USER.displayName);
+  await tap('Save');
 
   expect(app.callsTo(`PUT /schedules/${fixedId(91)}`)[0]!.body).toEqual({
     ...plan,
@@ -101,7 +97,7 @@ test('a lone admin schedules every area and layer with one Save', async () => {
     replies: { 'GET /schedules': page([]), 'POST /schedules/bulk': page([]) },
   });
   expect(await screen.findByText('Adds 6 schedules')).toBeOnTheScreen();
-  await press('button', 'Save');
+  await tap('Save');
 
   expect(app.callsTo('POST /schedules/bulk')[0]!.body).toMatchObject({
     areaIds: FIXED_PLANT.areas.map(({ id }) => id),

@@ -5,7 +5,8 @@ import { shareAsync } from 'expo-sharing';
 import { fetch } from 'expo/fetch';
 import { page } from '../device/replies';
 import { someQuestions } from '../device/samples';
-import { pass, renderApp } from './harness';
+import { choose, tap, tick } from './gestures';
+import { renderApp, settle } from './harness';
 
 const mockWrite = jest.fn();
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -30,19 +31,14 @@ const imports = {
   'POST /imports/questions': { created: 1, updated: 0, unchanged: 0 },
 };
 
-async function press(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await pass(50);
-}
-
 test('an admin writes the first question', async () => {
   const app = await renderApp('/questions', {
     replies: { ...bank, 'GET /questions': { ...page([]), total: 0 }, 'POST /questions': first },
   });
-  await press('button', 'Create your first question');
+  await tap('Create your first question');
   fireEvent.changeText(await screen.findByLabelText('Question'), 'Guards are in place');
-  await press('radio', 'Pass / Fail');
-  await press('button', 'Save');
+  await choose('Pass / Fail');
+  await tap('Save');
 
   expect(app.callsTo('POST /questions')[0]!.body).toMatchObject({
     text: 'Guards are in place',
@@ -56,12 +52,12 @@ test('an admin makes every question inactive at once', async () => {
   const app = await renderApp('/questions', {
     replies: { ...bank, 'PATCH /questions': { created: 0, updated: 2, unchanged: 0 } },
   });
-  await press('checkbox', `Select: ${first.text}`);
-  await press('button', 'Select all 2');
-  await press('button', 'Change');
-  await press('radio', 'Active');
-  await press('radio', 'Make inactive');
-  await press('button', 'Apply');
+  await tick(`Select: ${first.text}`);
+  await tap('Select all 2');
+  await tap('Change');
+  await choose('Active');
+  await choose('Make inactive');
+  await tap('Apply');
   expect(app.callsTo('PATCH /questions')[0]!.body).toMatchObject({
     ids: questions.map(({ id }) => id),
     active: false,
@@ -69,15 +65,14 @@ test('an admin makes every question inactive at once', async () => {
 });
 
 test('a picked file is previewed and imported', async () => {
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: 'file:///cache/a.csv', name: 'lpa.csv', size: 40, lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'file:///cache/a.csv', name: 'lpa.csv', size: 40, lastModified: 0 }],
+  });
   const app = await renderApp('/questions/import', { replies: imports });
-  await press('button', 'Choose a file');
-  await press('button', 'Import 1 question');
+  await tap('Choose a file');
+  await settle();
+  await tap('Import 1 question');
   expect(await screen.findByText('1 question added')).toBeTruthy();
   expect(app.path()).toBe('/questions');
 });
@@ -85,25 +80,23 @@ test('a picked file is previewed and imported', async () => {
 test('pasted text goes as a file, and is still there after going back', async () => {
   await renderApp('/questions/import', { replies: imports });
   fireEvent.changeText(await screen.findByLabelText('Questions'), first.text);
-  await press('button', 'Preview');
+  await tap('Preview');
   expect(mockWrite).toHaveBeenLastCalledWith(first.text);
-  await press('button', 'Go back');
+  await tap('Go back');
   expect(screen.getByDisplayValue(first.text)).toBeTruthy();
 });
 
 test('the export arrives in pieces, and goes whole to the share sheet', async () => {
   const pieces = [Uint8Array.of(1, 2), Uint8Array.of(3)];
   const read = async () => ({ done: pieces.length === 0, value: pieces.shift() });
-  jest
-    .mocked(fetch)
-    .mockResolvedValue({
-      status: 200,
-      headers: new Headers({ [SERVER_TIME_HEADER]: '2026-11-03T13:30:00.000Z' }),
-      body: { getReader: () => ({ read }) },
-    } as any);
+  jest.mocked(fetch).mockResolvedValue({
+    status: 200,
+    headers: new Headers({ [SERVER_TIME_HEADER]: '2026-11-03T13:30:00.000Z' }),
+    body: { getReader: () => ({ read }) },
+  } as any);
   await renderApp('/questions', { replies: bank });
-  await press('button', 'More actions');
-  await press('button', /Export as CSV/);
+  await tap('More actions');
+  await tap(/Export as CSV/);
 
   expect(mockWrite).toHaveBeenLastCalledWith(Uint8Array.of(1, 2, 3));
   expect(shareAsync).toHaveBeenCalledWith('file:///cache/questions-2026-11-03.csv');

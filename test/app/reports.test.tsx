@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { planColumns } from '@tierwalk/domain';
 import { fixedId } from '@/dev/device/fixedSignIn';
-import { pass, renderApp } from './harness';
+import { choose, tap } from './gestures';
+import { renderApp, settle } from './harness';
 
 const range = { from: '2026-10-05', to: '2026-11-03' };
 const counts = { done: 199, missed: 1, excused: 4, syncedLate: 2 };
@@ -35,7 +36,7 @@ test('Reports draws the bars, and a recurring issue opens the fails that it coun
   fireEvent.press(
     screen.getByText('Press 1 (3) · asked 38 times · failed again after closure · since 28 Sep'),
   );
-  await pass(50);
+  await settle();
   expect(paramsOf(app.path())).toEqual({
     question: redBin.questionId,
     from: '2026-09-28',
@@ -55,7 +56,7 @@ test('a phone pages the grid by week, and a hole says why', async () => {
   await screen.findByLabelText(/Tue 3 Nov/);
   expect(screen.getByRole('button', { name: 'Later' })).toBeDisabled();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Earlier' }));
+  await tap('Earlier');
   fireEvent.press(await screen.findByLabelText('Press 1 · Day, Wed 21 Oct. Closed: Retooling'));
   expect(await screen.findByText('Retooling')).toBeVisible();
   expect(app.callsTo('GET /reports/plan').at(-1).query).toEqual({
@@ -74,7 +75,7 @@ test('a leader who has never audited is listed as such', async () => {
   });
 
   fireEvent.press(await screen.findByText('Last audit: Never'));
-  await pass(50);
+  await settle();
   expect(paramsOf(app.path())).toEqual({ ...range, layer: 'L3', person: fixedId(43) });
 });
 
@@ -94,9 +95,9 @@ test('the Pareto turns to causes, and a bar opens its findings', async () => {
   const app = await renderApp('/reports/findings', { replies: { 'GET /reports/findings': report } });
   expect(await screen.findByLabelText('75% In time, 3 of 4')).toBeVisible();
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Cause' }));
+  await choose('Cause');
   fireEvent.press(await screen.findByText('Machine'));
-  await pass(50);
+  await settle();
   expect(paramsOf(app.path())).toEqual({ ...range, cause: 'machine' });
 });
 

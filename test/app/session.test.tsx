@@ -4,15 +4,15 @@ import { FIXED_PLANT, fixedId, fixedSignIn } from '@/dev/device/fixedSignIn';
 import { request } from '@/store/request';
 import { updateMe } from '@/store/session/profile';
 import { signOut } from '@/store/session/thunks';
-import { pass, renderApp } from './harness';
+import { tap, type } from './gestures';
+import { renderApp, settle } from './harness';
 import { openHome } from './offlineStories';
 
 async function signIn() {
   fireEvent.changeText(await screen.findByLabelText('E-mail'), 'dana@riverside.test');
-  fireEvent.changeText(screen.getByLabelText('Password'), 'any password');
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
-  await pass(50);
-  await pass(50);
+  await type('Password', 'any password');
+  await tap('Sign in');
+  await settle();
 }
 
 test('a link from a mail survives Sign-in, and signing out forgets the screen', async () => {
@@ -57,7 +57,7 @@ test('a wrong password is not an ended session', async () => {
   await expect(app.store.dispatch(request({ url: '/auth/sign-in', method: 'POST' }))).rejects.toMatchObject({
     status: 401,
   });
-  await pass(50);
+  await settle();
   expect(app.path()).toBe('/');
 });
 

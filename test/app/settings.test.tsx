@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Refusal } from '@tierwalk/domain';
-import { pass, renderApp } from './harness';
+import { type } from './gestures';
+import { renderApp, settle } from './harness';
 
 // Unlike the config's numbers, as after a store build has raised them.
 jest.mock('expo-application', () => ({ nativeApplicationVersion: '3.4.5', nativeBuildVersion: '678' }));
@@ -26,9 +27,9 @@ test('signing out clears the keychain, and signing in fills it again', async () 
   expect(app.device.keychain).toBeNull();
 
   const password = String(Math.random());
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
+  await type('Password', password);
   fireEvent(screen.getByLabelText('Password'), 'submitEditing');
-  await pass(50);
+  await settle();
   expect(app.callsTo('POST /auth/sign-in')).toMatchObject([{ body: { email: 'ana@plant.test', password } }]);
   expect(app.device.keychain).not.toBeNull();
   expect(app.path()).toBe('/');

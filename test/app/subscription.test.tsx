@@ -1,10 +1,11 @@
 import { addTime, type Billing, DAY, Refusal } from '@tierwalk/domain';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { fixedId } from '@/dev/device/fixedSignIn';
 import { page } from '../device/replies';
 import { NOW } from '../device/testDevice';
-import { pass, renderApp } from './harness';
+import { choose, tap } from './gestures';
+import { renderApp } from './harness';
 
 const prices = {
   monthly: { amountMinor: 30_000, currency: 'JPY' },
@@ -28,18 +29,13 @@ const replies = {
   'POST /billing/checkout': checkout,
 };
 
-async function press(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await pass(50);
-}
-
 test('an admin pays in the system’s browser, and comes back to a paid plant', async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   const app = await renderApp('/subscription', { replies });
   expect(screen.getByText('30 days left')).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole('radio', { name: /Yearly/ }));
-  await press('Pay ¥300,000 by card');
-  await press('Open the card page');
+  await choose(/Yearly/);
+  await tap('Pay ¥300,000 by card');
+  await tap('Open the card page');
   expect(openURL.mock.calls).toEqual([[checkout.url], [checkout.url]]);
   expect(app.callsTo('POST /billing/checkout')).toMatchObject([{ body: { plan: 'yearly' } }]);
 
@@ -63,7 +59,7 @@ test('a gateway that is down is said to be', async () => {
     throw new Refusal('gateway_down');
   };
   await renderApp('/subscription', { replies: { ...replies, 'POST /billing/checkout': down } });
-  await press('Pay ¥30,000 by card');
+  await tap('Pay ¥30,000 by card');
   expect(screen.getByText(/nothing was charged/)).toBeOnTheScreen();
 });
 

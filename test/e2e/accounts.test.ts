@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 import { codeIn, lastMailTo } from '@/test/server/invitePerson';
 import { newLogin } from '@/test/server/stories';
-import { expect, expectAccessible, test } from './harness';
+import { button, expect, expectAccessible, test } from './harness';
 
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const linkIn = ({ text }: { text: string }) => /http\S+/.exec(text)![0];
@@ -17,17 +16,17 @@ test('sign-up names what is wrong, keeps what was typed, and leads to Plant setu
   await page.getByRole('button', { name: 'Start a 30-day trial' }).click();
   await field(page, 'E-mail').fill(plant.admin.email);
   await field(page, 'Password').fill('short');
-  await press(page, 'Create account');
+  await button(page, 'Create account').click();
   await expect(page.getByText('Enter your name')).toBeVisible();
   await expect(page.getByText('Use at least 8 characters')).toBeVisible();
   await expectAccessible(page);
 
   await field(page, 'Your name').fill('Ana Ruiz');
   await field(page, 'Password').fill(password);
-  await press(page, 'Create account');
+  await button(page, 'Create account').click();
   await expect(page.getByText('This e-mail already has an account')).toBeVisible();
   await field(page, 'E-mail').fill(email);
-  await press(page, 'Create account');
+  await button(page, 'Create account').click();
   await expect(page).toHaveURL(/\/setup/);
 });
 
@@ -41,18 +40,18 @@ test('a forgotten password is reset with the mailed code', async ({ page, server
   await expect(page.getByRole('alert')).toHaveText('The e-mail or password is wrong.');
   await expectAccessible(page);
 
-  await press(page, 'Forgot password?');
-  await press(page, 'Send the code');
+  await button(page, 'Forgot password?').click();
+  await button(page, 'Send the code').click();
   await expect(heading(page, 'Check your e-mail')).toBeVisible();
   const mail = await lastMailTo(server.url, email);
   await field(page, 'Code').fill(codeIn(mail));
   await field(page, 'New password').fill(password);
-  await press(page, 'Save and sign in');
+  await button(page, 'Save and sign in').click();
   await expect(heading(page, 'Today')).toBeVisible();
 
   await page.goto(linkIn(mail));
   await field(page, 'New password').fill(password);
-  await press(page, 'Save and sign in');
+  await button(page, 'Save and sign in').click();
   await expect(page.getByText('This code has already been used')).toBeVisible();
 });
 
@@ -69,7 +68,7 @@ test('an invite’s link works on a tablet where someone else is signed in', asy
   await expect(heading(page, 'Join Riverside plant')).toBeVisible();
   await field(page, 'Your name').fill('Ana Ruiz');
   await field(page, 'Choose a password').fill(password);
-  await press(page, 'Join');
+  await button(page, 'Join').click();
 
   await expect(heading(page, 'Today')).toBeVisible();
   await page.goto('/app/settings');
@@ -88,14 +87,14 @@ test('a revoked code says what to do, and the next one can be typed in its place
   await plant.admin.delete(`/invites/${id}`);
 
   await page.goto('/app/');
-  await press(page, 'I have an invite code');
+  await button(page, 'I have an invite code').click();
   await field(page, 'Invite code').fill(revokedCode);
-  await press(page, 'Continue');
+  await button(page, 'Continue').click();
   await expect(page.getByText('This invite was revoked. Ask your admin for a new one.')).toBeVisible();
 
   await invite();
   await field(page, 'Invite code').fill(codeIn(await lastMailTo(server.url, email)).toLowerCase());
-  await press(page, 'Continue');
+  await button(page, 'Continue').click();
   await expect(heading(page, 'Join Riverside plant')).toBeVisible();
 });
 
@@ -106,19 +105,19 @@ test('I change my name and password, sign out, and sign in with the new one', as
 }) => {
   const { password } = newLogin();
   await openAs(plant.admin, '/settings');
-  await press(page, 'Edit profile');
+  await button(page, 'Edit profile').click();
   await field(page, 'Your name').fill('Ana Ruiz');
-  await press(page, 'Save');
+  await button(page, 'Save').click();
   await expect(page.getByText('Ana Ruiz')).toBeVisible();
 
-  await press(page, 'Change password');
+  await button(page, 'Change password').click();
   await field(page, 'Current password').fill(plant.admin.password);
   await field(page, 'New password').fill(password);
-  await press(page, 'Save');
-  await press(page, 'Sign out');
+  await button(page, 'Save').click();
+  await button(page, 'Sign out').click();
 
   await field(page, 'E-mail').fill(plant.admin.email);
   await field(page, 'Password').fill(password);
-  await press(page, 'Sign in');
+  await button(page, 'Sign in').click();
   await expect(heading(page, 'Today')).toBeVisible();
 });

@@ -4,8 +4,8 @@ import type { Page } from '@playwright/test';
 import { pathOfRoute } from '@/config/navigation';
 import { type Person, signUp } from '@/test/server/stories';
 import { filledPlant, NAMES } from './filledPlant';
-import { expect, expectAccessible, openSignedIn, test } from './harness';
-import { button, tile } from './walking';
+import { button, expect, expectAccessible, openSignedIn, test } from './harness';
+import { tile } from './walking';
 
 const PHONE = { width: 360, height: 640 };
 const DESK = { width: 1280, height: 800 };

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { readCsv, readPdf, readXlsx } from '@/test/server/readFiles';
 import { addQuestion, addSchedule, nextAudit, START, type TestPlant, walkItems } from '@/test/server/stories';
-import { expect, expectAccessible, test } from './harness';
+import { button, expect, expectAccessible, test } from './harness';
 
 async function failTwice(plant: TestPlant) {
   await addQuestion(plant);
@@ -13,10 +13,8 @@ async function failTwice(plant: TestPlant) {
   return audit;
 }
 
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
-
-async function save(page: Page, button: string, fileName: string) {
-  const [download] = await Promise.all([page.waitForEvent('download'), press(page, button)]);
+async function save(page: Page, label: string, fileName: string) {
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, label).click()]);
   expect(download.suggestedFilename()).toBe(fileName);
   return readFile(await download.path());
 }
@@ -28,7 +26,7 @@ test('an admin takes the evidence pack from Reports, and sees it being prepared'
 }) => {
   await failTwice(plant);
   await openAs(plant.admin, '/reports?layer=L1&from=2026-11-01&to=2026-11-03');
-  await press(page, 'Export');
+  await button(page, 'Export').click();
   await page.route('**/evidence.pdf*', async (route) => {
     await expect(page.getByText('Preparing the file…')).toBeVisible();
     await route.continue();
@@ -41,7 +39,7 @@ test('an admin takes the evidence pack from Reports, and sees it being prepared'
 
 test('a range that is too long says so, until a shorter one is chosen', async ({ page, plant, openAs }) => {
   await openAs(plant.admin, '/reports/export?from=2025-01-01&to=2026-11-03');
-  await press(page, 'Evidence pack: PDF');
+  await button(page, 'Evidence pack: PDF').click();
   await expect(page.getByText(/at most 366 days.*Choose a shorter range/)).toBeVisible();
 
   await page.getByRole('button', { name: /1 Jan 2025/ }).click();
@@ -58,7 +56,7 @@ test('an auditor is offered the spreadsheets, and no pack', async ({ page, serve
 test('Findings exports what its filters show', async ({ page, plant, openAs }) => {
   await failTwice(plant);
   await openAs(plant.admin, '/findings?severity=low');
-  await press(page, 'Export');
+  await button(page, 'Export').click();
 
   const aisle = [{ Question: 'Is the aisle clear?', Status: 'Open' }];
   expect(readCsv(await save(page, 'Findings: CSV', 'findings-2026-11-03.csv'))).toMatchObject(aisle);
@@ -71,14 +69,14 @@ test('Findings exports what its filters show', async ({ page, plant, openAs }) =
 test('Audits exports its audits and their answers, and a record prints', async ({ page, plant, openAs }) => {
   await failTwice(plant);
   await openAs(plant.admin, '/audits?status=completed');
-  await press(page, 'Export');
+  await button(page, 'Export').click();
   for (const [title, rows] of Object.entries({ Audits: 1, Answers: 2 })) {
     const name = `${title.toLowerCase()}-2026-10-05-to-2026-11-03`;
     expect(readCsv(await save(page, `${title}: CSV`, `${name}.csv`))).toHaveLength(rows);
     expect(await readXlsx(await save(page, `${title}: Excel`, `${name}.xlsx`))).toHaveLength(rows);
   }
 
-  await press(page, 'Dismiss');
+  await button(page, 'Dismiss').click();
   await page.getByRole('button', { name: /2 findings/ }).click();
   const record = await save(page, 'PDF', 'audit-L1-2026-11-03-Press-1-Day.pdf');
   expect((await readPdf(record)).text).toContain('Is the aisle clear? Fail');

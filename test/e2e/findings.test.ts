@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import { jpeg } from '@/test/server/photos';
 import {
   addQuestion,
   addSchedule,
@@ -9,6 +9,7 @@ import {
   walkItems,
 } from '@/test/server/stories';
 import { expect, expectAccessible, test } from './harness';
+import { addPhotos } from './walking';
 
 /** F-1 is about the red bin, and F-2 is a critical reading. The admin owns both. */
 async function twoFindings(plant: TestPlant) {
@@ -192,15 +193,10 @@ test('an after photo outlasts containing, shows to everyone once closed, and the
   secondDevice,
 }) => {
   const { path } = await twoFindings(plant);
-  const buffer = await sharp({ create: { width: 320, height: 240, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
   await openAs(plant.admin, '/findings');
   await page.getByRole('button', { name: /F-1/ }).click();
   await page.getByRole('button', { name: 'On closing' }).click();
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Take photo' }).click();
-  await (await chooser).setFiles({ name: 'after.jpg', mimeType: 'image/jpeg', buffer });
+  await addPhotos(page, 'Take photo', await jpeg(320, 240));
   await expect(page.getByText('Uploaded', { exact: true })).toBeVisible();
   await page.getByRole('button', { name: 'Done' }).click();
 

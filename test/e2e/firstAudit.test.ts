@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import writeWorkbook from 'write-excel-file/universal';
 import { newLogin } from '@/test/server/stories';
-import { expect, test } from './harness';
+import { button, chooseFiles, expect, openFromMenu, test } from './harness';
 import { setUpPlant } from './plantSteps';
-import { button, tile } from './walking';
+import { tile } from './walking';
 
 async function questionSheet(count: number) {
   const rows = Array.from({ length: count }, (_, n) => [`Is standard ${n + 1} being followed?`, 'Medium']);
@@ -41,13 +41,10 @@ test('a 40-line plant with 300 questions gets from sign-up to its first audit in
   });
 
   await button(page, 'Import questions').click();
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose a file').click();
-  await (await chooser).setFiles(await questionSheet(300));
+  await chooseFiles(page, 'Choose a file', await questionSheet(300));
   await button(page, 'Import 300 questions').click();
 
-  await button(page, 'Menu').click();
-  await button(page, 'Home').click();
+  await openFromMenu(page, 'Home');
   await button(page, 'Schedule your areas').click();
   await button(page, 'Save').click();
   await expect(page.getByText('120 schedules saved')).toBeVisible();

@@ -1,12 +1,5 @@
-import type { Page } from '@playwright/test';
 import { samplePath } from '@/test/server/imports';
-import { expect, expectAccessible, test } from './harness';
-
-async function chooseFile(page: Page, file: string | { name: string; mimeType: string; buffer: Buffer }) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose a file' }).click();
-  await (await chooser).setFiles(file);
-}
+import { chooseFiles, expect, expectAccessible, test } from './harness';
 
 test('a paper form is imported with a default, a flipped answer and a row left out', async ({
   page,
@@ -15,7 +8,7 @@ test('a paper form is imported with a default, a flipped answer and a row left o
 }) => {
   await openAs(plant.admin, '/questions');
   await page.getByRole('button', { name: 'Import questions' }).click();
-  await chooseFile(page, samplePath('paper-form.xlsx'));
+  await chooseFiles(page, 'Choose a file', samplePath('paper-form.xlsx'));
   await page.getByRole('button', { name: 'Defaults' }).click();
   await page.getByRole('radio', { name: 'High' }).click();
   await page.getByRole('button', { name: 'Done' }).click();
@@ -55,7 +48,7 @@ test('pasted cells show their problems, and the admin settles a number and a col
 
 test('a file in another encoding is refused, with the way out', async ({ page, plant, openAs }) => {
   await openAs(plant.admin, '/questions/import');
-  await chooseFile(page, {
+  await chooseFiles(page, 'Choose a file', {
     name: 'preguntas.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from('¿Está limpio?', 'latin1'),
@@ -77,7 +70,7 @@ test('the bank’s export downloads, and imports back unchanged', async ({ page,
 
   await page.getByRole('button', { name: 'More actions' }).click();
   await page.getByRole('button', { name: 'Import questions' }).click();
-  await chooseFile(page, testInfo.outputPath('bank.xlsx'));
+  await chooseFiles(page, 'Choose a file', testInfo.outputPath('bank.xlsx'));
   await expect(page.getByRole('radio', { name: 'Unchanged 30' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Nothing to import' })).toBeDisabled();
 });

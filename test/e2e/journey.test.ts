@@ -1,17 +1,13 @@
 import { newLogin } from '@/test/server/stories';
-import { expect, test } from './harness';
+import { button, expect, openFromMenu, test } from './harness';
 import { setUpPlant } from './plantSteps';
-import { button, tile } from './walking';
+import { tile } from './walking';
 
 const QUESTIONS = ['Is the first-off part signed?', 'Is the red bin locked and tagged?'];
 
 test('a new user goes from sign-up to a closed finding and its report', async ({ page }) => {
   test.slow();
   const shown = (text: string | RegExp) => page.getByText(text).filter({ visible: true });
-  const openFromMenu = async (screen: string) => {
-    await button(page, 'Menu').click();
-    await button(page, screen).click();
-  };
 
   await test.step('signs up and sets up the plant', async () => {
     const { email, password } = newLogin();
@@ -26,7 +22,7 @@ test('a new user goes from sign-up to a closed finding and its report', async ({
 
   await test.step('writes questions', async () => {
     for (const [place, text] of QUESTIONS.entries()) {
-      if (place > 0) await openFromMenu('Question bank');
+      if (place > 0) await openFromMenu(page, 'Question bank');
       await button(page, place === 0 ? 'Create your first question' : 'New question').click();
       await page.getByRole('textbox', { name: 'Question', exact: true }).fill(text);
       await button(page, 'Save').click();
@@ -34,7 +30,7 @@ test('a new user goes from sign-up to a closed finding and its report', async ({
   });
 
   await test.step('schedules every layer', async () => {
-    await openFromMenu('Schedules');
+    await openFromMenu(page, 'Schedules');
     for (const layer of ['L1', 'L2', 'L3']) {
       await button(page, `Press 2, ${layer}: Add schedule`).click();
       await button(page, 'Save').click();
@@ -43,7 +39,7 @@ test('a new user goes from sign-up to a closed finding and its report', async ({
   });
 
   await test.step('walks the shift’s audit and fails a check', async () => {
-    await openFromMenu('Home');
+    await openFromMenu(page, 'Home');
     await page
       .getByRole('group', { name: 'L1 Press 2, 06:00–14:00' })
       .getByRole('button', { name: 'Start' })

@@ -1,7 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { addQuestion, addSchedule } from '@/test/server/stories';
-import { expect, test } from './harness';
-import { button } from './walking';
+import { button, expect, test } from './harness';
 
 test.use({ viewport: { width: 1280, height: 800 } });
 

@@ -1,22 +1,19 @@
 import type { Page } from '@playwright/test';
-import { addQuestion, addSchedule, nextAudit, START, type TestPlant } from '@/test/server/stories';
-import { expect, expectAccessible, test } from './harness';
+import { START, type TestPlant } from '@/test/server/stories';
+import { button, expect, expectAccessible, test } from './harness';
+import { auditOf, tile } from './walking';
 
 async function scheduleAudit(plant: TestPlant, questions: number, question: object = {}) {
-  for (let place = 1; place <= questions; place++)
-    await addQuestion(plant, { text: `Check ${place}?`, ...question });
-  await addSchedule(plant);
-  const { id } = await nextAudit(plant.admin);
+  const { id } = await auditOf(plant, ...Array(questions).fill(question));
   return () => plant.admin.get(`/audits/${id}`);
 }
 
 const shown = (page: Page, text: string) => page.getByText(text, { exact: true }).filter({ visible: true });
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function answer(page: Page, choices: string[], total = choices.length) {
   for (const [place, choice] of choices.entries()) {
     await expect(shown(page, `${place + 1} / ${total}`)).toBeVisible();
-    await page.getByRole('radio', { name: choice, exact: true }).click();
+    await tile(page, choice).click();
     await button(page, 'Next').click();
   }
 }
@@ -133,7 +130,7 @@ test('a refused answer is corrected, and then its audit completes', async ({
   await page.unrouteAll();
 
   await button(page, 'Correct').click();
-  await page.getByRole('radio', { name: 'No', exact: true }).click();
+  await tile(page, 'No').click();
   await button(page, 'Send again').click();
   await expect(shown(page, 'Everything is sent')).toBeVisible();
   expect(await stored()).toMatchObject({ status: 'completed', answers: [{ value: 'yes' }, { value: 'no' }] });

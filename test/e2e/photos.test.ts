@@ -1,23 +1,40 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { jpeg, picture } from '@/test/server/photos';
-import { expect, expectAccessible, test } from './harness';
-import { addPhotos, auditOf, button, tile } from './walking';
+import { button, expect, expectAccessible, test } from './harness';
+import { addPhotos, auditOf, tile } from './walking';
 
 const shownSizes = (page: Page) =>
   page
     .getByRole('img', { name: 'Photo' })
-    .evaluateAll((images: HTMLImageElement[]) => images.map((image) => `${image.naturalWidth}×${image.naturalHeight}`));
+    .evaluateAll((images: HTMLImageElement[]) =>
+      images.map((image) => `${image.naturalWidth}×${image.naturalHeight}`),
+    );
 
-test('a photo taken offline outlasts a reload, never blocks Submit, and uploads by itself', async ({ page, context, plant, server, openAs, secondDevice }) => {
+test('a photo taken offline outlasts a reload, never blocks Submit, and uploads by itself', async ({
+  page,
+  context,
+  plant,
+  server,
+  openAs,
+  secondDevice,
+}) => {
   const audit = await auditOf(plant, {});
   await openAs(plant.admin, `/walk/${audit.id}`);
   await tile(page, 'No').click();
   // Only the API is cut off, since a browser needs the server to load the page again.
   let cutOff = /^\/(?!app\/)/;
-  await page.route(({ origin, protocol, pathname }) => protocol !== 'blob:' && origin === server.url && cutOff.test(pathname), (route) => route.abort());
+  await page.route(
+    ({ origin, protocol, pathname }) =>
+      protocol !== 'blob:' && origin === server.url && cutOff.test(pathname),
+    (route) => route.abort(),
+  );
 
-  await addPhotos(page, 'Take photo', await picture(4032, 3024).withMetadata({ orientation: 6 }).jpeg().toBuffer());
+  await addPhotos(
+    page,
+    'Take photo',
+    await picture(4032, 3024).withMetadata({ orientation: 6 }).jpeg().toBuffer(),
+  );
   await expect(page.getByText('Pending')).toBeVisible();
   await page.reload();
   await expect.poll(() => shownSizes(page)).toEqual(['1536×2048']);
@@ -44,7 +61,11 @@ test('a photo taken offline outlasts a reload, never blocks Submit, and uploads 
   expect(origins[0].indexedDB[0].stores).toMatchObject([{ name: 'photos', records: [] }]);
 });
 
-test('an answer takes five photos, which open full screen and can be removed', async ({ page, plant, openAs }) => {
+test('an answer takes five photos, which open full screen and can be removed', async ({
+  page,
+  plant,
+  openAs,
+}) => {
   const audit = await auditOf(plant, {});
   await openAs(plant.admin, `/walk/${audit.id}`);
   await tile(page, 'Yes').click();
@@ -63,5 +84,7 @@ test('an answer takes five photos, which open full screen and can be removed', a
   await button(page, 'Remove photo').click();
   await button(page, 'Next').click();
 
-  await expect.poll(async () => (await plant.admin.get(`/audits/${audit.id}`)).answers[0]?.photoIds.length).toBe(4);
+  await expect
+    .poll(async () => (await plant.admin.get(`/audits/${audit.id}`)).answers[0]?.photoIds.length)
+    .toBe(4);
 });

@@ -1,10 +1,9 @@
 import { addQuestion, addSchedule, answerTo, nextAudit, START } from '@/test/server/stories';
-import { expect, expectAccessible, test } from './harness';
+import { expect, expectAccessible, openFromMenu, test } from './harness';
 
 test('Check 1: empty question bank', async ({ page, plant, openAs }) => {
   await openAs(plant.admin);
-  await page.getByRole('button', { name: 'Menu' }).click();
-  await page.getByRole('button', { name: 'Question bank' }).click();
+  await openFromMenu(page, 'Question bank');
   await expect(page.getByText('No questions yet').filter({ visible: true })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Create your first question' })).toBeVisible();
   await expectAccessible(page);

@@ -1,10 +1,9 @@
-import { expect, expectAccessible, test } from './harness';
+import { expect, expectAccessible, openFromMenu, test } from './harness';
 
 test('Check 12: Settings shows the installed version and build', async ({ page, server, plant, openAs }) => {
   const { version, android } = require('../../app.config')({});
   await openAs(await server.addPerson(plant));
-  await page.getByRole('button', { name: 'Menu' }).click();
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await openFromMenu(page, 'Settings');
   await expect(page.getByText(`Version ${version} (build ${android.versionCode})`)).toBeVisible();
   await expectAccessible(page);
 });

@@ -1,7 +1,7 @@
 import { addTime, MINUTE } from '@tierwalk/domain';
 import { addSchedule, answerTo, nextAudit, START } from '@/test/server/stories';
-import { expect, expectAccessible, test } from './harness';
-import { auditOf, button, tile } from './walking';
+import { button, expect, expectAccessible, test } from './harness';
+import { auditOf, tile } from './walking';
 
 test('Check 4: a fail opens a finding', async ({ page, plant, openAs }) => {
   const audit = await auditOf(plant, { expected: 'yes', severity: 'high' });

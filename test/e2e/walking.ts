@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { addQuestion, addSchedule, nextAudit, type TestPlant } from '@/test/server/stories';
+import { button, chooseFiles } from './harness/controls';
 
 /** The admin's open L1 audit of these questions, which it asks in the order of its draw. */
 export async function auditOf(plant: TestPlant, ...questions: object[]) {
@@ -9,12 +10,18 @@ export async function auditOf(plant: TestPlant, ...questions: object[]) {
   return nextAudit(plant.admin);
 }
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+export { button };
 
 export const tile = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 
-export async function addPhotos(page: Page, source: 'Take photo' | 'Choose from library', ...photos: Buffer[]) {
-  const opened = page.waitForEvent('filechooser');
-  await button(page, source).click();
-  await (await opened).setFiles(photos.map((buffer, place) => ({ name: `${place}.jpg`, mimeType: 'image/jpeg', buffer })));
+export async function addPhotos(
+  page: Page,
+  source: 'Take photo' | 'Choose from library',
+  ...photos: Buffer[]
+) {
+  await chooseFiles(
+    page,
+    source,
+    photos.map((buffer, place) => ({ name: `${place}.jpg`, mimeType: 'image/jpeg', buffer })),
+  );
 }

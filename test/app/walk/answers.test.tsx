@@ -3,8 +3,9 @@ import { addTime, HOUR, Refusal } from '@tierwalk/domain';
 import { router } from 'expo-router';
 import { aQuestion, someQuestions } from '../../device/samples';
 import { NOW } from '../../device/testDevice';
-import { pass } from '../harness';
-import { answer, choose, endWindow, openWalk, stampedInTime, tap, type, type Walk } from './walking';
+import { choose, tap, tick, type } from '../gestures';
+import { pass, settle } from '../harness';
+import { answer, endWindow, openWalk, stampedInTime, type Walk } from './walking';
 
 const valuesOn = ({ server }: Walk) => server.answers().map(({ value }) => value);
 
@@ -20,7 +21,7 @@ test('a choice is a draft until the question is left, by Next, Back, the strip o
   await tap('Question 4, not answered');
   await choose('No');
   act(() => router.replace('/'));
-  await pass(50);
+  await settle();
   expect(valuesOn(walk)).toEqual(['yes', 'no', 'yes', 'no']);
 });
 
@@ -80,7 +81,7 @@ test('a fail shows its reaction plan, and "Fixed on the spot" contains its findi
 
   await choose('No');
   expect(screen.getByText('Hold the parts')).toBeVisible();
-  await tap('Fixed on the spot', 'checkbox');
+  await tick('Fixed on the spot');
   await tap('Next');
   expect(screen.getByText('Note required')).toBeVisible();
   await type('What was done?', 'The setter signed it');
@@ -92,7 +93,7 @@ test('a fail shows its reaction plan, and "Fixed on the spot" contains its findi
 test('the window’s end queues the fail on screen with its own time, even with a note unfinished', async () => {
   const walk = await openWalk();
   await choose('No');
-  await tap('Fixed on the spot', 'checkbox');
+  await tick('Fixed on the spot');
 
   await endWindow(walk);
 
@@ -112,7 +113,7 @@ test('a fail that was on screen when the app ended is queued at a start after th
 test('a refused answer is corrected after the window, and its audit still completes', async () => {
   const refused = { status: 422, body: new Refusal('invalid', { message: 'Check the part number.' }).body };
   const walk = await openWalk({ questions: someQuestions(1) });
-  act(() => walk.app.device.setOnline(false));
+  await walk.app.setOnline(false);
   await answer('Yes');
   await pass(1000);
   await tap('Submit');

@@ -2,8 +2,9 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { aQuestion } from '../../device/samples';
+import { choose, tap, type } from '../gestures';
 import { pass } from '../harness';
-import { choose, openWalk, tap, type } from './walking';
+import { openWalk } from './walking';
 
 test('Full disk: the walk stays on its question and says that it is not saved', async () => {
   const { app, server } = await openWalk();

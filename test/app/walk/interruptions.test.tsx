@@ -1,23 +1,19 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { HOUR, MINUTE, Refusal } from '@tierwalk/domain';
 import { router } from 'expo-router';
 import type { Call } from '../../device/replies';
 import { someQuestions } from '../../device/samples';
-import { pass } from '../harness';
-import { answer, choose, endWindow, openWalk, stampedInTime, tap, type Walk } from './walking';
+import { choose, tap, tapInDialog } from '../gestures';
+import { pass, settle } from '../harness';
+import { answer, endWindow, openWalk, stampedInTime } from './walking';
 
 const storePhoto = ({ body }: Call) => ({ id: body.get('id'), blobKey: 'stored' });
 const openWithPhotoStore = () => openWalk({}, { replies: { 'POST /photos': storePhoto } });
 const ONE_FAIL_WITH_PHOTO = [{ value: 'no', photoIds: [expect.any(String)] }];
 
-async function setOnline({ app }: Walk, online: boolean) {
-  act(() => app.device.setOnline(online));
-  await pass(50);
-}
-
 test('a fail that was on screen when the app ended is queued once the app opens elsewhere', async () => {
   const walk = await openWalk();
-  await setOnline(walk, false);
+  await walk.app.setOnline(false);
   await choose('No');
   await walk.restart();
   expect(screen.getByText('Offline')).toBeVisible();
@@ -26,7 +22,7 @@ test('a fail that was on screen when the app ended is queued once the app opens 
   await tap('Sign out');
   expect(screen.getByText(/Not sent yet: 1 answer/)).toBeVisible();
   await tap('Stay signed in');
-  await setOnline(walk, true);
+  await walk.app.setOnline(true);
   expect(walk.server.findings()).toHaveLength(1);
 });
 
@@ -39,7 +35,7 @@ describe('a fail goes once, with its photo,', () => {
     await tap('Take photo');
     await endWindow(walk);
     shoot(['file:///camera.jpg']);
-    await pass(50);
+    await settle();
 
     expect(walk.server.answers()).toMatchObject(ONE_FAIL_WITH_PHOTO);
     expect(stampedInTime(walk)).toEqual(['no']);
@@ -67,7 +63,7 @@ describe('a fail goes once, with its photo,', () => {
     await tap('Take photo');
     act(() => router.replace('/'));
     await pass(2000);
-    await pass(50);
+    await settle();
 
     expect(walk.server.answers()).toMatchObject(ONE_FAIL_WITH_PHOTO);
   });
@@ -95,7 +91,7 @@ test.each([
 
 test('a photo that could not be read at the start is reported, and sent once it can be', async () => {
   const walk = await openWithPhotoStore();
-  await setOnline(walk, false);
+  await walk.app.setOnline(false);
   await choose('No');
   await tap('Take photo');
   await tap('Next');
@@ -106,7 +102,7 @@ test('a photo that could not be read at the start is reported, and sent once it 
       key.includes('|photos|') ? Promise.reject(new Error('Busy')) : (disk.get(key) ?? null),
     );
   await walk.restart('/');
-  await setOnline(walk, true);
+  await walk.app.setOnline(true);
   await tap('Some saved work could not be read');
 
   reading.mockRestore();
@@ -130,23 +126,22 @@ test('a photo that a full disk cannot list leaves no file behind', async () => {
 test('a submitted audit whose refused answer is discarded can be finished, offline too', async () => {
   const walk = await openWalk({ questions: someQuestions(1) });
   const refused = { status: 422, body: new Refusal('invalid').body };
-  await setOnline(walk, false);
+  await walk.app.setOnline(false);
   await answer('Yes');
   await pass(1000);
   await tap('Submit');
   walk.app.replies['POST /sync'] = { results: [refused, refused] };
-  await setOnline(walk, true);
-  await setOnline(walk, false);
+  await walk.app.setOnline(true);
+  await walk.app.setOnline(false);
   await tap('1 item could not be sent');
   await tap('Discard');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1)!);
-  await pass(50);
+  await tapInDialog('Discard');
 
   await walk.restart();
   expect(screen.queryByText('Audit submitted')).toBeNull();
   await answer('No');
   await endWindow(walk);
-  await setOnline(walk, true);
+  await walk.app.setOnline(true);
   expect(walk.server.answers()).toMatchObject([{ value: 'no' }]);
   expect(walk.server.audit(walk.audit.id).status).toBe('completed');
 });

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Refusal } from '@tierwalk/domain';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking, Platform } from 'react-native';
@@ -7,9 +7,10 @@ import { openPhotoFiles } from '@/services/photoFiles';
 import { photoPicker } from '@/services/photoPicker';
 import { documentPhotoStore } from '../../device/documentPhotoStore';
 import { someQuestions } from '../../device/samples';
+import { choose, tap, tapInDialog, type } from '../gestures';
 import { pass } from '../harness';
 import { inCache, phone } from './phoneModules';
-import { choose, openWalk, SETTER, tap, type } from './walking';
+import { openWalk, SETTER } from './walking';
 
 jest.mock('expo-file-system', () => require('./phoneModules').fileSystem);
 jest.mock('expo-image-manipulator', () => require('./phoneModules').imageManipulator);
@@ -35,17 +36,12 @@ const openOnPhone = () =>
 
 async function failWithPhotoOffline() {
   const walk = await openOnPhone();
-  act(() => walk.app.device.setOnline(false));
+  await walk.app.setOnline(false);
   await choose('No');
   await tap('Take photo');
   expect(screen.getByText('Pending')).toBeVisible();
   await tap('Next');
   return walk;
-}
-
-async function reconnect({ app }: Awaited<ReturnType<typeof openWalk>>) {
-  act(() => app.device.setOnline(true));
-  await pass(50);
 }
 
 beforeEach(() => {
@@ -89,20 +85,20 @@ test('Upload part: the form is one that the installed SDK’s fetch takes', asyn
 test('Purged cache: the photo uploads from the documents folder', async () => {
   const walk = await failWithPhotoOffline();
   empty('/cache/');
-  await reconnect(walk);
+  await walk.app.setOnline(true);
   expect(uploaded()).toEqual([UPRIGHT]);
 });
 
 test('Purged cache: if the file is gone the app says so, and still syncs the answer', async () => {
   const walk = await failWithPhotoOffline();
   empty('/photos/');
-  await reconnect(walk);
+  await walk.app.setOnline(true);
   expect(walk.server.findings()).toHaveLength(1);
 
   await tap('1 item could not be sent');
   expect(screen.getByText(/file is no longer on this device/)).toBeVisible();
   await tap('Discard');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1)!);
+  await tapInDialog('Discard');
   expect(await screen.findByText('Everything is sent')).toBeVisible();
 });
 
@@ -113,7 +109,7 @@ test('Moved folder: a photo is found after an update has changed the folder’s 
   );
   phone.home = 'file:///app-2';
   await walk.restart();
-  await reconnect(walk);
+  await walk.app.setOnline(true);
   expect(uploaded()).toEqual([UPRIGHT]);
 });
 

@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { HOUR, isInside, type Plant, type WalkableAudit } from '@tierwalk/domain';
 import { FIXED_USER, fixedId } from '@/dev/device/fixedSignIn';
 import type { AppServices } from '@/services/appServices';
 import { fakeServer } from '../../device/fakeServer';
 import type { Replies } from '../../device/replies';
 import { anAudit } from '../../device/samples';
+import { choose, tap } from '../gestures';
 import { pass, renderApp } from '../harness';
 
 export const SETTER = { ...FIXED_USER, id: fixedId(3), displayName: 'Sam Setter' };
@@ -49,18 +49,6 @@ export const stampedInTime = ({ server, audit }: Walk) =>
 export async function endWindow({ app, audit }: Walk) {
   app.device.time.wall = () => Date.parse(audit.windowEnd) + HOUR;
   await pass(1100);
-}
-
-export async function tap(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await pass(50);
-}
-
-export const choose = (name: string) => tap(name, 'radio');
-
-export async function type(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await pass();
 }
 
 export async function answer(name: string) {

@@ -6,6 +6,7 @@ import { openSignedIn } from './session';
 
 export { expect, openSignedIn };
 export { expectAccessible } from './axe';
+export { button, chooseFiles, openFromMenu } from './controls';
 export { screenshots } from './screenshots';
 
 interface Fixtures {
