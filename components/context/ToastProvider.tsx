@@ -17,6 +17,7 @@ import { CircleAlert, CircleCheck, Info, TriangleAlert, X } from '@/components/u
 import { Text } from '@/components/ui/Text';
 import { shadows, tones } from '@/config/theme';
 import { ToastContext, type Toast, type Toaster } from '@/hooks/useToast';
+import { useWidth } from '@/hooks/useWidth';
 
 const icons = { success: CircleCheck, info: Info, warning: TriangleAlert, danger: CircleAlert };
 
@@ -63,6 +64,8 @@ export function ToastOutlet(): ReactElement {
   const id = useId();
   const { card, topmost, setOutlets } = use(OutletContext);
   const { top } = useSafeAreaInsets();
+  // At a desk the top bar's middle is empty, and the page's title stands under it.
+  const drop = useWidth().isDesk ? 4 : 72;
   useEffect(() => {
     setOutlets?.((ids) => [...ids, id]);
     return () => setOutlets?.((ids) => ids.filter((other) => other !== id));
@@ -72,7 +75,7 @@ export function ToastOutlet(): ReactElement {
       role="status"
       pointerEvents="box-none"
       className="absolute inset-x-4 items-center"
-      style={{ top: top + 72 }}
+      style={{ top: top + drop }}
     >
       {id === topmost && card}
     </View>
