@@ -29,8 +29,8 @@ function stepsOf({ hasQuestions, hasColleagues, hasSchedules, hasAudits }: Plant
       advice: 'Write your checks, bring in your spreadsheet, or start from ours.',
       actions: [
         { label: 'Create your first question', href: '/questions/new' },
-        { label: 'Import questions', href: '/questions/import' },
         { label: 'Use the starter set', href: '/questions/starter' },
+        { label: 'Import questions', href: '/questions/import' },
       ],
     },
     {

@@ -1,10 +1,9 @@
-import { type AccessInput, LAYER_CADENCE, LAYERS, ROLE_LABELS } from '@tierwalk/domain';
+import { type AccessInput, ROLE_LABELS } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import type { Control, Path } from 'react-hook-form';
+import { layerOptions } from '@/components/questions/useChoices';
 import { FormMultiSelect, FormSegmented } from '@/components/ui/Form';
 import { optionsOf } from '@/components/ui/options';
-
-const LAYER_OPTIONS = LAYERS.map((layer) => ({ value: layer, label: `${layer} ${LAYER_CADENCE[layer]}` }));
 
 export function AccessFields<Values extends AccessInput, Valid>({
   control,
@@ -24,7 +23,7 @@ export function AccessFields<Values extends AccessInput, Valid>({
         control={control}
         name={'layers' as Path<Values>}
         label="Layers"
-        options={LAYER_OPTIONS}
+        options={layerOptions}
         hint="The audits they can be given. With none, they can still own findings and get alerts."
       />
     </>

@@ -34,7 +34,7 @@ function AssigneesField({ layer, people, name, label, hint, mostChips }: Assigne
   return (
     <MultiSelectField
       {...{ label, options, value, onChange, error, mostChips }}
-      hint={names.length > 1 ? `In turn: ${names.join(' → ')}` : hint}
+      hint={names.length > 1 ? `Turns go round: ${names.join(' → ')}` : hint}
       placeholder="Nobody"
       emptyText={`Nobody holds ${layer} yet. Give someone that layer in People & teams.`}
     />

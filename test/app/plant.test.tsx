@@ -1,5 +1,7 @@
+import { Picker } from '@react-native-picker/picker';
 import { fieldRefusal } from '@tierwalk/domain';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { FIXED_PLANT, FIXED_USER, fixedId } from '@/dev/device/fixedSignIn';
 import { page } from '../device/replies';
 import { choose, tap, tick, type } from './gestures';
@@ -103,4 +105,37 @@ test('a lone admin schedules every area and layer with one Save', async () => {
     areaIds: FIXED_PLANT.areas.map(({ id }) => id),
     layers: ['L1', 'L2', 'L3'].map((layer) => ({ layer, assigneeIds: [FIXED_USER.id] })),
   });
+});
+
+test('a new line is set up like one that the plant has', async () => {
+  const [pattern] = FIXED_PLANT.areas;
+  const app = await renderApp('/plant/areas/new', { replies: { 'POST /areas': page([pattern]) } });
+  await type('Areas', 'Press 2');
+  if (Platform.OS === 'ios') await tap(/^Set up like/);
+  fireEvent(screen.UNSAFE_getAllByType(Picker).at(-1)!, 'valueChange', pattern!.id);
+  if (Platform.OS === 'ios') await tap('Done');
+  await tap('Save');
+
+  expect(app.callsTo('POST /areas')[0]!.body).toMatchObject({
+    areas: [{ name: 'Press 2' }],
+    likeAreaId: pattern!.id,
+  });
+});
+
+test('a hand-over is listed with its days, and withdrawn after a question', async () => {
+  const handover = {
+    id: fixedId(92),
+    fromUserId: fixedId(99),
+    toUserId: FIXED_USER.id,
+    from: '2026-12-14',
+    to: '2026-12-18',
+  };
+  const app = await renderApp('/schedules/hand-over', {
+    replies: { 'GET /handovers': page([handover]), 'DELETE /handovers/:id': handover },
+  });
+  expect(await screen.findByText('14–18 Dec')).toBeOnTheScreen();
+  await tap(/^Withdraw: /);
+  await tap('Withdraw');
+
+  expect(app.callsTo(`DELETE /handovers/${handover.id}`)).toHaveLength(1);
 });

@@ -12,7 +12,7 @@ test('an admin invites a pasted list, then resends one invite and revokes anothe
   await openAs(plant.admin, '/people');
   await page.getByRole('button', { name: 'Invite', exact: true }).click();
   await page.getByLabel('E-mail addresses').fill(`Ana Ruiz <${first}>; ${second}\n${plant.admin.email}`);
-  await page.getByRole('checkbox', { name: 'L2 weekly' }).click();
+  await page.getByRole('checkbox', { name: 'L2 · weekly' }).click();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Send' }).click();
   await expect(page.getByText('2 people invited, 1 already in your plant')).toBeVisible();
