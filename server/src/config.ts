@@ -66,7 +66,7 @@ const settings = object({
     .default('info'),
 });
 
-export type Config = InferType<typeof settings>;
+type Config = InferType<typeof settings>;
 
 export function readConfig(env: NodeJS.ProcessEnv): Config {
   return readSettings(settings, env);

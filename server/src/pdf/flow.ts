@@ -12,7 +12,7 @@ export interface Line {
   draw: (pen: Pen, x: number, y: number) => void;
 }
 
-export interface Cell {
+interface Cell {
   x: number;
   lines: Line[];
 }

@@ -28,7 +28,7 @@ export function badge(label: string, tone: Tone): Content {
   ];
 }
 
-export interface Picture {
+interface Picture {
   jpeg: Buffer;
   caption?: string;
 }

@@ -26,7 +26,7 @@ export interface Entry {
   overflows: boolean;
 }
 
-export interface Table {
+interface Table {
   sheet: string;
   columns: ImportColumn[];
   entries: Entry[];
