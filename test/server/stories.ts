@@ -64,6 +64,11 @@ export function addQuestion(plant: TestPlant, question: object = {}): Promise<Qu
   });
 }
 
+/** Questions from "Check 1" on. */
+export async function addBank(plant: TestPlant, size: number) {
+  for (let number = 1; number <= size; number++) await addQuestion(plant, { text: `Check ${number}` });
+}
+
 /** An L1 schedule for the first area, given to the admin. */
 export function addSchedule(plant: TestPlant, schedule: object = {}) {
   return plant.admin.post('/schedules', {

@@ -1,12 +1,12 @@
 import type { WalkableAudit } from '@tierwalk/domain';
 import { serverForTests } from '@/test/server/harness';
-import { addQuestion, addSchedule, answerTo, nextAudit, walkItems } from '@/test/server/stories';
+import { addBank, addQuestion, addSchedule, answerTo, nextAudit, walkItems } from '@/test/server/stories';
 
 const server = serverForTests();
 
 async function scheduled(bankSize: number, questionCount: number, layer = 'L1') {
   const plant = await server.newPlant();
-  for (let n = 1; n <= bankSize; n++) await addQuestion(plant, { text: `Check ${n}` });
+  await addBank(plant, bankSize);
   const schedule = await addSchedule(plant, { questionCount, layer });
   const myAudits = async (): Promise<WalkableAudit[]> => (await plant.admin.get('/me/audits')).items;
   return { plant, admin: plant.admin, schedule, myAudits };

@@ -1,12 +1,20 @@
 import { addTime, HOUR, MINUTE } from '@tierwalk/domain';
 import { serverForTests } from '@/test/server/harness';
-import { addQuestion, addSchedule, answerTo, nextAudit, START, walkItems } from '@/test/server/stories';
+import {
+  addBank,
+  addQuestion,
+  addSchedule,
+  answerTo,
+  nextAudit,
+  START,
+  walkItems,
+} from '@/test/server/stories';
 
 const server = serverForTests();
 
 async function openAudit(questionCount = 2) {
   const plant = await server.newPlant();
-  for (let n = 1; n <= questionCount; n++) await addQuestion(plant, { text: `Check ${n}` });
+  await addBank(plant, questionCount);
   const schedule = await addSchedule(plant);
   const sync = async (items: unknown[]) => (await plant.admin.post('/sync', { items })).results;
   const statuses = async (items: unknown[]) => (await sync(items)).map(({ status }: any) => status);
