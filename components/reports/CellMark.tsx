@@ -1,8 +1,7 @@
-import { CELL_STATE_LABELS, type CellState, type PlanGrid } from '@tierwalk/domain';
+import type { CellState } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { CalendarOff, Check, Clock, Flag, type Icon, Minus, X } from '@/components/ui/icons';
-import { Text } from '@/components/ui/Text';
 import { colors, type Tone, tones } from '@/config/theme';
 
 const MARKS: Record<Exclude<CellState, 'not_planned'>, { icon: Icon; tone: Tone; faint?: boolean }> = {
@@ -27,26 +26,6 @@ export function CellMark({ state, size }: { state: CellState; size: number }): R
       style={[BOX, { width: size, height: size, backgroundColor: fill, borderColor: faint ? line : ink }]}
     >
       <Glyph size={Math.round(size * 0.6)} color={ink} />
-    </View>
-  );
-}
-
-const ALWAYS_EXPLAINED: CellState[] = ['done', 'findings', 'missed'];
-
-export function PlanLegend({ grid }: { grid: PlanGrid }): ReactElement {
-  const used = new Set([
-    ...ALWAYS_EXPLAINED,
-    ...grid.rows.flatMap(({ cells }) => cells.map(({ state }) => state)),
-  ]);
-  const states = (Object.keys(CELL_STATE_LABELS) as CellState[]).filter((state) => used.has(state));
-  return (
-    <View className="shrink flex-row flex-wrap gap-x-3 gap-y-1">
-      {states.map((state) => (
-        <View key={state} className="flex-row items-center gap-1.5">
-          <CellMark state={state} size={18} />
-          <Text variant="meta">{CELL_STATE_LABELS[state]}</Text>
-        </View>
-      ))}
     </View>
   );
 }

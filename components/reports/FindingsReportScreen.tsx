@@ -7,13 +7,13 @@ import { CircleCheck, Flag, Shield, Timer } from '@/components/ui/icons';
 import { StatCard, StatRow } from '@/components/ui/StatCard';
 import { Text } from '@/components/ui/Text';
 import { useFindingsReportQuery } from '@/store/api/reports';
+import { CardRow, IN_CARD_ROW } from './CardRow';
 import { CountBar } from './CountBar';
-import { queryOf } from './links';
-import { REPORT_TITLES } from './MoreReports';
+import { queryOf, REPORT_TITLES } from './links';
 import { ParetoCard } from './ParetoCard';
 import { RechecksCard } from './RechecksCard';
 import { ReportFilterBar } from './ReportFilterBar';
-import { CardRow, IN_CARD_ROW, ReportView } from './ReportView';
+import { ReportView } from './ReportView';
 import { useReportFilters } from './useReportFilters';
 
 const DEFAULT_DAYS = Object.entries(DAYS_TO_CLOSE)

@@ -9,8 +9,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useIsAdmin } from '@/hooks/useSession';
+import { IN_CARD_ROW } from './CardRow';
 import { queryOf } from './links';
-import { IN_CARD_ROW } from './ReportView';
 import { ShortList } from './ShortList';
 
 /** Where an admin can close a gap, or see the audits behind it. */

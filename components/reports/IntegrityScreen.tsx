@@ -11,10 +11,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import { useIntegrityReportQuery } from '@/store/api/reports';
+import { CardRow, IN_CARD_ROW } from './CardRow';
 import { FailRatesCard } from './FailRatesCard';
-import { REPORT_TITLES } from './MoreReports';
+import { REPORT_TITLES } from './links';
 import { ReportFilterBar } from './ReportFilterBar';
-import { CardRow, IN_CARD_ROW, ReportView } from './ReportView';
+import { ReportView } from './ReportView';
 import { ShortList } from './ShortList';
 import { useReportFilters } from './useReportFilters';
 
@@ -62,7 +63,7 @@ function FastAuditsCard({ report: { fastAudits, auditCount } }: { report: Integr
   );
 }
 
-function Facts({ report }: { report: IntegrityReport }): ReactElement {
+function IntegrityCards({ report }: { report: IntegrityReport }): ReactElement {
   if (report.auditCount < ENOUGH.audits) {
     const message = `These facts need ${ENOUGH.audits} completed audits, and these dates have ${report.auditCount}. Choose a longer range.`;
     return <EmptyState icon={ShieldCheck} title="Too few audits to say" message={message} />;
@@ -84,7 +85,7 @@ export function IntegrityScreen(): ReactElement {
   return (
     <DetailScreen title={REPORT_TITLES.integrity} fallback="/reports" onRefresh={result.refetch}>
       <ReportFilterBar {...filtering} layers="none" />
-      <ReportView result={result}>{(report) => <Facts report={report} />}</ReportView>
+      <ReportView result={result}>{(report) => <IntegrityCards report={report} />}</ReportView>
     </DetailScreen>
   );
 }

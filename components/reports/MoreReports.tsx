@@ -6,14 +6,7 @@ import { Grid3x3, type Icon, ShieldCheck, Users, Wrench } from '@/components/ui/
 import { ListRow } from '@/components/ui/ListRow';
 import { mayOpen } from '@/config/navigation';
 import { useUser } from '@/hooks/useSession';
-import { openReport, type ReportName } from './links';
-
-export const REPORT_TITLES: Record<ReportName, string> = {
-  plan: 'Plan against actual',
-  people: 'Audits by person',
-  findings: 'Findings and fixes',
-  integrity: 'Are the audits real?',
-};
+import { openReport, REPORT_TITLES, type ReportName } from './links';
 
 const REPORTS: { name: ReportName; icon: Icon; meta: string }[] = [
   { name: 'plan', icon: Grid3x3, meta: 'By area and shift, with a reason for each hole' },

@@ -5,9 +5,9 @@ import { Card } from '@/components/ui/Card';
 import { optionsOf } from '@/components/ui/options';
 import { Segmented } from '@/components/ui/Segmented';
 import { useRouteFilters } from '@/hooks/useRouteFilters';
+import { IN_CARD_ROW } from './CardRow';
 import { CountBar } from './CountBar';
 import { queryOf } from './links';
-import { IN_CARD_ROW } from './ReportView';
 import { ShortList } from './ShortList';
 
 const LABELS: Record<ParetoKind, string> = { area: 'Area', category: 'Category', cause: 'Cause' };

@@ -21,7 +21,7 @@ import { Text } from '@/components/ui/Text';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { usePeopleReportQuery } from '@/store/api/reports';
-import { REPORT_TITLES } from './MoreReports';
+import { REPORT_TITLES } from './links';
 import { ReportFilterBar } from './ReportFilterBar';
 import { useReportFilters } from './useReportFilters';
 

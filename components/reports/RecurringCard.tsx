@@ -5,7 +5,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { formatDay } from '@/components/ui/dates';
 import { ListRow } from '@/components/ui/ListRow';
-import { IN_CARD_ROW } from './ReportView';
+import { IN_CARD_ROW } from './CardRow';
 import { ShortList } from './ShortList';
 
 export function RecurringCard({ report: { recurring, from, to, layer } }: { report: Report }): ReactElement {

@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useWidth } from '@/hooks/useWidth';
 import { useReportQuery } from '@/store/api/reports';
+import { CardRow, IN_CARD_ROW } from './CardRow';
 import { CompletionCard } from './CompletionCard';
 import { GapsCard } from './GapsCard';
 import { openExport } from './links';
@@ -16,7 +17,7 @@ import { PlanCard } from './PlanCard';
 import { RecurringCard } from './RecurringCard';
 import { LayerPills, ReportRange } from './ReportFilterBar';
 import { ReportStats } from './ReportStats';
-import { CardRow, IN_CARD_ROW, ReportView } from './ReportView';
+import { ReportView } from './ReportView';
 import { useReportFilters } from './useReportFilters';
 
 function ReportCards({ report }: { report: Report }): ReactElement {

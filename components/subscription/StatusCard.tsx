@@ -7,6 +7,7 @@ import {
   type Instant,
   PLAN_LABELS,
   TRIAL_DAYS,
+  WARNING_DAYS,
 } from '@tierwalk/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -16,6 +17,8 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { type PlantTime, usePlantTime } from '@/hooks/usePlantTime';
 import { statusLooks } from './looks';
+
+const REMINDERS = WARNING_DAYS.map((days) => counted(days, 'day')).join(' and ');
 
 function wordsFor(billing: Billing, { now, wallTimeOf }: PlantTime): { headline: string; detail: string } {
   const end = billing.graceEndsAt ?? coveredUntil(billing);
@@ -30,7 +33,7 @@ function wordsFor(billing: Billing, { now, wallTimeOf }: PlantTime): { headline:
     case 'active':
       return {
         headline: `Paid through ${dayOf(end)}`,
-        detail: 'Nothing renews by itself. Admins are reminded 7 days and 1 day before the end.',
+        detail: `Nothing renews by itself. Admins are reminded ${REMINDERS} before the end.`,
       };
     case 'past_due':
       return {

@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Camera, MessageSquare } from '@/components/ui/icons';
 import { usePlant } from '@/hooks/useSession';
 import { followsFail } from '@/store/walk/draft';
-import { FieldPair, half, NoteField, PartAndOperator } from './answerFields';
+import { FieldPair, IN_FIELD_PAIR, NoteField, PartAndOperator } from './answerFields';
 import { AnswerPhotos } from './AnswerPhotos';
 import type { StepProps } from './stepProps';
 
@@ -28,7 +28,7 @@ export function AnswerDetails(props: StepProps): ReactElement {
   const required = requiredNote(props);
   const showsNote = wantsNote || Boolean(required || draft.note);
   const foldsPhotos = photoSetting && photoWantedOn !== question.id && draft.photoIds.length === 0;
-  const unfold = { variant: 'secondary', className: half } as const;
+  const unfold = { variant: 'secondary', className: IN_FIELD_PAIR } as const;
   return (
     <Card>
       <PartAndOperator {...props} />

@@ -8,36 +8,17 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Clock, Lock, RefreshCw, WifiOff } from '@/components/ui/icons';
 import { auditLooks } from '@/components/ui/StatusBadges';
 import { usePlantTime } from '@/hooks/usePlantTime';
-import { useExpired } from '@/hooks/useSession';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch } from '@/hooks/useStore';
 import { api } from '@/store/api/base';
 import type { HeldAudit } from '@/store/outbox/types';
 import { AnswerList } from './AnswerList';
+import type { ClosedReason } from './useClosedReason';
 import { useNextWalk } from './useNextWalk';
 import { WalkFrame } from './WalkFrame';
 
-type Reason = 'completed' | 'missed' | 'excused' | 'excusedForNow' | 'expired' | 'notOpen' | 'notDrawn';
-
-/** Why the audit cannot be walked now, or null if it can. */
-export function useClosedReason(audit: HeldAudit): Reason | null {
-  const expired = useExpired();
-  const hasOpened = useAppSelector(({ device }) => device.now >= audit.windowStart);
-  const hasEnded = useAppSelector(({ device }) => device.now >= audit.windowEnd);
-  const hasChosen = useAppSelector(({ walks }) =>
-    Object.values(walks[audit.id]?.drafts ?? {}).some(({ value }) => value),
-  );
-  if (audit.status === 'completed') return 'completed';
-  if (expired && !audit.startedAt && !hasChosen) return 'expired';
-  if (audit.status === 'missed') return 'missed';
-  const isDrawn = audit.questions.length > 0;
-  if (audit.status === 'excused') return hasOpened && !hasEnded && isDrawn ? 'excusedForNow' : 'excused';
-  if (!hasOpened) return 'notOpen';
-  return isDrawn ? null : 'notDrawn';
-}
-
 interface ClosedWalkProps {
   audit: HeldAudit;
-  reason: Reason;
+  reason: ClosedReason;
   onWalkAnyway: () => void;
 }
 
@@ -47,7 +28,7 @@ const syncWords: Record<HeldAudit['sync'], string> = {
   refused: 'Some of it could not be sent. Open the banner above to see why.',
 };
 
-function useNotice({ audit, reason, onWalkAnyway }: ClosedWalkProps): ComponentProps<typeof EmptyState> {
+function useExplanation({ audit, reason, onWalkAnyway }: ClosedWalkProps): ComponentProps<typeof EmptyState> {
   const dispatch = useAppDispatch();
   const time = usePlantTime();
   const { label, href, ...prompt } = useSubscribePrompt();
@@ -57,7 +38,7 @@ function useNotice({ audit, reason, onWalkAnyway }: ClosedWalkProps): ComponentP
     title: 'This audit was excused',
     message: audit.excuseReason ?? undefined,
   };
-  const notices: Record<Reason, ComponentProps<typeof EmptyState>> = {
+  const explanations: Record<ClosedReason, ComponentProps<typeof EmptyState>> = {
     completed: {
       ...auditLooks.completed,
       title: 'Audit submitted',
@@ -94,18 +75,18 @@ function useNotice({ audit, reason, onWalkAnyway }: ClosedWalkProps): ComponentP
       },
     },
   };
-  return notices[reason];
+  return explanations[reason];
 }
 
 export function ClosedWalk(props: ClosedWalkProps): ReactElement {
   const { audit } = props;
-  const notice = useNotice(props);
+  const explanation = useExplanation(props);
   return (
     <WalkFrame audit={audit}>
       <UnsentCritical auditId={audit.id} />
-      <EmptyState {...notice}>
+      <EmptyState {...explanation}>
         <Button
-          variant={notice.action ? 'secondary' : 'primary'}
+          variant={explanation.action ? 'secondary' : 'primary'}
           label="Back to Home"
           onPress={() => router.dismissTo('/')}
         />

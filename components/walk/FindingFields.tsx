@@ -10,7 +10,7 @@ import { usePeople } from '@/hooks/usePeople';
 import { usePlantTime } from '@/hooks/usePlantTime';
 import { usePlant } from '@/hooks/useSession';
 import { findingTerms } from '@/store/walk/draft';
-import { FieldPair, half } from './answerFields';
+import { FieldPair, IN_FIELD_PAIR } from './answerFields';
 import type { StepProps } from './stepProps';
 
 export function FindingFields({ step, edit }: StepProps): ReactElement {
@@ -22,14 +22,14 @@ export function FindingFields({ step, edit }: StepProps): ReactElement {
       <SelectField
         label="Finding owner"
         placeholder="Area owner"
-        className={half}
+        className={IN_FIELD_PAIR}
         options={personOptions(active)}
         value={terms.ownerId}
         onChange={(ownerId) => edit({ ownerId })}
       />
       <DateField
         label="Due date"
-        className={half}
+        className={IN_FIELD_PAIR}
         min={today}
         value={terms.dueDate}
         onChange={(dueDate) => edit({ dueDate })}

@@ -11,9 +11,10 @@ import { offlineApi } from '@/store/api/offline';
 import type { HeldAudit } from '@/store/outbox/types';
 import { answerOf } from '@/store/walk/draft';
 import { recoverPhotos } from '@/store/walk/photos';
-import { ClosedWalk, useClosedReason } from './ClosedWalk';
+import { ClosedWalk } from './ClosedWalk';
 import { Correction } from './Correction';
 import { OpenWalk } from './OpenWalk';
+import { useClosedReason } from './useClosedReason';
 
 function UnknownAudit({ id }: { id: string }): ReactElement {
   return (

@@ -5,7 +5,7 @@ import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import type { StepProps } from './stepProps';
 
 /** The class of each field in a FieldPair. */
-export const half = 'grow basis-32';
+export const IN_FIELD_PAIR = 'grow basis-32';
 
 export function FieldPair({ children }: { children: ReactNode }): ReactElement {
   return <View className="flex-row flex-wrap gap-2">{children}</View>;
@@ -16,7 +16,7 @@ export function PartAndOperator({ step: { draft }, edit }: StepProps): ReactElem
     placeholder: 'Optional',
     autoCorrect: false,
     autoComplete: 'off',
-    className: half,
+    className: IN_FIELD_PAIR,
   } as const;
   return (
     <FieldPair>
