@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { SERVER_TIME_HEADER, workbookTooLarge } from '@tierwalk/domain';
+import { workbookTooLarge } from '@tierwalk/domain';
 import { shareAsync } from 'expo-sharing';
 import { fetch } from 'expo/fetch';
 import { page } from '../device/replies';
+import { answerDownloads, fileInPieces } from './downloads';
 import { tap } from './gestures';
 import { pass, renderApp } from './harness';
 
@@ -12,25 +13,15 @@ jest.mock('expo-file-system', () => ({
   File: jest.fn((folder, name) => ({ uri: `${folder}/${name}`, write: jest.fn() })),
 }));
 
-/** The server takes five seconds over its reply. */
-function replyWith(reply: object) {
-  const headers = new Headers({ [SERVER_TIME_HEADER]: '2026-11-03T13:30:00.000Z' });
-  jest
-    .mocked(fetch)
-    .mockImplementation(
-      () => new Promise<any>((resolve) => setTimeout(resolve, 5000, { headers, ...reply })),
-    );
-}
+const SERVER_TAKES_MS = 5000;
 
 test('the evidence pack shows its progress, then opens the share sheet', async () => {
-  const pieces = [Uint8Array.of(1, 2)];
-  const read = async () => ({ done: pieces.length === 0, value: pieces.shift() });
-  replyWith({ status: 200, body: { getReader: () => ({ read }) } });
+  answerDownloads(fileInPieces(Uint8Array.of(1, 2)), SERVER_TAKES_MS);
   await renderApp('/reports/export?layer=L2');
   await tap('Evidence pack: PDF');
   expect(screen.getByText('Preparing the file…')).toBeOnTheScreen();
 
-  await pass(5000);
+  await pass(SERVER_TAKES_MS);
   expect(jest.mocked(fetch).mock.lastCall[0]).toMatch(
     '/exports/evidence.pdf?from=2026-10-05&to=2026-11-03&layer=L2',
   );
@@ -39,16 +30,16 @@ test('the evidence pack shows its progress, then opens the share sheet', async (
 
 test('a refusal is shown with its way out, even once the sheet has been closed', async () => {
   const { status, body } = workbookTooLarge('answers');
-  replyWith({ status, json: async () => body });
+  answerDownloads({ status, json: async () => body }, SERVER_TAKES_MS);
   await renderApp('/audits', { replies: { 'GET /audits': page([]) } });
   await tap('Export');
   await tap('Answers: Excel');
-  await pass(5000);
+  await pass(SERVER_TAKES_MS);
   expect(screen.getByText(body.message)).toBeOnTheScreen();
 
   await tap('Answers: Excel');
   await tap('Dismiss');
   expect(screen.queryByText(body.message)).toBeNull();
-  await pass(5000);
+  await pass(SERVER_TAKES_MS);
   expect(screen.getByText(body.message)).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { type Plant, toInstant, type User } from '@tierwalk/domain';
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, getMockContext, renderRouter } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 import { StoreProvider } from '@/components/context/StoreProvider';
 import { fixedSignIn } from '@/dev/device/fixedSignIn';
@@ -10,6 +10,10 @@ import { type Call, fetchFrom, page, type Replies } from '../device/replies';
 import { type TestDevice, testDevice } from '../device/testDevice';
 
 const SERVER_URL = 'https://tierwalk.test';
+
+// On a cold cache the screens take long to compile. Here, that counts against no test's time limit.
+const routes = getMockContext('app');
+for (const file of routes.keys()) routes(file);
 
 interface Setting {
   replies?: Replies;

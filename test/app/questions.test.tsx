@@ -1,10 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { SERVER_TIME_HEADER } from '@tierwalk/domain';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
-import { fetch } from 'expo/fetch';
 import { page } from '../device/replies';
 import { someQuestions } from '../device/samples';
+import { answerDownloads, fileInPieces } from './downloads';
 import { choose, tap, tick } from './gestures';
 import { renderApp, settle } from './harness';
 
@@ -87,13 +86,7 @@ test('pasted text goes as a file, and is still there after going back', async ()
 });
 
 test('the export arrives in pieces, and goes whole to the share sheet', async () => {
-  const pieces = [Uint8Array.of(1, 2), Uint8Array.of(3)];
-  const read = async () => ({ done: pieces.length === 0, value: pieces.shift() });
-  jest.mocked(fetch).mockResolvedValue({
-    status: 200,
-    headers: new Headers({ [SERVER_TIME_HEADER]: '2026-11-03T13:30:00.000Z' }),
-    body: { getReader: () => ({ read }) },
-  } as any);
+  answerDownloads(fileInPieces(Uint8Array.of(1, 2), Uint8Array.of(3)));
   await renderApp('/questions', { replies: bank });
   await tap('More actions');
   await tap(/Export as CSV/);
