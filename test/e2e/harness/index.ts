@@ -7,7 +7,6 @@ import { openSignedIn } from './session';
 export { expect, openSignedIn };
 export { expectAccessible } from './axe';
 export { button, chooseFiles, openFromMenu } from './controls';
-export { screenshots } from './screenshots';
 
 interface Fixtures {
   /** The worker's server, with its clock set to START. */
