@@ -9,7 +9,7 @@ import { useChangeProfileMutation } from '@/store/api/users';
 const notSaved = (error: unknown): string | undefined =>
   error ? `Not saved. ${failureOf(error).message}` : undefined;
 
-// A switch moves at once, and moves back if its change is not saved.
+/** A switch moves at once, and moves back if its change is not saved. */
 export function PreferencesCard(): ReactElement {
   const user = useUser();
   const plant = usePlant();

@@ -14,11 +14,11 @@ interface FaceProps extends Pick<FieldProps, 'label' | 'error' | 'disabled'> {
   icon?: Icon;
 }
 
-const noChoice = 'Choose';
+export const NO_CHOICE = 'Choose';
 
 function Face({
   text,
-  placeholder = noChoice,
+  placeholder = NO_CHOICE,
   icon: Glyph,
   ...state
 }: FaceProps & { focused?: boolean }): ReactElement {
@@ -37,7 +37,7 @@ function Face({
 export function PickerButton({ onPress, ...face }: FaceProps & { onPress: () => void }): ReactElement {
   return (
     <Touchable
-      aria-label={`${face.label}: ${face.text || (face.placeholder ?? noChoice)}`}
+      aria-label={`${face.label}: ${face.text || (face.placeholder ?? NO_CHOICE)}`}
       disabled={face.disabled}
       className="rounded-xl"
       onPress={() => {

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { colors } from '@/config/theme';
 import { Field, type FieldProps } from './Field';
 import type { Option } from './options';
-import { PickerCover, unseen } from './PickerFace';
+import { NO_CHOICE, PickerCover, unseen } from './PickerFace';
 import { PickerSheet } from './PickerSheet';
 
 export interface SelectFieldProps<Value extends string = string> extends FieldProps {
@@ -19,7 +19,7 @@ export function SelectField<Value extends string>({
   options,
   value,
   onChange,
-  placeholder = 'Choose',
+  placeholder = NO_CHOICE,
   ...field
 }: SelectFieldProps<Value>): ReactElement {
   const [turnedTo, setTurnedTo] = useState<Value>();

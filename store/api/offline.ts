@@ -15,8 +15,8 @@ import { api } from './base';
 import { packAudits, type PackedAudits } from './packedAudits';
 import { allPages, fetchAllPages } from './paging';
 
-/** The range starts on the server's own today. */
-const nextDay =
+/** Up to tomorrow. With no `from`, the server starts at its own today. */
+const untilTomorrow =
   (): AppThunk<object> =>
   (_dispatch, getState, { clock }) => ({
     to: wallTime(selectPlant(getState()).utcOffsets, addTime(clock.now(), DAY)).date,
@@ -46,7 +46,11 @@ export const offlineApi = api.injectEndpoints({
     myAudits: build.query<PackedAudits, void>({
       ...keptOffline('myAudits'),
       async queryFn(_arg, { dispatch }, _options, send) {
-        const { data, error } = await fetchAllPages<WalkableAudit>(send, '/me/audits', dispatch(nextDay()));
+        const { data, error } = await fetchAllPages<WalkableAudit>(
+          send,
+          '/me/audits',
+          dispatch(untilTomorrow()),
+        );
         return error ? { error } : { data: packAudits(data) };
       },
       providesTags: ['Audit', 'Schedule', 'Question', 'Plant', 'Closure', 'User', 'Billing'],

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { addQuestion, addSchedule, nextAudit, type TestPlant } from '@/test/server/stories';
-import { button, chooseFiles } from './harness/controls';
+import { chooseFiles } from './harness/controls';
 
 /** The admin's open L1 audit of these questions, which it asks in the order of its draw. */
 export async function auditOf(plant: TestPlant, ...questions: object[]) {
@@ -9,8 +9,6 @@ export async function auditOf(plant: TestPlant, ...questions: object[]) {
   await addSchedule(plant);
   return nextAudit(plant.admin);
 }
-
-export { button };
 
 export const tile = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 
