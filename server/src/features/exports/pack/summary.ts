@@ -6,7 +6,6 @@ import {
   formatDone,
   formatHours,
   formatShare,
-  type Layer,
   layersOf,
   layerTitle,
   RECURRING,
