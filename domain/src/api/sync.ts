@@ -17,6 +17,7 @@ export const excuseInput = yup.object({
   excusedAt: field.instant(),
 });
 
+const answerItem = answerInput.shape({ kind: field.choice(['answer']).required() });
 const ofAudit = { auditId: field.id().required() };
 const completionItem = completionInput.shape(ofAudit);
 const excuseItem = excuseInput.shape(ofAudit);
@@ -31,11 +32,11 @@ export const syncInput = yup.object({ items: yup.array().required() });
 
 /** Returns a function that reads the items of one request. */
 export function syncItemParser(): (item: unknown) => SyncItem {
-  const parseAnswer = batchParser(answerInput);
+  const parseAnswer = batchParser(answerItem);
   return (item) => {
     if (typeof item === 'object' && item !== null && 'kind' in item) {
       const { kind } = item;
-      if (kind === 'answer') return { kind, ...parseAnswer(item) };
+      if (kind === 'answer') return parseAnswer(item);
       if (kind === 'completion') return { kind, ...parseInput(completionItem, item) };
       if (kind === 'excuse') return { kind, ...parseInput(excuseItem, item) };
     }

@@ -24,6 +24,8 @@ export function isNote(note: string | null | undefined): note is string {
   return [...(note ?? '').trim()].length >= LIMITS.noteMin;
 }
 
+export const FINDING_PREFIX = 'F-';
+
 export function findingLabel(number: number): string {
-  return `F-${number}`;
+  return FINDING_PREFIX + number;
 }

@@ -17,8 +17,14 @@ import {
 import { trackFinding } from './trackFinding';
 
 function fingerprintOf(batch: SyncBatch, input: AnswerInput): string {
-  const { auditId, questionId, questionVersion, value, answeredAt, photoIds } = input;
-  const details = [
+  const parts = [
+    batch.actor.id,
+    input.auditId,
+    input.questionId,
+    input.questionVersion,
+    input.value,
+    toInstant(input.answeredAt),
+    input.photoIds,
     input.partNumber,
     input.operatorName,
     input.note,
@@ -26,16 +32,8 @@ function fingerprintOf(batch: SyncBatch, input: AnswerInput): string {
     input.dueDate,
     input.fixedNote,
   ];
-  const given = [
-    batch.actor.id,
-    auditId,
-    questionId,
-    questionVersion,
-    value,
-    Date.parse(answeredAt),
-    photoIds ?? [],
-  ];
-  return batch.digest(JSON.stringify([given, details.map((detail) => detail || null)]));
+  // No stored text holds a NUL, and a part that is missing joins as an empty one does.
+  return batch.digest(parts.join('\0'));
 }
 
 type Asked = Pick<AnswerInput, 'questionId' | 'questionVersion'>;
@@ -116,7 +114,8 @@ export function recordAnswer(batch: SyncBatch, input: AnswerInput): StoredAnswer
     questionId: question.id,
     questionVersion: question.version,
     questionText: question.text,
-    ...judged,
+    value: judged.value,
+    result: judged.result,
     partNumber: input.partNumber || null,
     operatorName: input.operatorName || null,
     note: input.note || null,

@@ -12,9 +12,7 @@ export interface DateRange {
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export function isPlantDate(text: string): boolean {
-  return (
-    /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text)) && addDays(text, 0) === text
-  );
+  return /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 }
 
 export function addDays(date: PlantDate, days: number): PlantDate {

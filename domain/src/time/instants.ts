@@ -5,8 +5,10 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+const SPELLING = /^[\d-]{10}T[\d:]{8}\.\d{3}Z$/;
+
 export function toInstant(time: string | number): Instant {
-  return new Date(time).toISOString();
+  return typeof time === 'string' && SPELLING.test(time) ? time : new Date(time).toISOString();
 }
 
 export function addTime(instant: Instant, milliseconds: number): Instant {

@@ -18,10 +18,10 @@ function clean(value: unknown, depth = 0): unknown {
   if (typeof value !== 'object' || value === null) return value;
   if (depth > MAX_DEPTH) throw new Refusal('malformed');
   if (Array.isArray(value)) return value.map((item) => clean(item, depth + 1));
-  if (Object.keys(value).length > MAX_KEYS) throw new Refusal('malformed');
+  const keys = Object.keys(value);
+  if (keys.length > MAX_KEYS) throw new Refusal('malformed');
   const cleaned: Record<string, unknown> = {};
-  for (const [key, item] of Object.entries(value))
-    if (!(key in cleaned)) cleaned[key] = clean(item, depth + 1);
+  for (const key of keys) if (!(key in cleaned)) cleaned[key] = clean(Reflect.get(value, key), depth + 1);
   return cleaned;
 }
 

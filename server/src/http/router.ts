@@ -74,7 +74,7 @@ function serve(route: Route, { db, clock, catchUp, sendMailSoon }: RouterService
         plant,
         now,
         async (scope) => {
-          const result = await route.handle({ ...facts, ...session, ...scope }, input);
+          const result = await route.handle(Object.assign(facts, session, scope), input);
           if (result instanceof Download && result.streams) await reply(response, result);
           return result;
         },

@@ -1,8 +1,8 @@
-import { counted, daysBetween, findingLabel, type PlantDate } from '@tierwalk/domain';
+import { counted, daysBetween, type PlantDate } from '@tierwalk/domain';
 import type { PlantScope } from '../../db/plantTransaction';
-import { prepared } from '../../db/sql';
+import { prepared, sql } from '../../db/sql';
 import { notify } from './notify';
-import { describeSubject, loadSubjects, type Subject } from './subjects';
+import { type Subject, SUBJECTS } from './subjects';
 import { isRunning, morningOf } from './timing';
 
 const unannounced = prepared<{ id: string }>(
@@ -12,9 +12,9 @@ const unannounced = prepared<{ id: string }>(
      and (f.id, f.owner_id) not in (select finding_id, user_id from notices where kind = 'due' and at >= :morning)`,
 );
 
-function titleOf({ number, areaName, dueDate }: Subject, today: PlantDate): string {
+function titleOf({ label, areaName, dueDate }: Subject, today: PlantDate): string {
   const days = daysBetween(dueDate, today);
-  return `${findingLabel(number)} in ${areaName} is ${days > 0 ? `${counted(days, 'day')} overdue` : 'due today'}`;
+  return `${label} in ${areaName} is ${days > 0 ? `${counted(days, 'day')} overdue` : 'due today'}`;
 }
 
 /** From 08:00 on, tells owners of each finding that is due or overdue: once per finding, owner and date. */
@@ -23,9 +23,8 @@ export async function announceDueFindings(scope: PlantScope): Promise<void> {
   const { tx, today } = scope;
   const findingIds = (await unannounced(tx, { today, morning: morningOf(scope) })).map(({ id }) => id);
   if (findingIds.length === 0) return;
-  const findings = await loadSubjects(tx, { findingIds });
   // In one order, so that two processes inserting the same notices cannot deadlock.
-  findings.sort((a, b) => a.number - b.number);
+  const findings = await sql<Subject>(tx, `${SUBJECTS} order by f.number`, { findingIds });
   await notify(
     scope,
     findings.map((finding) => ({
@@ -34,7 +33,7 @@ export async function announceDueFindings(scope: PlantScope): Promise<void> {
       occasion: `${finding.id} ${today}`,
       findingId: finding.id,
       title: titleOf(finding, today),
-      body: describeSubject(finding),
+      body: finding.description,
     })),
   );
 }

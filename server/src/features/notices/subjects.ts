@@ -1,29 +1,18 @@
-import { describeDay, type Finding, findingLabel, SEVERITY_LABELS } from '@tierwalk/domain';
-import { lookUp, prepared } from '../../db/sql';
+import { type Finding, FINDING_PREFIX } from '@tierwalk/domain';
+import { lookUp } from '../../db/sql';
 import { areaNameOf, questionTextOf } from '../../db/subselects';
 
 /** A finding, as notices tell of it: without its answer, which may name an operator. */
-export interface Subject extends Pick<
-  Finding,
-  'id' | 'number' | 'severity' | 'ownerId' | 'dueDate' | 'areaName' | 'questionText'
-> {
-  /** The active members of the teams that its question alerts today. */
-  teamMemberIds: string[];
+export interface Subject extends Pick<Finding, 'id' | 'questionId' | 'ownerId' | 'dueDate' | 'areaName'> {
+  label: string;
+  /** Its question, and under it "F-142 · Press 2 · High · due Fri 6 Nov". */
+  description: string;
 }
 
-export const loadSubjects = prepared<Subject>(
-  'notice_subjects',
-  `select f.id, f.number, f.severity, f.owner_id, f.due_date,
-     ${areaNameOf('f.area_id')} as area_name,
-     ${questionTextOf('f')} as question_text,
-     array(
-       select m.user_id from team_members m join users u on u.id = m.user_id
-       where u.active and m.team_id = any((
-         select alert_team_ids from question_versions where question_id = f.question_id
-         order by version desc limit 1)::uuid[])) as team_member_ids
-   from ${lookUp('findings', 'id', ':findingIds')} f`,
-);
-
-export function describeSubject({ questionText, number, areaName, severity, dueDate }: Subject): string {
-  return `${questionText}\n${findingLabel(number)} · ${areaName} · ${SEVERITY_LABELS[severity]} · due ${describeDay(dueDate)}`;
-}
+/** SQL for the subject of each finding `f` in `:findingIds`. */
+export const SUBJECTS = `
+  select f.id, f.question_id, f.owner_id, f.due_date, label, area_name,
+    ${questionTextOf('f')} || chr(10) ||
+      concat_ws(' · ', label, area_name, initcap(f.severity), to_char(f.due_date, '"due" Dy FMDD Mon')) as description
+  from ${lookUp('findings', 'id', ':findingIds')} f,
+    lateral (select '${FINDING_PREFIX}' || f.number as label, ${areaNameOf('f.area_id')} as area_name) named`;

@@ -1,12 +1,18 @@
-import { type BatchChanges, byId, unique } from '@tierwalk/domain';
+import { type BatchChanges, unique } from '@tierwalk/domain';
 import type { PlantScope } from '../../db/plantTransaction';
 import { prepared, recordset, sql } from '../../db/sql';
 import { updateAudits } from '../audits/store';
 import { recordEvents } from '../findings/events';
 
+// It reads the answers under their names in code, which spares the busiest statement a copy of each.
 const insertAnswers = prepared(
   'insert_answers',
-  'insert into answers select * from json_populate_recordset(null::answers, :answers)',
+  `insert into answers (id, audit_id, question_id, question_version, value, result, is_current, answered_at, answered_on,
+     answered_by, received_at, finding_id, part_number, operator_name, note, photo_ids, fingerprint, layer)
+   select given.*, :layers::jsonb ->> "auditId"::text from json_to_recordset(:answers) as given (
+     id uuid, "auditId" uuid, "questionId" uuid, "questionVersion" integer, value text, result text, "isCurrent" boolean,
+     "answeredAt" timestamptz, "answeredOn" date, "answeredBy" uuid, "receivedAt" timestamptz, "findingId" uuid,
+     "partNumber" text, "operatorName" text, note text, "photoIds" uuid[], fingerprint text)`,
 );
 
 // The owner is the first who is active of: the one asked for, the area's, the plant's admins.
@@ -35,21 +41,16 @@ const CHANGE_FINDINGS = `
 
 /** Stores a batch's changes with one statement for each kind of change, sent together. */
 export async function saveChanges(scope: PlantScope, changes: BatchChanges): Promise<void> {
-  const { tx, plant } = scope;
+  const { tx } = scope;
   const { answers, replacedAnswerIds, openedFindings: opened } = changes;
   const audits = [...changes.audits];
   const changed = [...changes.changedFindings];
-  const auditsById = byId(audits);
-  const rows = answers.map(({ questionText, clientId, ...answer }) => ({
-    plantId: plant.id,
-    layer: auditsById.get(answer.auditId)?.layer,
-    ...answer,
-  }));
+  const layers = Object.fromEntries(audits.map(({ id, layer }) => [id, layer]));
 
   if (replacedAnswerIds.length > 0)
     await tx('answers').whereIn('id', replacedAnswerIds).update({ isCurrent: false });
   await Promise.all([
-    rows.length > 0 && insertAnswers(tx, { answers: recordset(rows) }),
+    answers.length > 0 && insertAnswers(tx, { layers, answers: JSON.stringify(answers) }),
     updateAudits(tx, audits, unique(answers.map(({ auditId }) => auditId))),
     // Last, because numbering findings holds a lock that the whole plant shares until the commit.
     opened.length > 0 && openFindings(tx, { count: opened.length, findings: recordset(opened) }),
