@@ -13,8 +13,9 @@ function digitsAndExponent(decimal: string): [bigint, number] {
   return [BigInt(whole + fraction), Number(exponent) - fraction.length];
 }
 
-/** Compares digit for digit, since a float would round a long reading onto its bound. */
+/** A float can round a long reading onto its bound, so a tie is settled digit for digit. */
 export function compareDecimal(reading: string, bound: number): number {
+  if (Number(reading) !== bound) return Math.sign(Number(reading) - bound);
   const [a, aExponent] = digitsAndExponent(reading);
   const [b, bExponent] = digitsAndExponent(String(bound));
   const scale = (exponent: number): bigint =>

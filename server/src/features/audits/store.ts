@@ -27,19 +27,16 @@ export function lockAudits(tx: Knex, ids: readonly string[]): Promise<IssuedAudi
 const STORED = [...FIXED, ...CHANGING, ...INTERNAL].join();
 
 // Every row exists. Unlike a join, a conflict is always found by the primary key.
-const update = prepared(
-  'update_audits',
-  `insert into audits as a (${STORED}) select ${STORED} from json_populate_recordset(null::audits, :audits)
-   on conflict (id, plant_id) do update
-     set ${[...CHANGING, ...INTERNAL].map((column) => `${column} = excluded.${column}`).join()},
-       recency_pending = a.recency_pending or a.id = any(:answeredIds)`,
-);
+/** SQL that writes back `:audits`. Those in `:answeredIds` have new answers. */
+export const UPDATE_AUDITS = `
+  insert into audits as a (${STORED}) select ${STORED} from json_populate_recordset(null::audits, :audits)
+  on conflict (id, plant_id) do update
+    set ${[...CHANGING, ...INTERNAL].map((column) => `${column} = excluded.${column}`).join()},
+      recency_pending = a.recency_pending or a.id = any(:answeredIds)`;
 
-/** Writes back audits that this transaction has locked. `answeredIds` are those that have new answers. */
-export async function updateAudits(
-  tx: Knex,
-  audits: readonly IssuedAudit[],
-  answeredIds: readonly string[] = [],
-): Promise<void> {
-  if (audits.length > 0) await update(tx, { audits: recordset(audits), answeredIds });
+const update = prepared('update_audits', UPDATE_AUDITS);
+
+/** Writes back audits that this transaction has locked. */
+export async function updateAudits(tx: Knex, audits: readonly IssuedAudit[]): Promise<void> {
+  if (audits.length > 0) await update(tx, { audits: recordset(audits), answeredIds: [] });
 }

@@ -1,19 +1,19 @@
 import { type BatchChanges, unique } from '@tierwalk/domain';
 import type { PlantScope } from '../../db/plantTransaction';
 import { prepared, recordset, sql } from '../../db/sql';
-import { updateAudits } from '../audits/store';
+import { UPDATE_AUDITS } from '../audits/store';
 import { recordEvents } from '../findings/events';
 
 // It reads the answers under their names in code, which spares the busiest statement a copy of each.
-const insertAnswers = prepared(
-  'insert_answers',
-  `insert into answers (id, audit_id, question_id, question_version, value, result, is_current, answered_at, answered_on,
+const INSERT_ANSWERS = `
+   insert into answers (id, audit_id, question_id, question_version, value, result, is_current, answered_at, answered_on,
      answered_by, received_at, finding_id, part_number, operator_name, note, photo_ids, fingerprint, layer)
    select given.*, :layers::jsonb ->> "auditId"::text from json_to_recordset(:answers) as given (
      id uuid, "auditId" uuid, "questionId" uuid, "questionVersion" integer, value text, result text, "isCurrent" boolean,
      "answeredAt" timestamptz, "answeredOn" date, "answeredBy" uuid, "receivedAt" timestamptz, "findingId" uuid,
-     "partNumber" text, "operatorName" text, note text, "photoIds" uuid[], fingerprint text)`,
-);
+     "partNumber" text, "operatorName" text, note text, "photoIds" uuid[], fingerprint text)`;
+
+const storeWalks = prepared('store_walks', `with stored as (${INSERT_ANSWERS}) ${UPDATE_AUDITS}`);
 
 // The owner is the first who is active of: the one asked for, the area's, the plant's admins.
 const openFindings = prepared(
@@ -50,8 +50,13 @@ export async function saveChanges(scope: PlantScope, changes: BatchChanges): Pro
   if (replacedAnswerIds.length > 0)
     await tx('answers').whereIn('id', replacedAnswerIds).update({ isCurrent: false });
   await Promise.all([
-    answers.length > 0 && insertAnswers(tx, { layers, answers: JSON.stringify(answers) }),
-    updateAudits(tx, audits, unique(answers.map(({ auditId }) => auditId))),
+    audits.length > 0 &&
+      storeWalks(tx, {
+        answers: JSON.stringify(answers),
+        layers,
+        audits: recordset(audits),
+        answeredIds: unique(answers.map(({ auditId }) => auditId)),
+      }),
     // Last, because numbering findings holds a lock that the whole plant shares until the commit.
     opened.length > 0 && openFindings(tx, { count: opened.length, findings: recordset(opened) }),
     changed.length > 0 &&
