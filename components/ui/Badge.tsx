@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { tones, type Tone } from '@/config/theme';
 import type { Icon } from './icons';
@@ -10,7 +10,7 @@ export interface BadgeProps {
   icon?: Icon;
 }
 
-export function Badge({ label, tone = 'neutral', icon: Glyph }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon: Glyph }: BadgeProps): ReactElement {
   const { fill, line, ink } = tones[tone];
   return (
     // The outer row keeps the badge at its own size, in a column as in a row.
@@ -26,4 +26,4 @@ export function Badge({ label, tone = 'neutral', icon: Glyph }: BadgeProps): Rea
       </View>
     </View>
   );
-}
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { colors, tones } from '@/config/theme';
 import type { Icon } from './icons';
+import { memoDespite } from './memoDespite';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -28,29 +29,32 @@ interface ButtonProps extends Action, Omit<TouchableProps, 'onPress' | 'children
   busy?: boolean;
 }
 
-export function Button({
-  label,
-  variant = 'primary',
-  icon: Before,
-  iconAfter: After,
-  busy = false,
-  disabled,
-  className = '',
-  ...props
-}: ButtonProps): ReactElement {
-  const { box, ink } = buttonLooks[variant];
-  return (
-    <Touchable
-      aria-busy={busy}
-      disabled={disabled || busy}
-      className={`min-h-12 max-w-full flex-row items-center justify-center gap-2 rounded-xl border px-4 py-1 ${box} ${disabled ? 'opacity-50' : ''} ${className}`}
-      {...props}
-    >
-      {busy ? <ActivityIndicator aria-hidden color={ink} /> : Before && <Before size={18} color={ink} />}
-      <Text variant="strong" className="shrink text-center" style={{ color: ink }}>
-        {label}
-      </Text>
-      {After && <After size={18} color={ink} />}
-    </Touchable>
-  );
-}
+export const Button = memoDespite(
+  'onPress',
+  function Button({
+    label,
+    variant = 'primary',
+    icon: Before,
+    iconAfter: After,
+    busy = false,
+    disabled,
+    className = '',
+    ...props
+  }: ButtonProps): ReactElement {
+    const { box, ink } = buttonLooks[variant];
+    return (
+      <Touchable
+        aria-busy={busy}
+        disabled={disabled || busy}
+        className={`min-h-12 max-w-full flex-row items-center justify-center gap-2 rounded-xl border px-4 py-1 ${box} ${disabled ? 'opacity-50' : ''} ${className}`}
+        {...props}
+      >
+        {busy ? <ActivityIndicator aria-hidden color={ink} /> : Before && <Before size={18} color={ink} />}
+        <Text variant="strong" className="shrink text-center" style={{ color: ink }}>
+          {label}
+        </Text>
+        {After && <After size={18} color={ink} />}
+      </Touchable>
+    );
+  },
+);

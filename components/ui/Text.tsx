@@ -1,4 +1,4 @@
-import { createContext, use, type ReactElement } from 'react';
+import { createContext, memo, use, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 const weights = {
@@ -44,7 +44,14 @@ interface TextProps extends NativeTextProps {
 const InsideText = createContext(false);
 
 /** Text inside other text inherits whatever it doesn't set. */
-export function Text({ variant, tone, weight, heading, className, ...props }: TextProps): ReactElement {
+export const Text = memo(function Text({
+  variant,
+  tone,
+  weight,
+  heading,
+  className,
+  ...props
+}: TextProps): ReactElement {
   const inherits = use(InsideText) && !variant;
   const look = inherits ? undefined : variants[variant ?? 'body'];
   const face = weight ?? look?.weight;
@@ -59,4 +66,4 @@ export function Text({ variant, tone, weight, heading, className, ...props }: Te
       />
     </InsideText>
   );
-}
+});

@@ -33,11 +33,21 @@ export const selectHeldAudits = createSelector(
     ),
 );
 
-/** Oldest first. */
+const oldestFirst = (a: OutboxEntry, b: OutboxEntry): number => a.order - b.order;
+
 export const selectEntries = createSelector([selectByAudit], (entries): OutboxEntry[] =>
+  Object.values(entries).flat().sort(oldestFirst),
+);
+
+// Home asks at each step of a walk, when only one audit's entries have changed.
+const failsOf = weakMapMemoize((entries: OutboxEntry[]) =>
+  entries.filter(isAnswerEntry).filter(({ result }) => result === 'fail'),
+);
+
+export const selectUnsentFails = createSelector([selectByAudit], (entries) =>
   Object.values(entries)
-    .flat()
-    .sort((a, b) => a.order - b.order),
+    .flatMap((ofAudit) => failsOf(ofAudit))
+    .sort(oldestFirst),
 );
 
 /**
@@ -58,7 +68,8 @@ export const selectHasSendable = createSelector([selectByAudit], (entries): bool
 
 export const selectOutboxCounts = createSelector([selectByAudit], (entries) => {
   const counts = { answer: 0, completion: 0, excuse: 0, refused: 0 };
-  for (const { item, refusal } of Object.values(entries).flat()) counts[refusal ? 'refused' : item.kind] += 1;
+  for (const ofAudit of Object.values(entries))
+    for (const { item, refusal } of ofAudit) counts[refusal ? 'refused' : item.kind] += 1;
   return {
     waiting: { answer: counts.answer, audit: counts.completion + counts.excuse },
     refused: counts.refused,

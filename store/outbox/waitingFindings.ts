@@ -2,8 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { defaultDueDate, type Finding, groupBy, wallTime } from '@tierwalk/domain';
 import type { RootState } from '../createStore';
 import { selectPlant } from '../session/selectors';
-import { selectEntries } from './selectors';
-import { isAnswerEntry } from './types';
+import { selectUnsentFails } from './selectors';
 
 /** A finding that opens when its fail reaches the server. Until then it has no number. */
 export type WaitingFinding = Pick<
@@ -12,9 +11,8 @@ export type WaitingFinding = Pick<
 > & { ownerId?: string; refused: boolean };
 
 export const selectWaitingFindings = createSelector(
-  [selectEntries, (state: RootState) => state.outbox.pinned, selectPlant],
-  (entries, pinned, { areas, utcOffsets }): WaitingFinding[] => {
-    const fails = entries.filter(isAnswerEntry).filter(({ result }) => result === 'fail');
+  [selectUnsentFails, (state: RootState) => state.outbox.pinned, selectPlant],
+  (fails, pinned, { areas, utcOffsets }): WaitingFinding[] => {
     const checks = groupBy(fails, ({ item }) => item.auditId + item.questionId);
     // Revisions share the finding that the first of them opens.
     return [...checks.values()].flatMap((revisions) => {
