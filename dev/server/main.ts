@@ -41,8 +41,8 @@ runUntilSignal(async () => {
       return createApp(services, { gate, webDir: settings.WEB_DIR });
     },
   });
-  console.log(welcome(settings, logins));
-  // `npm run dev` waits for this.
-  process.send?.('ready');
+  // `npm run dev` waits for this, and prints it once the app's address answers too.
+  if (process.send) process.send(welcome(settings, logins));
+  else console.log(welcome(settings, logins));
   return server;
 });

@@ -2,6 +2,7 @@
 import { type ChildProcess, fork, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import express from 'express';
 import { exitWith, StartError } from '../../server/src/runtime/lifecycle';
 import { listen } from '../../server/src/runtime/listen';
@@ -59,12 +60,20 @@ function startExpo({ LAN_HOST, EXPO_PORT, apiUrl }: DevSettings): ChildProcess {
   );
 }
 
+/** The wait keeps no process alive, so it ends if Expo does. */
+async function untilExpoAnswers(port: number): Promise<void> {
+  while (!(await fetch(`http://127.0.0.1:${port}/status`).catch(() => false)))
+    await setTimeout(250, null, { ref: false });
+}
+
 async function start(): Promise<void> {
   const settings = readDevSettings();
   await requireFreeExpoPort(settings.EXPO_PORT);
   process.on('SIGINT', stopAll).on('SIGTERM', stopAll).on('SIGHUP', stopAll);
-  await once(supervised(startApi(settings)), 'message');
+  const [welcome] = await once(supervised(startApi(settings)), 'message');
   supervised(startExpo(settings));
+  await untilExpoAnswers(settings.EXPO_PORT);
+  console.log(welcome);
 }
 
 start().catch(exitWith);
