@@ -15,6 +15,7 @@ import { failureOf } from '@/components/ui/failure';
 import { IconButton } from '@/components/ui/IconButton';
 import { CircleAlert, CircleCheck, Info, TriangleAlert, X } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { shadows, tones } from '@/config/theme';
 import { ToastContext, type Toast, type Toaster } from '@/hooks/useToast';
 import { useWidth } from '@/hooks/useWidth';
@@ -38,13 +39,25 @@ function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
       style={{ ...shadows.raised, borderLeftColor: tones[tone].solid }}
     >
       <Glyph size={20} color={tones[tone].ink} />
-      <View className="flex-1 p-3">
-        {title ? <Text variant="strong">{title}</Text> : null}
-        <Text tone="heading">{message}</Text>
-        {action && title ? (
-          <Button variant="secondary" className="mt-2 self-start" label={action.label} onPress={act} />
-        ) : null}
-      </View>
+      {action && title ? (
+        // It opens in full, so a preview is enough, and covers less of the screen.
+        <Touchable className="flex-1 p-3" onPress={act}>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text tone="heading" numberOfLines={2}>
+            {message}
+          </Text>
+          <Text variant="strong" tone="brand">
+            {action.label}
+          </Text>
+        </Touchable>
+      ) : (
+        <View className="flex-1 p-3">
+          {title ? <Text variant="strong">{title}</Text> : null}
+          <Text tone="heading">{message}</Text>
+        </View>
+      )}
       {action && !title && <Button variant="ghost" label={action.label} onPress={act} />}
       {!isPassing(toast) && <IconButton icon={X} label="Dismiss message" onPress={onDismiss} />}
     </View>

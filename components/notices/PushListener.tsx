@@ -13,14 +13,14 @@ import { type OpenNotice, useOpenNotice } from './useOpenNotice';
 
 function toastOf(latest: Notice, others: number, open: OpenNotice): Toast {
   const { kind, title, body } = latest;
-  const toast = { tone: noticeLooks[kind].tone, title };
-  if (others === 0)
-    return { ...toast, message: body, action: { label: 'Open', onPress: () => open(latest) } };
-  return {
-    ...toast,
-    message: `${body}\nAnd ${counted(others, 'more notice')}`,
-    action: { label: 'See all', onPress: () => router.navigate('/notices') },
-  };
+  const action =
+    others === 0
+      ? { label: 'Open', onPress: () => open(latest) }
+      : {
+          label: `See this and ${counted(others, 'more notice')}`,
+          onPress: () => router.navigate('/notices'),
+        };
+  return { tone: noticeLooks[kind].tone, title, message: body, action };
 }
 
 function useRegistration(): void {

@@ -61,7 +61,7 @@ test('a pushed notice is shown, and opens its finding', async () => {
   const app = await renderApp('/', { replies, services: { push } });
   await push.send(FAILED);
   expect(screen.getByText(FAILED.body)).toBeOnTheScreen();
-  await tap('Open');
+  await tap(/Open$/);
   expect(app.path()).toBe(`/findings/${FAILED.findingId}`);
 });
 
@@ -77,7 +77,7 @@ test('notices that come during a walk wait for its end', async () => {
 
   act(() => router.replace('/'));
   await settle();
-  expect(screen.getByText(/And 2 more notices/)).toBeOnTheScreen();
+  expect(screen.getByText('See this and 2 more notices')).toBeOnTheScreen();
 });
 
 test('a shared tablet registers for each user, once it has a signal, and stops listening when they leave or mute', async () => {
